@@ -1,0 +1,9 @@
+import type { Instant } from './time';
+
+export type Group = {
+  id: string;
+  name: string;
+  color: string;
+  createdAt: Instant;
+  archived: boolean;
+};
