@@ -1,0 +1,24 @@
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList renders only the rows that fit its measured size, and Jest has no layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 4000 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 60 }),
+  };
+});

@@ -1,0 +1,1 @@
+export { ClockProvider, useLocale, useNow, useTimezone, useToday } from './ClockProvider';
