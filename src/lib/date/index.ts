@@ -1,0 +1,4 @@
+export * from './duration';
+export * from './formatter';
+export * from './plainDate';
+export * from './zone';
