@@ -1,0 +1,43 @@
+package google
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/cenkalti/backoff/v5"
+	"google.golang.org/api/googleapi"
+)
+
+// The phone retries with longer delays, so the server only bridges brief failures.
+const (
+	maxAttemptCount   = 3
+	initialRetryDelay = 200 * time.Millisecond
+	maxRetryDuration  = 3 * time.Second
+)
+
+// Retry runs call, the Do method of an idempotent request, and repeats it after transient errors
+// with jittered exponential backoff. It honors Retry-After, and returns Google's error at once when
+// the delay would exceed maxRetryDuration or the deadline of ctx.
+func Retry[T any](ctx context.Context, call func(...googleapi.CallOption) (T, error)) (T, error) {
+	policy := backoff.NewExponentialBackOff()
+	policy.InitialInterval = initialRetryDelay
+	timeLimit := maxRetryDuration
+	if deadline, ok := ctx.Deadline(); ok {
+		timeLimit = min(timeLimit, time.Until(deadline))
+	}
+
+	return backoff.Retry(ctx, func() (T, error) {
+		result, err := call()
+		if err == nil {
+			return result, nil
+		}
+		if !Classify(err).IsTransient() {
+			return result, backoff.Permanent(err)
+		}
+		if seconds := GetRetryAfterSeconds(err); seconds > 0 {
+			return result, errors.Join(err, backoff.RetryAfter(seconds))
+		}
+		return result, err
+	}, backoff.WithBackOff(policy), backoff.WithMaxTries(maxAttemptCount), backoff.WithMaxElapsedTime(timeLimit))
+}
