@@ -1,0 +1,16 @@
+export * from './brief';
+export * from './dayAgenda';
+export {
+  type Entry,
+  filterByAccount,
+  getDisplayTitle,
+  isTimedEvent,
+  type TimedEvent,
+  toEntries,
+} from './entries';
+export * from './groupItems';
+export { findEventOverlaps, findNearestFreeSlot, findOverlaps } from './overlaps';
+export * from './plan';
+export { type Backlog, findFocus, getBacklog, sortByPriority } from './tasks';
+export * from './timeline';
+export type { Workload, WorkloadLevel } from './workload';

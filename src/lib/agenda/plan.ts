@@ -1,0 +1,73 @@
+import { ceilToQuarterHour, MINUTE_MS, toPlainDate } from '@/lib/date';
+import type { Instant, Interval, Item, Task } from '@/lib/model';
+
+import { buildDayAgenda, type DayAgenda } from './dayAgenda';
+import { isTask } from './entries';
+import { findFocus, getBacklog, sortByPriority } from './tasks';
+
+const DEFAULT_BLOCK_MINUTES = 30;
+
+export type PlannedBlock = { task: Task; interval: Interval; durationMinutes: number };
+
+export type DayPlan = {
+  /** In time order, which is also the order of the tasks. */
+  blocks: PlannedBlock[];
+  /** The tasks that did not fit. */
+  unscheduled: { task: Task; durationMinutes: number }[];
+};
+
+type PlanOptions = {
+  now: Instant;
+  timeZone: string;
+  durationMinutesByTaskId?: Readonly<Record<string, number>>;
+  removedTaskIds?: readonly string[];
+};
+
+/** The focus, then carried-over and today's tasks in priority order, without those blocked today. */
+function listCandidateTasks(
+  items: readonly Item[],
+  { date, openTasks, timedEvents }: DayAgenda,
+): Task[] {
+  const tasks = sortByPriority([...getBacklog(items, date).carriedOver, ...openTasks], date);
+  const focus = findFocus(items, date)?.item;
+  const ordered =
+    focus && isTask(focus) ? [focus, ...tasks.filter(({ id }) => id !== focus.id)] : tasks;
+
+  const blockedTaskIds = new Set(timedEvents.map(({ item }) => item.linkedTaskId));
+  return ordered.filter(({ id }) => !blockedTaskIds.has(id));
+}
+
+function findFirstSlot(
+  freeBlocks: Interval[],
+  earliestStart: Instant,
+  duration: number,
+): Interval | null {
+  for (const block of freeBlocks) {
+    const start = ceilToQuarterHour(Math.max(block.start, earliestStart));
+    if (start + duration <= block.end) return { start, end: start + duration };
+  }
+  return null;
+}
+
+/** Proposes a block for each task in today's remaining free blocks. `items` holds every account. */
+export function planDay(
+  items: readonly Item[],
+  { now, timeZone, durationMinutesByTaskId = {}, removedTaskIds = [] }: PlanOptions,
+): DayPlan {
+  const agenda = buildDayAgenda(items, toPlainDate(now, timeZone), { timeZone });
+  const tasks = listCandidateTasks(items, agenda).filter(({ id }) => !removedTaskIds.includes(id));
+
+  const plan: DayPlan = { blocks: [], unscheduled: [] };
+  let earliestStart = now;
+  for (const task of tasks) {
+    const durationMinutes = durationMinutesByTaskId[task.id] ?? DEFAULT_BLOCK_MINUTES;
+    const interval = findFirstSlot(agenda.freeBlocks, earliestStart, durationMinutes * MINUTE_MS);
+    if (interval) {
+      plan.blocks.push({ task, interval, durationMinutes });
+      earliestStart = interval.end;
+    } else {
+      plan.unscheduled.push({ task, durationMinutes });
+    }
+  }
+  return plan;
+}

@@ -1,0 +1,56 @@
+import { addDays } from '@/lib/date';
+import type { Item, PlainDate, Task } from '@/lib/model';
+
+import { type Entry, filterByAccount, isTask, toEntries } from './entries';
+
+const CARRY_OVER_DAY_COUNT = 7;
+
+/** The open tasks that neither today nor a later day lists, each in priority order. */
+export type Backlog = { carriedOver: Task[]; olderOverdue: Task[]; undated: Task[] };
+
+function compareDueDates(a: PlainDate | null, b: PlainDate | null): number {
+  if (a === b) return 0;
+  if (a === null) return 1;
+  if (b === null) return -1;
+  return a < b ? -1 : 1;
+}
+
+/** Priority descending, then due date, then the focus of `date`. The id keeps ties stable. */
+export function sortByPriority(tasks: readonly Task[], date: PlainDate): Task[] {
+  return [...tasks].sort(
+    (a, b) =>
+      b.priority - a.priority ||
+      compareDueDates(a.due, b.due) ||
+      Number(b.focusDate === date) - Number(a.focusDate === date) ||
+      (a.id < b.id ? -1 : 1),
+  );
+}
+
+export function selectTasks(items: readonly Item[], accountId: string | null): Task[] {
+  return filterByAccount(toEntries(items.filter(isTask)), accountId).map(({ item }) => item);
+}
+
+export function getBacklog(
+  items: readonly Item[],
+  today: PlainDate,
+  accountId: string | null = null,
+): Backlog {
+  const firstCarriedDate = addDays(today, -CARRY_OVER_DAY_COUNT);
+  const openTasks = selectTasks(items, accountId).filter((task) => !task.completed);
+
+  const backlog: Backlog = { carriedOver: [], olderOverdue: [], undated: [] };
+  for (const task of sortByPriority(openTasks, today)) {
+    if (task.due === null) backlog.undated.push(task);
+    else if (task.due < firstCarriedDate) backlog.olderOverdue.push(task);
+    else if (task.due < today) backlog.carriedOver.push(task);
+  }
+  return backlog;
+}
+
+/** The event or open task that is pinned with "Do first" for `date`. */
+export function findFocus(items: readonly Item[], date: PlainDate): Entry | null {
+  const focus = toEntries(items).find(
+    ({ item }) => item.focusDate === date && !(isTask(item) && item.completed),
+  );
+  return focus ?? null;
+}

@@ -1,0 +1,41 @@
+import { tokenize } from 'linkifyjs';
+
+import { isSupportedLink } from '@/lib/links';
+
+import { isHtml, type NoteSegment, parseHtml } from './html';
+
+export type { NoteSegment };
+
+function detectLinks(text: string): NoteSegment[] {
+  const segments: NoteSegment[] = [];
+  for (const token of tokenize(text)) {
+    const href = token.isLink ? token.toHref('https') : '';
+    const url = token.isLink && isSupportedLink(href) ? href : null;
+    const last = segments[segments.length - 1];
+    if (url === null && last?.url === null) last.text += token.v;
+    else segments.push({ text: token.v, url });
+  }
+  return segments;
+}
+
+/** Splits HTML or plain `notes` into text and links, including addresses written as text. */
+export function toNoteSegments(notes: string): NoteSegment[] {
+  if (!isHtml(notes)) return detectLinks(notes);
+  return parseHtml(notes).flatMap((segment) =>
+    segment.url === null ? detectLinks(segment.text) : segment,
+  );
+}
+
+function formatSegment({ text, url }: NoteSegment): string {
+  if (url === null) return text;
+  const isAddressVisible = text.includes(url.replace(/^(https?:\/\/|mailto:|tel:)|\/$/g, ''));
+  return isAddressVisible ? text : `${text} (${url})`;
+}
+
+/**
+ * Plain `notes` unchanged, or HTML `notes` as text. A link's address follows its label, so that
+ * saving the text from the form loses no link.
+ */
+export function toNoteText(notes: string): string {
+  return isHtml(notes) ? parseHtml(notes).map(formatSegment).join('') : notes;
+}
