@@ -1,0 +1,193 @@
+import BottomSheet, {
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  type BottomSheetProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { BackHandler, Platform, Pressable, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/lib/navigation';
+import { useTheme } from '@/lib/theme';
+
+import { IsInSheetContext } from './Input';
+import { Text } from './Text';
+import { useBottomInset } from './useBottomInset';
+import { WindowOverlay } from './WindowOverlay';
+
+type SheetBodyProps = {
+  title: string;
+  subtitle?: string;
+  /** Shown at the end of the title's line. */
+  headerAccessory?: ReactNode;
+  children: ReactNode;
+};
+
+type SheetProps = SheetBodyProps & {
+  /** Called on a backdrop press, Android back and a drag down. */
+  onClose: () => void;
+  /** Turns off dragging down, so that `onClose` can ask before it drops typed text. */
+  hasUnsavedInput?: boolean;
+};
+
+/** A sheet inside a screen. Its children render in a portal, outside the screen's own contexts. */
+export function Sheet({ isOpen, ...props }: SheetProps & { isOpen: boolean }): ReactElement | null {
+  // BottomSheetModal plays its closing animation when it unmounts.
+  return isOpen ? <PresentedSheet {...props} /> : null;
+}
+
+/** The body of a transparent modal route. */
+export function RouteSheet({
+  onClose = goBack,
+  hasUnsavedInput,
+  ...bodyProps
+}: Omit<SheetProps, 'onClose'> & { onClose?: () => void }): ReactElement {
+  const { sheetProps, requestClose } = useSheetProps(onClose, hasUnsavedInput);
+  return (
+    <BottomSheet {...sheetProps} onClose={requestClose}>
+      <SheetBody {...bodyProps} onEscape={requestClose} />
+    </BottomSheet>
+  );
+}
+
+function PresentedSheet({ onClose, hasUnsavedInput, ...bodyProps }: SheetProps): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const { sheetProps, requestClose } = useSheetProps(onClose, hasUnsavedInput);
+  useEffect(() => modalRef.current?.present(), []);
+  return (
+    <BottomSheetModal
+      {...sheetProps}
+      ref={modalRef}
+      stackBehavior="push"
+      containerComponent={WindowOverlay}
+      onDismiss={requestClose}
+    >
+      <SheetBody {...bodyProps} onEscape={requestClose} />
+    </BottomSheetModal>
+  );
+}
+
+function useSheetProps(
+  onClose: () => void,
+  hasUnsavedInput = false,
+): { sheetProps: Partial<BottomSheetProps>; requestClose: () => void } {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  // Cleared on unmount: the end of the closing animation must not close a sheet opened since.
+  const onCloseRef = useRef<(() => void) | null>(null);
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, requestClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  return {
+    requestClose,
+    sheetProps: {
+      // The library's defaults merge the whole sheet into one "adjustable" element.
+      accessible: false,
+      accessibilityRole: null,
+      accessibilityLabel: null,
+      backdropComponent: renderBackdrop,
+      backgroundComponent: SheetBackground,
+      handleComponent: SheetHandle,
+      enablePanDownToClose: !hasUnsavedInput,
+      enableBlurKeyboardOnGesture: true,
+      keyboardBlurBehavior: 'restore',
+      topInset: insets.top + 16,
+    },
+  };
+}
+
+function SheetBody({
+  title,
+  subtitle,
+  headerAccessory,
+  onEscape,
+  children,
+}: SheetBodyProps & { onEscape: () => void }): ReactElement {
+  const bottomInset = useBottomInset();
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onEscape}
+        className="gap-3 px-4"
+        style={{ paddingBottom: bottomInset }}
+      >
+        <View>
+          <View className="min-h-9 flex-row items-center justify-between gap-3">
+            <Text role="heading" variant="section" numberOfLines={2} className="shrink">
+              {title}
+            </Text>
+            {headerAccessory}
+          </View>
+          {subtitle ? (
+            <Text variant="detail" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+function SheetBackdrop({
+  animatedIndex,
+  style,
+  onPress,
+}: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
+  const { colors, scheme } = useTheme();
+  const maxOpacity = scheme === 'dark' ? 0.65 : 0.4;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.value, [-1, 0], [0, maxOpacity], 'clamp'),
+  }));
+  return (
+    <Animated.View style={[style, { backgroundColor: colors.scrim }, fadeStyle]}>
+      <Pressable role="button" aria-label="Close sheet" onPress={onPress} className="flex-1" />
+    </Animated.View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View className="pointer-events-none rounded-t-sheet bg-sheet" style={style} />;
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-[5px] w-9 rounded-full bg-fill-strong" />
+    </View>
+  );
+}
