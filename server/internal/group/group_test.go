@@ -1,0 +1,193 @@
+package group_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"daybraid/server/dev/testdatabase"
+	"daybraid/server/internal/apierror"
+	"daybraid/server/internal/group"
+	"daybraid/server/internal/openapi"
+	"daybraid/server/internal/store"
+)
+
+const groupID = "11111111-1111-4111-8111-111111111111"
+
+var createdAt = time.Date(2027, 1, 10, 9, 0, 0, 0, time.UTC)
+
+type fixture struct {
+	t        *testing.T
+	database *store.Store
+	service  *group.Service
+}
+
+func newFixture(t *testing.T) fixture {
+	t.Parallel()
+	database := testdatabase.OpenStore(t)
+	return fixture{t: t, database: database, service: group.NewService(database, time.Now)}
+}
+
+func newGroup(name string, updatedAfter time.Duration) openapi.Group {
+	return openapi.Group{ID: groupID, Name: name, Color: "#336699", CreatedAt: createdAt, UpdatedAt: createdAt.Add(updatedAfter)}
+}
+
+func newTombstone(updatedAfter time.Duration) openapi.Group {
+	tombstone := newGroup("Launch", updatedAfter)
+	tombstone.Deleted = true
+	return tombstone
+}
+
+func (f fixture) createSession(accountIDs ...string) string {
+	return testdatabase.CreateSession(f.t, f.database, accountIDs...)
+}
+
+func (f fixture) saveGroups(sessionID string, groups ...openapi.Group) {
+	require.NoError(f.t, f.service.SaveGroups(f.t.Context(), sessionID, groups))
+}
+
+func (f fixture) grantGroup(sessionID, accountID string) {
+	require.NoError(f.t, f.service.GrantGroup(f.t.Context(), sessionID, accountID, groupID))
+}
+
+func (f fixture) listGroups(sessionID string) []openapi.Group {
+	groups, err := f.service.ListGroups(f.t.Context(), sessionID)
+	require.NoError(f.t, err)
+	return groups
+}
+
+func TestSessionSeesTheGroupThatItCreated(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+
+	f.saveGroups(sessionID, newGroup("Launch", 0))
+
+	assert.Equal(t, []openapi.Group{newGroup("Launch", 0)}, f.listGroups(sessionID))
+}
+
+func TestGrantedGroupReturnsAfterSignOutAndReconnect(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+	f.saveGroups(sessionID, newGroup("Launch", 0))
+	f.grantGroup(sessionID, "work")
+
+	require.NoError(t, f.database.DeleteSession(t.Context(), sessionID))
+
+	assert.Equal(t, []openapi.Group{newGroup("Launch", 0)}, f.listGroups(f.createSession("work")))
+}
+
+func TestWorkOnlySessionDoesNotSeeAGroupUsedOnlyByThePersonalAccount(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work", "personal")
+	f.saveGroups(sessionID, newGroup("Job search", 0))
+
+	f.grantGroup(sessionID, "personal")
+
+	assert.Empty(t, f.listGroups(f.createSession("work")))
+}
+
+func TestAssigningAnotherSessionsGroupIDGrantsNothing(t *testing.T) {
+	f := newFixture(t)
+	f.saveGroups(f.createSession("personal"), newGroup("Job search", 0))
+	otherSessionID := f.createSession("work")
+
+	f.grantGroup(otherSessionID, "work")
+
+	assert.Empty(t, f.listGroups(otherSessionID))
+}
+
+func TestSessionCannotChangeAGroupThatItCannotSee(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("personal")
+	f.saveGroups(sessionID, newGroup("Launch", 0))
+
+	f.saveGroups(f.createSession("work"), newTombstone(time.Hour))
+
+	assert.Equal(t, []openapi.Group{newGroup("Launch", 0)}, f.listGroups(sessionID))
+}
+
+func TestGrantThatPrecedesTheBackupApplies(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+
+	f.grantGroup(sessionID, "work")
+	f.saveGroups(sessionID, newGroup("Launch", 0))
+
+	assert.Equal(t, []openapi.Group{newGroup("Launch", 0)}, f.listGroups(f.createSession("work")))
+}
+
+func TestGroupIsNotListedBeforeItsBackup(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+
+	f.grantGroup(sessionID, "work")
+
+	assert.Empty(t, f.listGroups(sessionID))
+}
+
+func TestLaterChangeWinsWhicheverArrivesLast(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+	f.saveGroups(sessionID, newGroup("Original", 0))
+
+	f.saveGroups(sessionID, newGroup("Later", 2*time.Hour))
+	f.saveGroups(sessionID, newGroup("Earlier", time.Hour))
+
+	assert.Equal(t, []openapi.Group{newGroup("Later", 2*time.Hour)}, f.listGroups(sessionID))
+}
+
+func TestDeletedGroupStaysDeletedAfterALaterRename(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+	f.saveGroups(sessionID, newTombstone(0))
+
+	f.saveGroups(sessionID, newGroup("Renamed", time.Hour))
+
+	assert.Equal(t, []openapi.Group{newTombstone(0)}, f.listGroups(sessionID))
+}
+
+func TestDeletionAppliesEvenWhenARenameIsLater(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+	f.saveGroups(sessionID, newGroup("Renamed", time.Hour))
+
+	f.saveGroups(sessionID, newTombstone(0))
+
+	assert.Equal(t, []openapi.Group{newTombstone(0)}, f.listGroups(sessionID))
+}
+
+func TestNewSessionCanBackUpAnUnassignedGroupOfAnExpiredSession(t *testing.T) {
+	f := newFixture(t)
+	expiredSessionID := f.createSession("work")
+	f.saveGroups(expiredSessionID, newGroup("Launch", 0))
+	require.NoError(t, f.database.ExtendSession(t.Context(), expiredSessionID, time.Now().Add(-time.Hour)))
+	sessionID := f.createSession("work")
+
+	f.saveGroups(sessionID, newGroup("Launch", 0))
+
+	assert.Equal(t, []openapi.Group{newGroup("Launch", 0)}, f.listGroups(sessionID))
+}
+
+func TestActiveGroupsExcludeArchivedAndDeletedOnes(t *testing.T) {
+	f := newFixture(t)
+	sessionID := f.createSession("work")
+	archived, deleted := newGroup("Archived", 0), newTombstone(0)
+	archived.ID, archived.Archived = "22222222-2222-4222-8222-222222222222", true
+	deleted.ID = "33333333-3333-4333-8333-333333333333"
+	f.saveGroups(sessionID, newGroup("Active", 0), archived, deleted)
+
+	actual, err := f.service.ListActiveGroups(t.Context(), sessionID)
+
+	require.NoError(t, err)
+	assert.Equal(t, []openapi.Group{newGroup("Active", 0)}, actual)
+}
+
+func TestNameWithANullCharacterIsRefused(t *testing.T) {
+	f := newFixture(t)
+
+	err := f.service.SaveGroups(t.Context(), f.createSession("work"), []openapi.Group{newGroup("a\x00b", 0)})
+
+	assert.True(t, apierror.HasCode(err, openapi.ErrorCodeRequestInvalid))
+}
