@@ -26,20 +26,26 @@ export function ListCard({ children, ...props }: ViewProps): ReactElement {
   );
 }
 
-type CardSegmentProps = ViewProps & { isFirst: boolean; isLast: boolean };
+type CardSegmentProps = ViewProps & {
+  isFirst: boolean;
+  isLast: boolean;
+  /** Whether a hairline separates the row from the previous one. */
+  hasDivider?: boolean;
+};
 
 /** One row's share of a card, for virtualized lists, where rows have no common parent. */
 export function CardSegment({
   isFirst,
   isLast,
+  hasDivider = true,
   className = '',
   ...props
 }: CardSegmentProps): ReactElement {
-  const topClasses = isFirst ? 'rounded-t-card' : '';
+  const topClasses = `${isFirst ? 'rounded-t-card' : ''} ${isFirst || hasDivider ? 'border-t' : ''}`;
   const bottomClasses = isLast ? 'rounded-b-card border-b' : '';
   return (
     <View
-      className={`overflow-hidden border-x border-t border-border bg-card ${topClasses} ${bottomClasses} ${className}`}
+      className={`overflow-hidden border-x border-border bg-card ${topClasses} ${bottomClasses} ${className}`}
       {...props}
     />
   );

@@ -14,12 +14,11 @@ export type Theme = {
   getAccent: (storedColor: string) => Accent;
 };
 
-/** The logo and the action button look the same in both schemes. */
+/** The action button and a switch's thumb look the same in both schemes. */
 export const BRAND_COLORS = {
   green: '#2C6A4E',
   lightGreen: '#4F9474',
   cream: '#FFFDF9',
-  gold: '#E9B45C',
 } as const;
 
 export const SHADOWS = {

@@ -16,3 +16,21 @@ export function showToast(toast: Toast): void {
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+/** Shows a toast when `command` rejects, so that a failed save is never silent. */
+export async function reportFailure(command: Promise<unknown>): Promise<void> {
+  try {
+    await command;
+  } catch {
+    showToast({ message: 'That change wasn’t saved. Try again.' });
+  }
+}
+
+/** Shows `message` with Undo once `command` has resolved to its inverse edit. */
+export function offerUndo(message: string, command: Promise<() => Promise<void>>): Promise<void> {
+  return reportFailure(
+    command.then((undo) =>
+      showToast({ message, action: { label: 'Undo', onPress: () => void reportFailure(undo()) } }),
+    ),
+  );
+}
