@@ -54,8 +54,16 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright's fixtures receive a callback named `use`, which is not React's hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    // These run in Node, where Expo does not inline environment variables.
+    files: ['dev/**', 'e2e/**', 'bench/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    // A Playwright fixture has the signature `({}, use)`, and its `use` is not React's hook.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
   restrictImports(['index.ts', 'app/**', 'src/**'], []),
   restrictImports(['src/screens/**'], ['app']),
   restrictImports(['src/components/**'], ['app', 'screens']),

@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
-import type { ClockTime, Instant, PlainDate, Settings, Weekday } from '@/lib/model';
+import type { ClockTime, Instant, PlainDate, Weekday } from '@/lib/model';
+import type { Planner } from '@/lib/planner';
 
 export type Unsubscribe = () => void;
 
@@ -23,12 +24,6 @@ export type Locale = {
   uses24HourClock: boolean;
   /** The first day of the week in the device's region. */
   weekStart: Weekday;
-};
-
-export type SecureStorage = {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  deleteItem(key: string): Promise<void>;
 };
 
 export type ConsentResult =
@@ -87,12 +82,10 @@ export type PickedFile = {
 
 /** Everything that the app takes from the device. An entry point hands it to `registerApp`. */
 export type Services = {
-  apiUrl: string;
-  secureStorage: SecureStorage;
+  /** Opens the local database and the API client. Rejects when the database fails to open. */
+  openPlanner(): Promise<Planner>;
   clock: Clock;
   getLocale(): Locale;
-  /** Returns a random UUID. */
-  createId(): string;
   /** True while the app is in the foreground. */
   foreground: DeviceState;
   /** True while the device has a network connection. */
@@ -109,5 +102,4 @@ export type Services = {
   notifications: Notifications;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  applyAppearance(appearance: Settings['appearance']): void;
 };

@@ -1,0 +1,18 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { Platform } from 'react-native';
+
+import { createServices } from '@/lib/services/createServices';
+import { registerApp } from '@/registerApp';
+
+import { createBrowserServices } from './browser/createBrowserServices';
+import { listenForLinks } from './browser/links';
+import { installPolyfills } from './browser/polyfills';
+
+if (Platform.OS !== 'web') {
+  registerApp(createServices());
+} else if (maybeCompleteAuthSession().type !== 'success') {
+  // The consent popup only reports its result: a second window cannot open the database.
+  installPolyfills();
+  listenForLinks();
+  registerApp(createBrowserServices());
+}

@@ -1,0 +1,4 @@
+import { createServices } from '@/lib/services/createServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createServices());

@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/support/chromium';
+import { TIMEZONE } from './e2e/support/time';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: ['*.spec.ts', 'scenes/*.ts'],
+  outputDir: 'e2e/.output',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: TIMEZONE,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+  },
+  projects: [
+    { name: 'tests', grepInvert: /@screenshot/ },
+    { name: 'screenshots', grep: /@screenshot/, use: { deviceScaleFactor: 2 } },
+  ],
+});

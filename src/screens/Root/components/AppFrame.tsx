@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+
+import { ToastHost } from '@/components/ToastHost';
+import { useAccounts, useSettings } from '@/lib/planner';
+import { useServices } from '@/lib/services';
+import { ThemeProvider } from '@/lib/theme';
+
+import { BackgroundTasks } from './BackgroundTasks';
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { HideSplashScreen } from './HideSplashScreen';
+import { RootNavigator } from './RootNavigator';
+
+/** The navigator, with the theme around it and the overlays above it. */
+export function AppFrame(): ReactElement | null {
+  const { DialogHost } = useServices();
+  const settings = useSettings();
+  const accounts = useAccounts();
+
+  if (!settings.data || !accounts.data) {
+    const failedQuery = [settings, accounts].find((query) => query.isError);
+    return failedQuery ? <DatabaseErrorScreen onRetry={() => void failedQuery.refetch()} /> : null;
+  }
+
+  return (
+    <ThemeProvider appearance={settings.data.appearance}>
+      <BottomSheetModalProvider>
+        <RootNavigator hasAccounts={accounts.data.length > 0} />
+        <ToastHost />
+      </BottomSheetModalProvider>
+      <DialogHost />
+      <BackgroundTasks />
+      <HideSplashScreen />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ClockProvider } from '@/lib/clock';
+import { PlannerProvider } from '@/lib/planner';
+import { useDisplayFont } from '@/lib/theme';
+
+import { AppFrame } from './components/AppFrame';
+import { DatabaseErrorScreen } from './components/DatabaseErrorScreen';
+import { usePlannerLoader } from './hooks/usePlannerLoader';
+
+/** The splash screen covers the time in which this renders nothing. */
+export function RootLayout(): ReactElement | null {
+  const isFontReady = useDisplayFont();
+  const { planner, hasFailed, retry } = usePlannerLoader();
+
+  if (!isFontReady) return null;
+  if (!planner) return hasFailed ? <DatabaseErrorScreen onRetry={retry} /> : null;
+
+  return (
+    <GestureHandlerRootView>
+      <ClockProvider>
+        <PlannerProvider planner={planner}>
+          <AppFrame />
+        </PlannerProvider>
+      </ClockProvider>
+    </GestureHandlerRootView>
+  );
+}
