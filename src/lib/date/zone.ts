@@ -1,10 +1,8 @@
-import { TZDateMini } from '@date-fns/tz/date/mini';
-import { tzOffset } from '@date-fns/tz/tzOffset';
-import { parseISO } from 'date-fns/parseISO';
+// Luxon runs on Hermes' own Intl; @date-fns/tz requires the Format.JS polyfills there.
+import { DateTime, IANAZone } from 'luxon';
 
 import type { ClockTime, DateRange, EventTime, Instant, Interval, PlainDate } from '@/lib/model';
 
-import { MINUTE_MS } from './duration';
 import { addDays } from './plainDate';
 
 // A zone conversion costs several Intl calls, and the screens repeat the same few.
@@ -14,55 +12,45 @@ export function parseClockTime(time: ClockTime): { hour: number; minute: number 
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3, 5)) };
 }
 
-/** A `time` that a DST transition skips resolves to the same distance after the transition. */
+/** A `time` that DST skips moves forward; one that it repeats is its first occurrence. */
 export function toInstant(date: PlainDate, time: ClockTime, timeZone: string): Instant {
   const key = `${date} ${time} ${timeZone}`;
   const cached = instantCache.get(key);
   if (cached !== undefined) return cached;
 
-  const day = parseISO(date);
-  const { hour, minute } = parseClockTime(time);
-  const instant = new TZDateMini(
-    day.getFullYear(),
-    day.getMonth(),
-    day.getDate(),
-    hour,
-    minute,
-    timeZone,
-  ).getTime();
-  if (Number.isNaN(instant)) {
+  const dateTime = DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
+  if (!dateTime.isValid) {
     throw new RangeError(`Invalid date "${date}", time "${time}" or timeZone "${timeZone}"`);
   }
+  const instant = Math.min(...dateTime.getPossibleOffsets().map((option) => option.toMillis()));
   instantCache.set(key, instant);
   return instant;
 }
 
-/** The wall clock of `timeZone` at `instant`, as `YYYY-MM-DDTHH:mm`. */
-function toLocalDateTime(instant: Instant, timeZone: string): string {
-  const offsetMs = tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
-  if (Number.isNaN(offsetMs)) {
+function toDateTime(instant: Instant, timeZone: string): DateTime<true> {
+  const dateTime = DateTime.fromMillis(instant, { zone: timeZone });
+  if (!dateTime.isValid) {
     throw new RangeError(`Invalid instant ${instant} or timeZone "${timeZone}"`);
   }
-  return new Date(instant + offsetMs).toISOString().slice(0, 16);
+  return dateTime;
 }
 
 export function toPlainDate(instant: Instant, timeZone: string): PlainDate {
-  return toLocalDateTime(instant, timeZone).slice(0, 10);
+  return toDateTime(instant, timeZone).toISODate();
 }
 
 export function toClockTime(instant: Instant, timeZone: string): ClockTime {
-  return toLocalDateTime(instant, timeZone).slice(11);
+  return toDateTime(instant, timeZone).toISOTime().slice(0, 5);
 }
 
-/** False for an empty or unknown `timeZone`, and for an alias with the same offset. */
+/** False for an empty or unknown `timeZone`, and for another zone with the same offset. */
 export function hasDifferentOffset(
   instant: Instant,
   timeZone: string,
   baseTimeZone: string,
 ): boolean {
-  const date = new Date(instant);
-  const offset = tzOffset(timeZone, date);
-  return !Number.isNaN(offset) && offset !== tzOffset(baseTimeZone, date);
+  const zone = IANAZone.create(timeZone);
+  return zone.isValid && zone.offset(instant) !== toDateTime(instant, baseTimeZone).offset;
 }
 
 export function getRangeBounds({ startDate, endDate }: DateRange, timeZone: string): Interval {
