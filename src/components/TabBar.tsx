@@ -29,7 +29,8 @@ const ACTION_STYLE = {
   justifyContent: 'center',
 } as const;
 
-function openQuickAdd(): void {
+/** Opens Quick add for the selected day. */
+export function openQuickAdd(): void {
   const { date } = useSelectionStore.getState();
   router.push({ pathname: '/quick-add', params: date === null ? {} : { date } });
 }

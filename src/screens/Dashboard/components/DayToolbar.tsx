@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AccountFilter } from '@/components/AccountFilter';
+import { Button } from '@/components/Button';
+
+import type { DashboardContent } from '../rows';
+
+/** The account filter, and "Plan my day" while today has tasks to plan. */
+export function DayToolbar({ content }: { content: DashboardContent }): ReactElement {
+  const { agenda, today, carriedOver } = content;
+  const canPlan = agenda.date === today && agenda.openTasks.length + carriedOver.length > 0;
+  return (
+    <View className="-mb-1.5 mt-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <AccountFilter className="max-w-full" />
+      {canPlan && (
+        <Button
+          label="Plan my day"
+          icon={CalendarClock}
+          variant="tinted"
+          size="small"
+          onPress={() => router.push('/plan')}
+        />
+      )}
+    </View>
+  );
+}

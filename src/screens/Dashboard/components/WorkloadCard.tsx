@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { WORKLOAD_LEVELS, WorkloadChip } from '@/components/WorkloadChip';
+import type { DayAgenda } from '@/lib/agenda';
+import { formatCount, formatHours } from '@/lib/text';
+
+import type { DayStatus } from '../rows';
+
+const FULL_BAR_HOURS = 10;
+
+function describeEvents({ workload, eventCount }: DayAgenda): string {
+  if (workload.eventHours > 0) return `${formatHours(workload.eventHours)} of events`;
+  return eventCount > 0 ? formatCount(eventCount, 'event') : 'No events';
+}
+
+type WorkloadCardProps = { agenda: DayAgenda; status: DayStatus };
+
+export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElement | null {
+  const { workload, openTasks } = agenda;
+  if (status === 'error' || status === 'notDownloaded') return null;
+  if (status === 'loading' || (status === 'syncing' && workload.totalHours === 0)) {
+    return (
+      <Card className="gap-2.5 px-4 py-3.5">
+        <Skeleton className="my-1 h-3 w-3/5" />
+        <Skeleton className="h-2" />
+      </Card>
+    );
+  }
+
+  const { barClass } = WORKLOAD_LEVELS[workload.level];
+  const freeHours = FULL_BAR_HOURS - workload.totalHours;
+  return (
+    <Card accessible className="gap-2.5 px-4 py-3.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+        <Text color="muted" className="shrink">
+          <Text weight="semibold">{describeEvents(agenda)}</Text>
+          {` · ${openTasks.length > 0 ? formatCount(openTasks.length, 'open task') : 'no open tasks'}`}
+        </Text>
+        <WorkloadChip workload={workload} showsHours />
+      </View>
+      <View className="h-2 flex-row gap-[3px]">
+        <BarSegment hours={workload.eventHours} className={barClass} />
+        <BarSegment hours={workload.taskHours} className={`opacity-50 ${barClass}`} />
+        <BarSegment hours={freeHours} className="bg-fill" />
+      </View>
+    </Card>
+  );
+}
+
+function BarSegment({
+  hours,
+  className,
+}: {
+  hours: number;
+  className: string;
+}): ReactElement | null {
+  return hours > 0 ? (
+    <View className={`min-w-2 rounded-full ${className}`} style={{ flexGrow: hours }} />
+  ) : null;
+}

@@ -1,0 +1,107 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { StatusBanners } from '@/components/StatusBanners';
+import { useTabBarInset } from '@/components/useBottomInset';
+import { useNow } from '@/lib/clock';
+import { usePlanner } from '@/lib/planner';
+import { useSelectedDate } from '@/lib/selection';
+import { useServices } from '@/lib/services';
+import { useTheme } from '@/lib/theme';
+
+import { DateHeader } from './components/DateHeader';
+import { DayToolbar } from './components/DayToolbar';
+import { DayStatusView } from './components/DayStatusView';
+import { FirstSyncBanners } from './components/FirstSyncBanners';
+import { RowView } from './components/RowView';
+import { TopBar } from './components/TopBar';
+import { WeekStrip } from './components/WeekStrip';
+import { WorkloadCard } from './components/WorkloadCard';
+import { useDashboardContent } from './hooks/useDashboardContent';
+import { buildDashboardRows, type DashboardRow } from './rows';
+
+/** The scroll offset at which the large date has left the screen. */
+const COLLAPSE_OFFSET = 44;
+
+// Rows that arrive above the first visible one must show, not push the header off screen.
+const VISIBLE_POSITION_OPTIONS = { disabled: true };
+
+export function DashboardScreen(): ReactElement {
+  const { RefreshControl } = useServices();
+  const planner = usePlanner();
+  const { colors } = useTheme();
+  const now = useNow();
+  const bottomInset = useTabBarInset();
+  const listRef = useRef<FlashListRef<DashboardRow>>(null);
+  useScrollToTop(listRef);
+
+  const [date, selectDate] = useSelectedDate();
+  const [expandedKeys, setExpandedKeys] = useState<ReadonlySet<string>>(new Set());
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const { content, week, agendas, retry } = useDashboardContent(date, expandedKeys);
+  const rows = useMemo(
+    () => buildDashboardRows(content, expandedKeys, now),
+    [content, expandedKeys, now],
+  );
+
+  const toggleSection = useCallback((key: string) => {
+    setExpandedKeys((keys) => {
+      const nextKeys = new Set(keys);
+      if (!nextKeys.delete(key)) nextKeys.add(key);
+      return nextKeys;
+    });
+  }, []);
+
+  async function refreshItems(): Promise<void> {
+    setIsRefreshing(true);
+    await planner.sync.syncAll();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <Screen isScrollable={false} header={<TopBar collapsedDate={isCollapsed ? date : null} />}>
+      <StatusBanners className="px-4 pb-2" />
+      <FirstSyncBanners />
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item: row }) =>
+          row.type === 'status' ? (
+            <DayStatusView status={row.status} onRetry={retry} />
+          ) : (
+            <RowView row={row} onToggle={toggleSection} />
+          )
+        }
+        ListHeaderComponent={
+          <View>
+            <DateHeader date={date} onSelect={selectDate} />
+            <WeekStrip week={week} agendas={agendas} selectedDate={date} onSelect={selectDate} />
+            <WorkloadCard agenda={content.agenda} status={content.status} />
+            <DayToolbar content={content} />
+          </View>
+        }
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 12 }}
+        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+        onScroll={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+        }
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void refreshItems()}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.card}
+          />
+        }
+      />
+    </Screen>
+  );
+}
