@@ -1,0 +1,170 @@
+package calendarimport
+
+import (
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+	"unicode/utf8"
+
+	ics "github.com/arran4/golang-ical"
+
+	"daybraid/server/internal/openapi"
+)
+
+// maxUIDLength leaves room, within the API's 1,024 characters, for the suffixes that we append.
+const maxUIDLength = 900
+
+// fileEvent is one VEVENT with its times resolved.
+type fileEvent struct {
+	uid         string
+	contentHash string
+	title       string
+	notes       string
+	location    string
+	isFree      bool
+	start       dateTime
+	end         time.Time
+	recurrence  []string
+	// originalStart is set on an event that replaces one occurrence of the series with this uid.
+	originalStart *dateTime
+	isCancelled   bool
+}
+
+// readEvents returns the calendar's events that are not cancelled, each with its own uid.
+func readEvents(calendar *ics.Calendar, userLocation *time.Location) ([]*fileEvent, error) {
+	zones := newZoneResolver(calendar, userLocation)
+	var events []*fileEvent
+	for _, component := range calendar.Events() {
+		event, err := readEvent(component, zones)
+		if err != nil {
+			return nil, newEventError(component, err)
+		}
+		events = append(events, event)
+	}
+	detachOccurrences(events)
+	events = selectDistinctEvents(events)
+	if len(events) == 0 {
+		return nil, newFileError("Every event in this file is cancelled.")
+	}
+	return events, nil
+}
+
+// readEvent's errors complete a sentence for users that starts with the event's title.
+func readEvent(component *ics.VEvent, zones *zoneResolver) (*fileEvent, error) {
+	event := &fileEvent{
+		uid:         component.Id(),
+		contentHash: hashContent(component),
+		title:       getValue(component, ics.ComponentPropertySummary),
+		notes:       readNotes(component),
+		location:    getValue(component, ics.ComponentPropertyLocation),
+		isFree:      getValue(component, ics.ComponentPropertyTransp) == "TRANSPARENT",
+		isCancelled: getValue(component, ics.ComponentPropertyStatus) == "CANCELLED",
+	}
+	if !utf8.ValidString(event.title + event.notes + event.location) {
+		return nil, errors.New("has letters that can't be read. Save the file as UTF-8 and try again")
+	}
+	if event.uid == "" || len(event.uid) > maxUIDLength {
+		event.uid = event.contentHash + "@daybraid"
+	}
+
+	var err error
+	if event.originalStart, err = readOriginalStart(component, zones); err != nil {
+		return nil, err
+	}
+	if event.isCancelled {
+		return event, nil
+	}
+	if event.start, err = readStart(component, zones); err != nil {
+		return nil, err
+	}
+	if event.end, err = readEnd(component, event.start, zones); err != nil {
+		return nil, err
+	}
+	if event.recurrence, err = readRecurrence(component, event.start, zones); err != nil {
+		return nil, err
+	}
+	// UTC is how files store an instant, not a zone to show. A series needs it to keep its times.
+	if event.start.Location() == time.UTC && !event.start.isDate && len(event.recurrence) == 0 {
+		event.start.Time = event.start.In(zones.userLocation)
+	}
+	return event, nil
+}
+
+// readNotes appends the event's URL, for which Google has no field that its apps show.
+func readNotes(component *ics.VEvent) string {
+	notes := getValue(component, ics.ComponentPropertyDescription)
+	if url := getValue(component, ics.ComponentPropertyUrl); !strings.Contains(notes, url) {
+		return strings.TrimSpace(notes + "\n\n" + url)
+	}
+	return notes
+}
+
+// hashContent identifies an event by values that stay the same in every export and user zone.
+func hashContent(component *ics.VEvent) string {
+	values := []string{
+		getValue(component, ics.ComponentPropertySummary),
+		getValue(component, ics.ComponentPropertyDtStart),
+		getValue(component, ics.ComponentPropertyDtEnd),
+		getValue(component, ics.ComponentPropertyLocation),
+		getValue(component, ics.ComponentPropertyRrule),
+	}
+	hash := sha256.Sum256([]byte(strings.Join(values, "\x00")))
+	return fmt.Sprintf("%x", hash[:16])
+}
+
+// selectDistinctEvents drops cancelled events and exact copies. Some generators give different
+// events one UID, and Google would keep only the last, so the later ones get a suffix.
+func selectDistinctEvents(events []*fileEvent) []*fileEvent {
+	var distinctEvents []*fileEvent
+	contentHashByUID := map[string]string{}
+	for _, event := range events {
+		if hash, isTaken := contentHashByUID[event.uid]; isTaken && hash != event.contentHash {
+			event.uid += "-" + event.contentHash
+		}
+		if _, isCopy := contentHashByUID[event.uid]; isCopy || event.isCancelled {
+			continue
+		}
+		contentHashByUID[event.uid] = event.contentHash
+		distinctEvents = append(distinctEvents, event)
+	}
+	return distinctEvents
+}
+
+func (e *fileEvent) toImportEvent() openapi.ImportEvent {
+	eventTime := openapi.EventTime{
+		Start:    e.start.Format(time.RFC3339),
+		End:      e.end.In(e.start.Location()).Format(time.RFC3339),
+		Timezone: e.start.Location().String(),
+	}
+	if e.start.isDate {
+		eventTime = openapi.EventTime{
+			AllDay: true,
+			Start:  e.start.Format(time.DateOnly),
+			End:    e.end.Format(time.DateOnly),
+		}
+	}
+	return openapi.ImportEvent{
+		UID:        e.uid,
+		Title:      e.title,
+		Notes:      e.notes,
+		Location:   e.location,
+		IsFree:     e.isFree,
+		Time:       eventTime,
+		Recurrence: append([]string{}, e.recurrence...),
+	}
+}
+
+type propertyGetter interface {
+	GetProperty(name ics.ComponentProperty) *ics.IANAProperty
+}
+
+// getValue returns the unescaped value of a property, or "" when the component lacks it.
+func getValue(component propertyGetter, name ics.ComponentProperty) string {
+	property := component.GetProperty(name)
+	if property == nil {
+		return ""
+	}
+	return strings.TrimSpace(property.Value)
+}
