@@ -4,9 +4,12 @@ package localdatabase
 import (
 	"cmp"
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
+	"net/url"
 	"os"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -34,24 +37,58 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	if err != nil {
 		return fmt.Errorf("DATABASE_URL is invalid: %w", err)
 	}
-	config.ConnectTimeout = connectTimeout
-
-	connection, err := pgx.ConnectConfig(ctx, config)
+	connection, err := connect(ctx, config)
 	if err == nil {
 		return connection.Close(ctx)
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); !ok || pgError.Code != codeUnknownDatabase {
-		return fmt.Errorf("cannot connect to PostgreSQL; start it or set DATABASE_URL (%w)", err)
+		return err
 	}
+	return executeOnServer(ctx, databaseURL, "CREATE DATABASE %s")
+}
 
-	name := config.Database
-	config.Database = MaintenanceDatabase
-	connection, err = pgx.ConnectConfig(ctx, config)
-	if err != nil {
-		return fmt.Errorf("cannot create database %s: %w", name, err)
+// Drop deletes the database that databaseURL names, if it exists.
+func Drop(ctx context.Context, databaseURL string) error {
+	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
+}
+
+// NewTemporaryURL returns the URL of a uniquely named database on GetURL's server.
+func NewTemporaryURL() (string, error) {
+	databaseURL, err := url.Parse(GetURL())
+	if err != nil || databaseURL.Scheme == "" {
+		return "", errors.New("DATABASE_URL must be a postgres:// URL")
 	}
-	if _, err := connection.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()); err != nil {
-		return errors.Join(fmt.Errorf("cannot create database %s: %w", name, err), connection.Close(ctx))
+	databaseURL.Path = "/daybraid_temporary_" + strings.ToLower(rand.Text())
+	// The dbname parameter would override the path.
+	query := databaseURL.Query()
+	query.Del("dbname")
+	databaseURL.RawQuery = query.Encode()
+	return databaseURL.String(), nil
+}
+
+// executeOnServer runs statementFormat, with the name of databaseURL's database, from outside it.
+func executeOnServer(ctx context.Context, databaseURL, statementFormat string) error {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return fmt.Errorf("DATABASE_URL is invalid: %w", err)
+	}
+	statement := fmt.Sprintf(statementFormat, pgx.Identifier{config.Database}.Sanitize())
+	config.Database = MaintenanceDatabase
+	connection, err := connect(ctx, config)
+	if err != nil {
+		return err
+	}
+	if _, err := connection.Exec(ctx, statement); err != nil {
+		return errors.Join(fmt.Errorf("%s: %w", statement, err), connection.Close(ctx))
 	}
 	return connection.Close(ctx)
+}
+
+func connect(ctx context.Context, config *pgx.ConnConfig) (*pgx.Conn, error) {
+	config.ConnectTimeout = connectTimeout
+	connection, err := pgx.ConnectConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("cannot connect to PostgreSQL; start it or set DATABASE_URL (%w)", err)
+	}
+	return connection, nil
 }

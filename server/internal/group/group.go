@@ -50,12 +50,6 @@ func (s *Service) ListGroups(ctx context.Context, sessionID string) ([]openapi.G
 	return groups, nil
 }
 
-// ListActiveGroups returns the session's groups that are neither archived nor deleted.
-func (s *Service) ListActiveGroups(ctx context.Context, sessionID string) ([]openapi.Group, error) {
-	groups, err := s.ListGroups(ctx, sessionID)
-	return slices.DeleteFunc(groups, func(group openapi.Group) bool { return group.Archived || group.Deleted }), err
-}
-
 // SaveGroups stores the session's changes, as PUT /groups describes.
 func (s *Service) SaveGroups(ctx context.Context, sessionID string, groups []openapi.Group) error {
 	rows := make([]store.Group, len(groups))
