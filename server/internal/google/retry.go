@@ -41,3 +41,11 @@ func Retry[T any](ctx context.Context, call func(...googleapi.CallOption) (T, er
 		return result, err
 	}, backoff.WithBackOff(policy), backoff.WithMaxTries(maxAttemptCount), backoff.WithMaxElapsedTime(timeLimit))
 }
+
+// RetryWithoutResult is Retry for a request whose response has no body.
+func RetryWithoutResult(ctx context.Context, call func(...googleapi.CallOption) error) error {
+	_, err := Retry(ctx, func(options ...googleapi.CallOption) (struct{}, error) {
+		return struct{}{}, call(options...)
+	})
+	return err
+}

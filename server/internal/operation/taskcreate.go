@@ -1,0 +1,108 @@
+package operation
+
+import (
+	"context"
+	"errors"
+	"strings"
+	"time"
+
+	"google.golang.org/api/tasks/v1"
+
+	"daybraid/server/internal/google"
+	"daybraid/server/internal/openapi"
+	"daybraid/server/internal/remoteitem"
+	"daybraid/server/internal/store"
+)
+
+// clockSkewMargin covers the difference between the server's clock and Google's.
+const clockSkewMargin = 10 * time.Second
+
+var errNoInsertedTask = errors.New("no unclaimed task has the content of the create")
+
+func (c *taskCollection) create(ctx context.Context, operation openapi.Operation) (item, error) {
+	metadata := remoteitem.Metadata{}.Apply(operation.Changes)
+	body := buildTask(operation.Changes)
+	var hasRoomForTag bool
+	body.Notes, hasRoomForTag = remoteitem.AppendTag(body.Notes, metadata)
+
+	task, err := c.insertOnce(ctx, operation, body)
+	if err != nil {
+		return nil, err
+	}
+	var stored remoteitem.StoredMetadata
+	if !hasRoomForTag {
+		if stored, err = c.storeMetadata(ctx, c.source, task.Id, metadata); err != nil {
+			return nil, err
+		}
+	}
+	return c.newItem(task, stored)
+}
+
+// insertOnce makes up for the insert's lack of an idempotency key. An unfinished record precedes
+// the first insert, and a try that finds one searches for the task before it inserts again.
+func (c *taskCollection) insertOnce(ctx context.Context, operation openapi.Operation, body *tasks.Task) (*tasks.Task, error) {
+	record, wasTried := c.records[operation.ID]
+	switch {
+	case record.CreatedTaskID != "":
+		task, err := google.Retry(ctx, c.client.Tasks.Tasks.Get(c.source.RemoteID, record.CreatedTaskID).Context(ctx).Do)
+		return task, mapMissingItem(err)
+	case wasTried:
+		task, err := c.claimInsertedTask(ctx, operation.ID, body, record.CreatedAt)
+		if !errors.Is(err, errNoInsertedTask) {
+			return task, err
+		}
+	default:
+		if err := c.saveRecord(ctx, operation, openapi.OperationResult{}); err != nil {
+			return nil, err
+		}
+	}
+	return c.insertAndClaim(ctx, operation.ID, body)
+}
+
+func (c *taskCollection) insertAndClaim(ctx context.Context, operationID string, body *tasks.Task) (*tasks.Task, error) {
+	startedAt := time.Now()
+	task, insertError := c.client.Tasks.Tasks.Insert(c.source.RemoteID, body).Context(ctx).Do()
+	if insertError == nil {
+		return task, c.store.ClaimCreatedTask(ctx, c.source.AccountID, operationID, task.Id)
+	}
+	// The outcome is unknown. Searching at once finds the task before anyone can edit it.
+	if google.Classify(insertError) == google.ErrorUnavailable {
+		if task, err := c.claimInsertedTask(ctx, operationID, body, startedAt); err == nil {
+			return task, nil
+		}
+	}
+	return nil, insertError
+}
+
+// claimInsertedTask claims a task with the content of body that was updated since triedAt. The
+// search includes deleted tasks, so that a task which the user has deleted does not return.
+func (c *taskCollection) claimInsertedTask(ctx context.Context, operationID string, body *tasks.Task, triedAt time.Time) (*tasks.Task, error) {
+	updatedMin := triedAt.Add(-clockSkewMargin).UTC().Format(time.RFC3339)
+	call := remoteitem.BuildTaskListCall(c.client, c.source).UpdatedMin(updatedMin).Context(ctx)
+	for {
+		page, err := google.Retry(ctx, call.Do)
+		if err != nil {
+			return nil, err
+		}
+		for _, task := range page.Items {
+			if !hasSameContent(task, body) {
+				continue
+			}
+			if err := c.store.ClaimCreatedTask(ctx, c.source.AccountID, operationID, task.Id); !errors.Is(err, store.ErrTaskClaimed) {
+				return task, err
+			}
+		}
+		if page.NextPageToken == "" {
+			return nil, errNoInsertedTask
+		}
+		call.PageToken(page.NextPageToken)
+	}
+}
+
+// hasSameContent ignores completion, which the user may have changed since, and surrounding
+// white space, which Google may trim.
+func hasSameContent(task, body *tasks.Task) bool {
+	return strings.TrimSpace(task.Title) == strings.TrimSpace(body.Title) &&
+		strings.TrimSpace(task.Notes) == strings.TrimSpace(body.Notes) &&
+		google.NormalizeTime(task.Due) == google.NormalizeTime(body.Due)
+}
