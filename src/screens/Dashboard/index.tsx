@@ -16,6 +16,7 @@ import { DateHeader } from './components/DateHeader';
 import { DayToolbar } from './components/DayToolbar';
 import { DayStatusView } from './components/DayStatusView';
 import { FirstSyncBanners } from './components/FirstSyncBanners';
+import { RowCell, RowsContext } from './components/RowCell';
 import { RowView } from './components/RowView';
 import { TopBar } from './components/TopBar';
 import { WeekStrip } from './components/WeekStrip';
@@ -49,6 +50,8 @@ export function DashboardScreen(): ReactElement {
     [content, expandedKeys, now],
   );
 
+  const rowsContext = useMemo(() => ({ date, rows }), [date, rows]);
+
   const toggleSection = useCallback((key: string) => {
     setExpandedKeys((keys) => {
       const nextKeys = new Set(keys);
@@ -56,6 +59,16 @@ export function DashboardScreen(): ReactElement {
       return nextKeys;
     });
   }, []);
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: DashboardRow }) =>
+      row.type === 'status' ? (
+        <DayStatusView status={row.status} onRetry={retry} />
+      ) : (
+        <RowView row={row} onToggle={toggleSection} />
+      ),
+    [retry, toggleSection],
+  );
 
   async function refreshItems(): Promise<void> {
     setIsRefreshing(true);
@@ -67,41 +80,39 @@ export function DashboardScreen(): ReactElement {
     <Screen isScrollable={false} header={<TopBar collapsedDate={isCollapsed ? date : null} />}>
       <StatusBanners className="px-4 pb-2" />
       <FirstSyncBanners />
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item: row }) =>
-          row.type === 'status' ? (
-            <DayStatusView status={row.status} onRetry={retry} />
-          ) : (
-            <RowView row={row} onToggle={toggleSection} />
-          )
-        }
-        ListHeaderComponent={
-          <View>
-            <DateHeader date={date} onSelect={selectDate} />
-            <WeekStrip week={week} agendas={agendas} selectedDate={date} onSelect={selectDate} />
-            <WorkloadCard agenda={content.agenda} status={content.status} />
-            <DayToolbar content={content} />
-          </View>
-        }
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 12 }}
-        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
-        }
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => void refreshItems()}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.card}
-          />
-        }
-      />
+      <RowsContext value={rowsContext}>
+        {' '}
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={renderRow}
+          CellRendererComponent={RowCell}
+          ListHeaderComponent={
+            <View>
+              <DateHeader date={date} onSelect={selectDate} />
+              <WeekStrip week={week} agendas={agendas} selectedDate={date} onSelect={selectDate} />
+              <WorkloadCard agenda={content.agenda} status={content.status} />
+              <DayToolbar content={content} />
+            </View>
+          }
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 12 }}
+          maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+          onScroll={({ nativeEvent }) =>
+            setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+          }
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={() => void refreshItems()}
+              tintColor={colors.primary}
+              colors={[colors.primary]}
+              progressBackgroundColor={colors.card}
+            />
+          }
+        />
+      </RowsContext>{' '}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 
 import { useIsAwaitingFirstPage } from '@/components/useIsAwaitingFirstPage';
 import { useWeekStart } from '@/components/useWeekStart';
@@ -43,6 +44,7 @@ type Dashboard = {
 };
 
 export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<string>): Dashboard {
+  const queryClient = useQueryClient();
   const today = useToday();
   const timeZone = useTimezone();
   const accountId = useAccountFilter();
@@ -113,11 +115,11 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
     undatedTasks,
   ]);
 
-  function retry(): void {
-    void itemsQuery.refetch();
-    void carriedOverQuery.refetch();
-    if (download.status === 'unavailable') download.retry();
-  }
+  // The range download is a query too, so this repeats it along with the reads.
+  const retry = useCallback(
+    () => void queryClient.refetchQueries({ type: 'active' }),
+    [queryClient],
+  );
 
   return { content, week, agendas, retry };
 }
