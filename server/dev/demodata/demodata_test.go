@@ -1,0 +1,122 @@
+package demodata_test
+
+import (
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"google.golang.org/api/calendar/v3"
+	"google.golang.org/api/option"
+
+	"daybraid/server/dev/demodata"
+	"daybraid/server/dev/fakegoogle"
+)
+
+func listTimedTitles(t *testing.T, google *fakegoogle.Server, email string, day time.Time) []string {
+	t.Helper()
+	server := httptest.NewServer(google)
+	defer server.Close()
+	service, err := calendar.NewService(t.Context(), option.WithEndpoint(server.URL+fakegoogle.CalendarPath), option.WithHTTPClient(fakegoogle.NewClient(email)))
+	require.NoError(t, err)
+	events, err := service.Events.List("primary").SingleEvents(true).OrderBy("startTime").
+		TimeMin(day.Format(time.RFC3339)).TimeMax(day.AddDate(0, 0, 1).Format(time.RFC3339)).Do()
+	require.NoError(t, err)
+	var titles []string
+	for _, event := range events.Items {
+		if event.Start.DateTime != "" {
+			titles = append(titles, event.Start.DateTime[11:16]+" "+event.Summary)
+		}
+	}
+	return titles
+}
+
+func postControl(google *fakegoogle.Server, path, body string) *httptest.ResponseRecorder {
+	recorder := httptest.NewRecorder()
+	demodata.NewHandler(google).ServeHTTP(recorder, httptest.NewRequest(http.MethodPost, path, strings.NewReader(body)))
+	return recorder
+}
+
+func TestTodayHasTheSameMeetingsOnEveryWeekday(t *testing.T) {
+	location, err := time.LoadLocation("America/Chicago")
+	require.NoError(t, err)
+	for dayOfMonth := 11; dayOfMonth <= 17; dayOfMonth++ { // Daylight saving time starts on the 14th.
+		today := time.Date(2027, time.March, dayOfMonth, 0, 0, 0, 0, location)
+		t.Run(today.Weekday().String(), func(t *testing.T) {
+			google := fakegoogle.New()
+			require.NoError(t, demodata.SeedLogins(google, today))
+
+			assert.Equal(t, []string{"09:00 Stand-up", "11:00 Design review", "15:00 Budget sync"}, listTimedTitles(t, google, "work@example.com", today))
+			assert.Equal(t, []string{"15:00 School pickup"}, listTimedTitles(t, google, "personal@example.com", today))
+		})
+	}
+}
+
+func TestLoginsSeedInTheHostsOwnZone(t *testing.T) {
+	google := fakegoogle.New()
+
+	require.NoError(t, demodata.SeedLogins(google, time.Now()))
+
+	user, err := google.GetUser("work@example.com")
+	require.NoError(t, err)
+	assert.NotEqual(t, "Local", user.TimeZone)
+}
+
+func TestDemoRouteSeedsAnyEmailAroundTheGivenDate(t *testing.T) {
+	google := fakegoogle.New()
+
+	recorder := postControl(google, "/control/users/noor@example.com/demo", `{"profile":"work","today":"2027-01-12","timeZone":"Asia/Tokyo"}`)
+
+	require.Equal(t, http.StatusNoContent, recorder.Code, recorder.Body.String())
+	user, err := google.GetUser("noor@example.com")
+	require.NoError(t, err)
+	actual := user.TaskLists[0].Tasks[0]
+	assert.Equal(t, "2027-01-11T00:00:00.000Z", actual.Due)
+	assert.Equal(t, "Northwind asked for freight to be included.\n[grp:none p:3]", actual.Notes)
+}
+
+func TestDemoRouteRefusesAnUnknownProfile(t *testing.T) {
+	recorder := postControl(fakegoogle.New(), "/control/users/noor@example.com/demo", `{"profile":"school"}`)
+
+	assert.Equal(t, http.StatusBadRequest, recorder.Code)
+	assert.Contains(t, recorder.Body.String(), "must be work, personal or empty")
+}
+
+func TestLargeUserHasTheTotalsAndAFixedCountOnNearDays(t *testing.T) {
+	google := fakegoogle.New()
+
+	recorder := postControl(google, "/control/users/noor@example.com/large",
+		`{"calendars":6,"taskLists":3,"events":4000,"tasks":400,"itemsPerDay":12,"seed":1,"today":"2027-01-12"}`)
+
+	require.Equal(t, http.StatusNoContent, recorder.Code, recorder.Body.String())
+	user, err := google.GetUser("noor@example.com")
+	require.NoError(t, err)
+	countsByDate, itemCount := map[string]int{}, 0
+	for _, cal := range user.Calendars {
+		for _, event := range cal.Events {
+			countsByDate[event.Start.DateTime[:10]]++
+			itemCount++
+		}
+	}
+	for _, list := range user.TaskLists {
+		for _, task := range list.Tasks {
+			countsByDate[task.Due[:10]]++
+			itemCount++
+		}
+	}
+	assert.Equal(t, 4400, itemCount)
+	assert.Equal(t, []int{12, 12, 12}, []int{countsByDate["2027-01-05"], countsByDate["2027-01-12"], countsByDate["2027-01-19"]})
+}
+
+func TestTheSeedDeterminesALargeUser(t *testing.T) {
+	generate := func(seed uint64) fakegoogle.User {
+		return demodata.NewLargeUser("noor@example.com", demodata.Size{Events: 20, Tasks: 5, Seed: seed}, time.Date(2027, time.January, 12, 0, 0, 0, 0, time.UTC))
+	}
+	expected := generate(1)
+
+	assert.Equal(t, expected, generate(1))
+	assert.NotEqual(t, expected, generate(2))
+}

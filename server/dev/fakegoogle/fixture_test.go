@@ -1,0 +1,103 @@
+package fakegoogle_test
+
+import (
+	"fmt"
+	"net/http"
+	"net/http/httptest"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+	"google.golang.org/api/calendar/v3"
+	"google.golang.org/api/googleapi"
+	"google.golang.org/api/option"
+	"google.golang.org/api/tasks/v1"
+
+	"daybraid/server/dev/fakegoogle"
+)
+
+const email = "noor@example.com"
+
+type fixture struct {
+	google   *fakegoogle.Server
+	origin   string
+	calendar *calendar.Service
+	events   *calendar.EventsService
+	tasks    *tasks.Service
+}
+
+func newFixture(t *testing.T, user fakegoogle.User) *fixture {
+	t.Helper()
+	google := fakegoogle.New()
+	user.Email = email
+	_, err := google.CreateUser(user)
+	require.NoError(t, err)
+	server := httptest.NewServer(google)
+	t.Cleanup(server.Close)
+	f := &fixture{google: google, origin: server.URL}
+	f.useClient(t, fakegoogle.NewClient(email))
+	return f
+}
+
+func (f *fixture) useClient(t *testing.T, client *http.Client) {
+	t.Helper()
+	var err error
+	f.calendar, err = calendar.NewService(t.Context(), option.WithHTTPClient(client), option.WithEndpoint(f.origin+fakegoogle.CalendarPath))
+	require.NoError(t, err)
+	f.events = f.calendar.Events
+	f.tasks, err = tasks.NewService(t.Context(), option.WithHTTPClient(client), option.WithEndpoint(f.origin+"/"))
+	require.NoError(t, err)
+}
+
+// newEventFixture has events in the primary calendar, and an empty calendar with the id "other".
+func newEventFixture(t *testing.T, events ...*calendar.Event) *fixture {
+	t.Helper()
+	return newFixture(t, fakegoogle.User{Calendars: []fakegoogle.Calendar{
+		{Entry: &calendar.CalendarListEntry{Primary: true}, Events: events},
+		{Entry: &calendar.CalendarListEntry{Id: "other"}},
+	}})
+}
+
+func newEvent(id string) *calendar.Event {
+	return &calendar.Event{
+		Id:      id,
+		Summary: "Budget review",
+		Start:   &calendar.EventDateTime{DateTime: "2027-02-08T10:00:00Z"},
+		End:     &calendar.EventDateTime{DateTime: "2027-02-08T11:00:00Z"},
+	}
+}
+
+func newSeries(id, rule string) *calendar.Event {
+	event := newEvent(id)
+	event.Recurrence = []string{rule}
+	return event
+}
+
+// do runs a client call that must succeed.
+func do[T any](t *testing.T, call func(...googleapi.CallOption) (T, error)) T {
+	t.Helper()
+	result, err := call()
+	require.NoError(t, err)
+	return result
+}
+
+// getRefusal runs a client call that must fail, and returns its status and reason.
+func getRefusal[T any](t *testing.T, call func(...googleapi.CallOption) (T, error)) string {
+	t.Helper()
+	_, err := call()
+	return describeRefusal(t, err)
+}
+
+func describeRefusal(t *testing.T, err error) string {
+	t.Helper()
+	var refusal *googleapi.Error
+	require.ErrorAs(t, err, &refusal)
+	return fmt.Sprintf("%d %s", refusal.Code, refusal.Errors[0].Reason)
+}
+
+func describeEvents(events *calendar.Events) []string {
+	var descriptions []string
+	for _, event := range events.Items {
+		descriptions = append(descriptions, event.Id+" "+event.Status)
+	}
+	return descriptions
+}
