@@ -1,0 +1,77 @@
+package api
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/adaptor"
+
+	"daybraid/server/internal/apierror"
+	"daybraid/server/internal/openapi"
+)
+
+// validatedBodyKey is the c.Locals key that oapi-codegen's handlers read a validated body from.
+// They otherwise parse the body again, ignoring the case of keys as the validator does not.
+const validatedBodyKey = "x-oapi-codegen-validated-body"
+
+type upload struct {
+	file     io.Reader
+	timezone string
+}
+
+// newValidator checks a request's parameters and JSON body against route.
+func newValidator(route *routers.Route) fiber.Handler {
+	options := &openapi3filter.Options{
+		AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
+		KeepValidatedValue:  true,
+		SkipSettingDefaults: true,
+	}
+	// The default message prints the whole schema and value.
+	options.WithCustomSchemaErrorFunc(func(err *openapi3.SchemaError) string {
+		return fmt.Sprintf("/%s: %s", strings.Join(err.JSONPointer(), "/"), err.Reason)
+	})
+
+	return func(c *fiber.Ctx) error {
+		request, err := adaptor.ConvertRequest(c, false)
+		if err != nil {
+			return apierror.New(openapi.ErrorCodeRequestInvalid, "the request URL is malformed")
+		}
+		input := &openapi3filter.RequestValidationInput{Request: request, PathParams: c.AllParams(), Route: route, Options: options}
+		if err := openapi3filter.ValidateRequest(c.UserContext(), input); err != nil {
+			return apierror.New(openapi.ErrorCodeRequestInvalid, "%v", err)
+		}
+		if body, ok := request.Body.(interface{ ValidatedValue() any }); ok {
+			c.Locals(validatedBodyKey, body.ValidatedValue())
+		}
+		return c.Next()
+	}
+}
+
+// readUpload checks the multipart form in place of the validator, which refuses a file part whose
+// media type it cannot decode.
+func readUpload(c *fiber.Ctx) error {
+	header, err := c.FormFile("file")
+	timezone := c.FormValue("timezone")
+	if err != nil || timezone == "" {
+		return apierror.New(openapi.ErrorCodeRequestInvalid, "the body must be a multipart form with file and timezone")
+	}
+	file, err := header.Open()
+	if err != nil {
+		return fmt.Errorf("open uploaded file: %w", err)
+	}
+	defer func() { _ = file.Close() }()
+
+	c.SetUserContext(context.WithValue(c.UserContext(), uploadKey{}, upload{file: file, timezone: timezone}))
+	return c.Next()
+}
+
+func getUpload(ctx context.Context) upload {
+	uploaded, _ := ctx.Value(uploadKey{}).(upload)
+	return uploaded
+}
