@@ -5,7 +5,7 @@ import { createDialog } from '@/lib/services/createDialog';
 import { createServices } from '@/lib/services/createServices';
 import { createDateTimePicker, type PickerRequest } from '@/lib/services/picker/dateTimePicker';
 import { PickerSheet } from '@/lib/services/picker/PickerSheet';
-import type { SecureStorage } from '@/lib/services/plannerOpener';
+import type { SecureStorage } from '@/lib/api/session';
 import { showToast } from '@/lib/toast';
 
 import { ConfirmDialog } from './ConfirmDialog';

@@ -6,8 +6,8 @@ defineScene('root-unknown-route', async ({ app, page }) => {
 });
 
 defineScene('root-database-error', async ({ app, page }) => {
-  // SQLite is WebAssembly in the preview, so without this file the database cannot open.
-  await page.context().route('**/*.wasm', (route) => route.abort());
+  // SQLite runs in a worker in the preview, so without workers the database cannot open.
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'Worker'));
   await app.launch();
   await expect(page.getByText('Your day didn’t open')).toBeVisible();
 });

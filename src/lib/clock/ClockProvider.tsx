@@ -1,10 +1,8 @@
-import { tz } from '@date-fns/tz';
-import { millisecondsInMinute } from 'date-fns/constants';
-import { formatISO } from 'date-fns/formatISO';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { MINUTE_MS, toPlainDate } from '@/lib/date';
 import type { Instant, PlainDate } from '@/lib/model';
 import { type Locale, type Services, useServices } from '@/lib/services';
 
@@ -13,9 +11,9 @@ type ClockState = { now: Instant; today: PlainDate; timezone: string; locale: Lo
 const ClockContext = createContext<StoreApi<ClockState> | null>(null);
 
 function readClockState({ clock, getLocale }: Services): ClockState {
-  const now = Math.floor(clock.getNow() / millisecondsInMinute) * millisecondsInMinute;
+  const now = Math.floor(clock.getNow() / MINUTE_MS) * MINUTE_MS;
   const timezone = clock.getTimezone();
-  const today = formatISO(now, { representation: 'date', in: tz(timezone) });
+  const today = toPlainDate(now, timezone);
   return { now, today, timezone, locale: getLocale() };
 }
 
@@ -30,8 +28,8 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactEleme
     function updateClockState(): void {
       clearTimeout(timer);
       store.setState(readClockState(services));
-      const elapsedInMinute = services.clock.getNow() % millisecondsInMinute;
-      timer = setTimeout(updateClockState, millisecondsInMinute - elapsedInMinute);
+      const elapsedInMinute = services.clock.getNow() % MINUTE_MS;
+      timer = setTimeout(updateClockState, MINUTE_MS - elapsedInMinute);
     }
 
     updateClockState();

@@ -4,6 +4,8 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Platform, RefreshControl } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import type { SecureStorage } from '@/lib/api/session';
+
 import { showConfirmAlert } from './confirm';
 import { createDialog } from './createDialog';
 import { createConnectivityState, createForegroundState } from './deviceState';
@@ -15,7 +17,7 @@ import { openAndroidPicker } from './picker/androidPicker';
 import { createDateTimePicker, type PickerRequest } from './picker/dateTimePicker';
 import { IosPickerInput } from './picker/IosPickerInput';
 import { PickerSheet } from './picker/PickerSheet';
-import { createPlannerOpener, type SecureStorage } from './plannerOpener';
+import { createPlannerOpener } from './plannerOpener';
 import type { Services } from './types';
 
 function readApiUrl(): string {
@@ -39,6 +41,7 @@ export function createServices({
   apiUrl = readApiUrl(),
   secureStorage = deviceSecureStorage,
 }: ServicesOptions = {}): Services {
+  const clock = { getNow: () => Date.now(), getTimezone: getDeviceTimezone };
   const iosPicker = createDialog<PickerRequest, Date>((props) => (
     <FullWindowOverlay>
       <PickerSheet {...props} Input={IosPickerInput} />
@@ -46,8 +49,8 @@ export function createServices({
   ));
 
   return {
-    openPlanner: createPlannerOpener(apiUrl, secureStorage),
-    clock: { getNow: () => Date.now(), getTimezone: getDeviceTimezone },
+    openPlanner: createPlannerOpener({ apiUrl, secureStorage, clock }),
+    clock,
     getLocale: getDeviceLocale,
     foreground: createForegroundState(),
     connectivity: createConnectivityState(),

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
 import type { ClockTime, Instant, PlainDate, Weekday } from '@/lib/model';
-import type { Planner } from '@/lib/planner';
+import type { Planner } from '@/lib/planner/createPlanner';
 
 export type Unsubscribe = () => void;
 

@@ -40,7 +40,7 @@ export function PickerSheet({ request, onClose, Input }: PickerSheetProps): Reac
         />
       </Animated.View>
       <Animated.View entering={FadeInDown.duration(TRANSITION_MS)}>
-        <View className="rounded-t-sheet bg-card" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View className="rounded-t-sheet bg-sheet" style={{ paddingBottom: insets.bottom + 16 }}>
           <View className="flex-row items-center px-1 pt-3">
             <Pressable role="button" onPress={() => onClose(null)} className={BUTTON_CLASS}>
               <Text className="text-lead text-muted">Cancel</Text>

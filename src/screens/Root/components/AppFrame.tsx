@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 
+import { SyncToasts } from '@/components/SyncToasts';
 import { ToastHost } from '@/components/ToastHost';
 import { useAccounts, useSettings } from '@/lib/planner';
 import { useServices } from '@/lib/services';
@@ -29,6 +30,7 @@ export function AppFrame(): ReactElement | null {
         <ToastHost />
       </BottomSheetModalProvider>
       <DialogHost />
+      <SyncToasts />
       <BackgroundTasks />
       <HideSplashScreen />
     </ThemeProvider>

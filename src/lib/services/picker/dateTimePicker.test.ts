@@ -1,0 +1,21 @@
+import { createDateTimePicker } from './dateTimePicker';
+
+const unchangedPicker = createDateTimePicker(async ({ value }) => value);
+
+test('a date that the user does not change comes back as it was', async () => {
+  const actual = await unchangedPicker.pickDate({ title: 'Due', value: '2027-03-14' });
+
+  expect(actual).toBe('2027-03-14');
+});
+
+test('a picked time is a zero-padded 24-hour time', async () => {
+  const picker = createDateTimePicker(async () => new Date(2001, 0, 1, 15, 5));
+
+  expect(await picker.pickTime({ title: 'Start', value: '09:00' })).toBe('15:05');
+});
+
+test('a cancelled picker resolves to null', async () => {
+  const picker = createDateTimePicker(async () => null);
+
+  expect(await picker.pickDate({ title: 'Due', value: '2027-01-12' })).toBeNull();
+});
