@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"regexp"
 	"slices"
 
 	ics "github.com/arran4/golang-ical"
@@ -26,6 +27,8 @@ const (
 
 // ErrFileTooLarge answers a file over MaxFileBytes.
 var ErrFileTooLarge = newFileError("This file is larger than 5 MB. Export a shorter date range and try again.")
+
+var unusedPropertyPattern = regexp.MustCompile(`^(?:X-|ATTENDEE|ORGANIZER)`)
 
 // Preview returns the events of an iCalendar file, sorted by start. Floating times are read in the
 // IANA zone zoneName. A file that cannot be read gives a file_invalid error for users.
@@ -75,7 +78,7 @@ func parseCalendar(content []byte) (*ics.Calendar, error) {
 	}
 
 	calendar, err := ics.ParseCalendarWithOptions(bytes.NewReader(text),
-		ics.WithUnknownPropertyHandler(ics.AcceptUnknownPropertyHandler))
+		ics.WithUnknownPropertyHandler(ics.AcceptUnknownPropertyHandler), ics.WithPropertyParser(parseProperty))
 	if errors.Is(err, ics.ErrUnexpectedCalendarEnd) {
 		return nil, newFileError("This file holds more than one calendar. Export each calendar on its own.")
 	}
@@ -90,6 +93,16 @@ func parseCalendar(content []byte) (*ics.Calendar, error) {
 		return nil, newFileError("This file has more than 2,000 events. Export a shorter date range and try again.")
 	}
 	return calendar, nil
+}
+
+// parseProperty tolerates a malformed line that the import does not use. Apple, for one, leaves the
+// quotes in a place name unescaped.
+func parseProperty(line ics.ContentLine) (*ics.BaseProperty, error) {
+	property, err := ics.ParseProperty(line)
+	if err != nil && unusedPropertyPattern.MatchString(string(line)) {
+		return nil, ics.ErrPropertySkipped
+	}
+	return property, err
 }
 
 func newFileError(format string, args ...any) *apierror.Error {

@@ -129,6 +129,12 @@ func TestFoldInsideAUTF8SequenceIsJoined(t *testing.T) {
 	assert.Equal(t, "Café", actual[0].Location)
 }
 
+func TestMalformedLineThatIsNotImportedIsSkipped(t *testing.T) {
+	content := buildFile("DTSTART:20270115", `X-APPLE-STRUCTURED-LOCATION;X-TITLE=The "Blue" Room:geo:40.7,-74.1`)
+
+	assert.Equal(t, "Concert", previewText(t, content)[0].Title)
+}
+
 func TestEventWithoutAUIDGetsTheSameOneInEveryExport(t *testing.T) {
 	first := previewText(t, buildFile("DTSTART:20270115T190000", "DTSTAMP:20270101T000000Z"))
 	second := previewText(t, buildFile("DTSTART:20270115T190000", "DTSTAMP:20270102T000000Z"))
