@@ -9,7 +9,6 @@ import (
 	"google.golang.org/api/calendar/v3"
 	"google.golang.org/api/tasks/v1"
 
-	"daybraid/server/internal/openapi"
 	"daybraid/server/internal/remoteitem"
 )
 
@@ -183,7 +182,7 @@ func (b builder) newTask(title string, dueDay int) *tasks.Task {
 
 func (b builder) newPriorityTask(title string, dueDay, priority int, notes string) *tasks.Task {
 	task := b.newTask(title, dueDay)
-	task.Notes, _ = remoteitem.AppendTag(notes, remoteitem.Metadata{Priority: openapi.Priority(priority)})
+	task.Notes, _ = remoteitem.AppendTag(notes, remoteitem.Metadata{Priority: priority})
 	return task
 }
 

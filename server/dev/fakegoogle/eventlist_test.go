@@ -105,7 +105,7 @@ func TestASeriesKeepsItsLocalTimeAcrossDaylightSaving(t *testing.T) {
 }
 
 func TestAMovedInstanceKeepsItsIDAndOriginalStart(t *testing.T) {
-	f := newEventFixture(t, newSeries("series", "RRULE:FREQ=WEEKLY;COUNT=2"))
+	f := newEventFixture(t, newSeries("RRULE:FREQ=WEEKLY;COUNT=2"))
 	do(t, f.events.Patch("primary", "series_20270208T100000Z", &calendar.Event{Start: &calendar.EventDateTime{DateTime: "2027-02-08T08:00:00Z"}}).Do)
 
 	instances := do(t, f.events.Instances("primary", "series").Do).Items
@@ -117,7 +117,7 @@ func TestAMovedInstanceKeepsItsIDAndOriginalStart(t *testing.T) {
 }
 
 func TestADeletedInstanceStaysDeletedWhenItsSeriesIsRenamed(t *testing.T) {
-	f := newEventFixture(t, newSeries("series", "RRULE:FREQ=WEEKLY;COUNT=2"))
+	f := newEventFixture(t, newSeries("RRULE:FREQ=WEEKLY;COUNT=2"))
 	require.NoError(t, f.events.Delete("primary", "series_20270208T100000Z").Do())
 
 	do(t, f.events.Patch("primary", "series", &calendar.Event{Summary: "Renamed"}).Do)
@@ -126,7 +126,7 @@ func TestADeletedInstanceStaysDeletedWhenItsSeriesIsRenamed(t *testing.T) {
 }
 
 func TestRetimingASeriesCancelsItsOldInstanceIDs(t *testing.T) {
-	f := newEventFixture(t, newSeries("series", "RRULE:FREQ=WEEKLY;COUNT=1"))
+	f := newEventFixture(t, newSeries("RRULE:FREQ=WEEKLY;COUNT=1"))
 	token := do(t, f.listInstances().Do).NextSyncToken
 	do(t, f.events.Patch("primary", "series", &calendar.Event{Start: &calendar.EventDateTime{DateTime: "2027-02-08T09:00:00Z"}}).Do)
 

@@ -149,7 +149,7 @@ func TestAMoveAnswersCancelledWhileTheDestinationHasTheEvent(t *testing.T) {
 }
 
 func TestAnInstanceCannotMove(t *testing.T) {
-	f := newEventFixture(t, newSeries("series", "RRULE:FREQ=WEEKLY;COUNT=2"))
+	f := newEventFixture(t, newSeries("RRULE:FREQ=WEEKLY;COUNT=2"))
 
 	assert.Equal(t, "400 cannotChangeOrganizerOfInstance", getRefusal(t, f.events.Move("primary", "series_20270208T100000Z", "other").Do))
 }

@@ -66,8 +66,9 @@ func newEvent(id string) *calendar.Event {
 	}
 }
 
-func newSeries(id, rule string) *calendar.Event {
-	event := newEvent(id)
+// newSeries returns a recurring event with the id "series".
+func newSeries(rule string) *calendar.Event {
+	event := newEvent("series")
 	event.Recurrence = []string{rule}
 	return event
 }
