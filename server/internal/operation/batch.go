@@ -88,7 +88,7 @@ func (b *batch) run(ctx context.Context, operation openapi.Operation) (openapi.O
 func (b *batch) runOnce(ctx context.Context, operation openapi.Operation) (openapi.OperationResult, error) {
 	source, err := google.ParseSource(b.connection.AccountID, operation.SourceID)
 	if err != nil {
-		return buildRejectedResult(openapi.RejectionReasonSourceNotFound), nil //nolint:nilerr // The rejection reports it.
+		return buildRejectedResult(openapi.RejectionReasonSourceNotFound), nil
 	}
 	items := b.openCollection(source)
 	if record := b.records[operation.ID]; record.Status != "" {

@@ -1,0 +1,196 @@
+package itemsync_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"google.golang.org/api/calendar/v3"
+
+	"daybraid/server/dev/fakegoogle"
+	"daybraid/server/dev/testaccount"
+	"daybraid/server/internal/openapi"
+)
+
+func buildWeeklySeries() *calendar.Event {
+	series := testaccount.BuildEvent("series1", "Design check", "2027-02-08")
+	series.Recurrence = []string{"RRULE:FREQ=WEEKLY;COUNT=3"}
+	return series
+}
+
+func patchEvent(t *testing.T, account *testaccount.Account, eventID string, patch *calendar.Event) {
+	t.Helper()
+	_, err := account.Remote.Calendar.Events.Patch(testaccount.Email, eventID, patch).Do()
+	require.NoError(t, err)
+}
+
+func createWithTokenRejection(t *testing.T) *testaccount.Account {
+	t.Helper()
+	entry := &calendar.CalendarListEntry{Id: fixturesID, AccessRole: "reader"}
+	return testaccount.Create(t, fakegoogle.User{Calendars: []fakegoogle.Calendar{{Entry: entry, RejectsSyncTokens: true}}})
+}
+
+func TestTheFirstPageHoldsOnlyTheDaysAroundToday(t *testing.T) {
+	account := testaccount.CreateWithEvents(t,
+		testaccount.BuildEvent("event1", "Today", "2027-02-08"), testaccount.BuildEvent("event2", "Later", "2027-04-01"))
+
+	page := account.ReadPage(primary, "")
+
+	require.Len(t, page.Events, 1)
+	assert.Equal(t, "Today", page.Events[0].Title)
+	assert.True(t, page.HasMore)
+}
+
+func TestAFullListingCoversTheWindow(t *testing.T) {
+	account := testaccount.CreateWithEvents(t,
+		testaccount.BuildEvent("event1", "90 days back", "2026-11-10"),
+		testaccount.BuildEvent("event2", "60 days back", "2026-12-10"),
+		testaccount.BuildEvent("event3", "365 days ahead", "2028-02-08"),
+		testaccount.BuildEvent("event4", "400 days ahead", "2028-03-14"))
+
+	assert.Equal(t, []string{"event2", "event3"}, listIDs(account.PullSource(primary, "").Events))
+}
+
+func TestAFullListingContinuesPastEmptyPages(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
+	account.Configure(fakegoogle.Settings{PageSize: 1, EmptyPages: true})
+
+	assert.Len(t, account.PullSource(primary, "").Events, 3)
+}
+
+func TestARejectedPageTokenRestartsTheListing(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
+	account.Configure(fakegoogle.Settings{PageSize: 1})
+	firstPage := account.ReadPage(primary, account.ReadPage(primary, "").SyncToken)
+	account.AddFault(fakegoogle.Fault{Status: 410})
+
+	assert.Len(t, account.PullSource(primary, firstPage.SyncToken).Events, 3)
+}
+
+func TestAnAllDayEventKeepsItsPlainDates(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, &calendar.Event{
+		Id: "event1", Start: &calendar.EventDateTime{Date: "2027-02-06"}, End: &calendar.EventDateTime{Date: "2027-02-07"},
+	})
+
+	actual := account.PullSource(primary, "").Events["event1"].Time
+
+	assert.Equal(t, openapi.EventTime{AllDay: true, Start: "2027-02-06", End: "2027-02-07"}, actual)
+}
+
+func TestAWorkingLocationIsDropped(t *testing.T) {
+	entry := testaccount.BuildEvent("event1", "Annex", "2027-02-08")
+	entry.EventType = "workingLocation"
+
+	assert.Empty(t, testaccount.CreateWithEvents(t, entry).PullSource(primary, "").Events)
+}
+
+func TestADeclinedInvitationArrivesWithItsReplyAndCallLink(t *testing.T) {
+	invitation := testaccount.BuildEvent("event1", "Sales demo", "2027-02-08")
+	invitation.Organizer = &calendar.EventOrganizer{Email: "tomas@example.com"}
+	invitation.Attendees = []*calendar.EventAttendee{{Email: testaccount.Email, ResponseStatus: "declined"}}
+	invitation.HangoutLink = "https://meet.google.com/abc-defg-hij"
+
+	actual := testaccount.CreateWithEvents(t, invitation).PullSource(primary, "").Events["event1"]
+
+	assert.Equal(t, openapi.ReplyDeclined, actual.Reply)
+	assert.Equal(t, openapi.ReadOnlyReasonNotOrganizer, actual.ReadOnlyReason)
+	assert.Equal(t, "https://meet.google.com/abc-defg-hij", actual.ConferenceURL)
+}
+
+func TestAnIncrementReturnsAnEventThatMovedOutOfTheWindow(t *testing.T) {
+	account := testaccount.CreateWithEvents(t,
+		testaccount.BuildEvent("event1", "Moved", "2027-02-08"), testaccount.BuildEvent("event2", "Unchanged", "2027-02-08"))
+	token := account.PullSource(primary, "").Token
+	patchEvent(t, account, "event1", testaccount.BuildEvent("", "", "2031-01-01"))
+
+	assert.Equal(t, []string{"event1"}, listIDs(account.PullSource(primary, token).Events))
+}
+
+func TestMovingOneOccurrenceIsAnIncrement(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
+	token := account.PullSource(primary, "").Token
+	patchEvent(t, account, "series1_20270208T100000Z", testaccount.BuildEvent("", "", "2027-02-09"))
+
+	pull := account.PullSource(primary, token)
+
+	assert.False(t, pull.IsFull)
+	assert.Equal(t, []string{"series1_20270208T100000Z"}, listIDs(pull.Events))
+}
+
+func TestDeletingOneOccurrenceIsAnIncrement(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
+	token := account.PullSource(primary, "").Token
+	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "series1_20270208T100000Z").Do())
+
+	pull := account.PullSource(primary, token)
+
+	assert.False(t, pull.IsFull)
+	assert.Equal(t, []string{"series1_20270208T100000Z"}, pull.DeletedRemoteIDs)
+}
+
+func TestDeletingASeriesListsTheWindowAgain(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
+	token := account.PullSource(primary, "").Token
+	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "series1").Do())
+
+	pull := account.PullSource(primary, token)
+
+	assert.True(t, pull.IsFull)
+	assert.Empty(t, pull.Events)
+}
+
+func TestASeriesChangeIsDetectedAcrossPages(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
+	token := account.PullSource(primary, "").Token
+	patchEvent(t, account, "series1", &calendar.Event{Summary: "Design review"})
+	account.Configure(fakegoogle.Settings{PageSize: 1})
+
+	assert.True(t, account.PullSource(primary, token).IsFull)
+}
+
+func TestTheWindowIsListedAgainAfterAWeek(t *testing.T) {
+	account := testaccount.CreateWithEvents(t)
+	token := account.PullSource(primary, "").Token
+
+	for today, expected := range map[string]bool{"2027-02-07": false, "2027-02-15": false, "2027-02-16": true} {
+		account.Today = today
+
+		assert.Equal(t, expected, account.PullSource(primary, token).IsFull, today)
+	}
+}
+
+func TestARejectedSyncTokenCausesAFullSync(t *testing.T) {
+	for _, status := range []int{http.StatusGone, http.StatusBadRequest} {
+		account := testaccount.CreateWithEvents(t)
+		token := account.PullSource(primary, "").Token
+		account.AddFault(fakegoogle.Fault{Status: status})
+
+		assert.True(t, account.PullSource(primary, token).IsFull, status)
+	}
+}
+
+func TestACalendarThatRejectsFreshTokensIsNotListedOnEverySync(t *testing.T) {
+	account := createWithTokenRejection(t)
+	resync := account.PullSource(fixtures, account.PullSource(fixtures, "").Token)
+
+	assert.False(t, account.PullSource(fixtures, resync.Token).IsFull)
+}
+
+func TestACalendarThatRejectsFreshTokensIsListedAfterHalfAnHour(t *testing.T) {
+	account := createWithTokenRejection(t)
+	resync := account.PullSource(fixtures, account.PullSource(fixtures, "").Token)
+	account.ClockOffset = 30 * time.Minute
+
+	assert.True(t, account.PullSource(fixtures, resync.Token).IsFull)
+}
+
+func TestAWritableCalendarWithoutSyncTokensStillReportsChanges(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, testaccount.BuildEvent("event1", "Standup", "2027-02-08"))
+	account.Configure(fakegoogle.Settings{OmitSyncTokens: true})
+	token := account.PullSource(primary, "").Token
+	patchEvent(t, account, "event1", &calendar.Event{Summary: "Renamed"})
+
+	assert.Equal(t, "Renamed", account.PullSource(primary, token).Events["event1"].Title)
+}

@@ -1,0 +1,96 @@
+package itemsync_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"google.golang.org/api/tasks/v1"
+
+	"daybraid/server/dev/fakegoogle"
+	"daybraid/server/dev/testaccount"
+)
+
+func TestTheFirstPageHoldsTodaysTaskOfALongList(t *testing.T) {
+	account := testaccount.CreateWithTasks(t,
+		&tasks.Task{Id: "undated1"}, &tasks.Task{Id: "today", Due: "2027-02-08T00:00:00.000Z"}, &tasks.Task{Id: "undated2"})
+	account.Configure(fakegoogle.Settings{PageSize: 1})
+
+	page := account.ReadPage(inbox, "")
+
+	require.Len(t, page.Tasks, 2)
+	assert.Equal(t, "2027-02-08", page.Tasks[1].Due)
+}
+
+func TestAFullListingIncludesHiddenAndAssignedTasks(t *testing.T) {
+	account := testaccount.CreateWithTasks(t,
+		&tasks.Task{Id: "hidden", Status: "completed", Hidden: true},
+		&tasks.Task{Id: "assigned", AssignmentInfo: &tasks.AssignmentInfo{SurfaceType: "DOCUMENT"}})
+
+	pull := account.PullSource(inbox, "")
+
+	assert.True(t, pull.Tasks["hidden"].Completed)
+	assert.True(t, pull.Tasks["assigned"].IsAssigned)
+}
+
+func TestAnIncrementReportsARemoteCompletionAndDeletion(t *testing.T) {
+	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "receipts"}, &tasks.Task{Id: "drill"})
+	token := account.PullSource(inbox, "").Token
+	_, err := account.Remote.Tasks.Tasks.Patch(testaccount.TaskListID, "receipts", &tasks.Task{Status: "completed"}).Do()
+	require.NoError(t, err)
+	require.NoError(t, account.Remote.Tasks.Tasks.Delete(testaccount.TaskListID, "drill").Do())
+
+	pull := account.PullSource(inbox, token)
+
+	assert.True(t, pull.Tasks["receipts"].Completed)
+	assert.Equal(t, []string{"drill"}, pull.DeletedRemoteIDs)
+}
+
+func TestAnIncrementSetsEveryShowFlag(t *testing.T) {
+	account := testaccount.CreateWithTasks(t)
+	token := account.PullSource(inbox, "").Token
+	account.ClearRequests()
+
+	account.ReadPage(inbox, token)
+
+	query := account.GetOnlyRequest(http.MethodGet).Query
+	for _, flag := range []string{"showCompleted", "showHidden", "showDeleted", "showAssigned"} {
+		assert.Equal(t, "true", query.Get(flag), flag)
+	}
+}
+
+func TestUpdatedMinFollowsGooglesClockWithAnOverlap(t *testing.T) {
+	account := testaccount.CreateWithTasks(t)
+	account.ClockOffset = time.Hour
+	token := account.PullSource(inbox, "").Token
+	account.ClearRequests()
+
+	account.ReadPage(inbox, token)
+
+	updatedMin, err := time.Parse(time.RFC3339, account.GetOnlyRequest(http.MethodGet).Query.Get("updatedMin"))
+	require.NoError(t, err)
+	assert.WithinRange(t, updatedMin, time.Now().Add(-2*time.Minute), time.Now().Add(-30*time.Second))
+}
+
+func TestATaskListIsReconciledAfterSixHours(t *testing.T) {
+	account := testaccount.CreateWithTasks(t)
+	token := account.PullSource(inbox, "").Token
+
+	for offset, expected := range map[time.Duration]bool{5 * time.Hour: false, 6 * time.Hour: true} {
+		account.ClockOffset = offset
+
+		assert.Equal(t, expected, account.PullSource(inbox, token).IsFull, offset)
+	}
+}
+
+func TestTheTagLineBecomesGroupAndPriority(t *testing.T) {
+	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1", Notes: "before\n[grp:" + groupID + " p:2]\nafter"})
+
+	task := account.PullSource(inbox, "").Tasks["task1"]
+
+	assert.Equal(t, "before\nafter", task.Notes)
+	assert.Equal(t, groupID, task.GroupID)
+	assert.Equal(t, 2, task.Priority)
+}

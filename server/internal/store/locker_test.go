@@ -1,0 +1,64 @@
+package store_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"daybraid/server/dev/testdatabase"
+	"daybraid/server/internal/store"
+)
+
+func lockKeys(t *testing.T, locker *store.Locker, keys ...string) []string {
+	t.Helper()
+	lockedKeys, err := locker.TryLock(t.Context(), keys)
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, locker.Unlock(t.Context(), lockedKeys)) })
+	return lockedKeys
+}
+
+func TestLockerSkipsAKeyThatItAlreadyHolds(t *testing.T) {
+	locker := testdatabase.OpenStore(t).NewLocker()
+	lockKeys(t, locker, "a")
+
+	assert.Equal(t, []string{"b"}, lockKeys(t, locker, "a", "b"))
+}
+
+func TestLockerSkipsAKeyThatAnotherReplicaHolds(t *testing.T) {
+	database := testdatabase.OpenStore(t)
+	lockKeys(t, database.NewLocker(), "a")
+
+	assert.Equal(t, []string{"b"}, lockKeys(t, database.NewLocker(), "a", "b"))
+}
+
+func TestLockerHoldsMoreLocksThanThePoolHasConnections(t *testing.T) {
+	database := testdatabase.OpenStore(t)
+	locker := database.NewLocker()
+	for letter := 'a'; letter <= 'z'; letter++ {
+		lockKeys(t, locker, string(letter))
+	}
+
+	assert.NoError(t, database.Ping(t.Context()))
+}
+
+func TestLockEndsWithItsHoldersConnection(t *testing.T) {
+	databaseURL := testdatabase.CreateDatabase(t)
+	database, err := store.Open(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, database.Close()) })
+	_, err = database.NewLocker().TryLock(t.Context(), []string{"a"})
+	require.NoError(t, err)
+	connection, err := pgx.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	defer func() { assert.NoError(t, connection.Close(t.Context())) }()
+
+	_, err = connection.Exec(t.Context(), `SELECT pg_terminate_backend(pid, $1) FROM pg_locks
+		WHERE locktype = 'advisory' AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
+		(5 * time.Second).Milliseconds())
+	require.NoError(t, err)
+
+	assert.Equal(t, []string{"a"}, lockKeys(t, database.NewLocker(), "a"))
+}
