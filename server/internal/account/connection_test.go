@@ -14,10 +14,10 @@ import (
 	"daybraid/server/internal/openapi"
 )
 
-// listRefreshTokens returns the refresh token of each refresh that Google received for email.
-func listRefreshTokens(t *testing.T, api *testserver.Server, email string) []string {
+// listRefreshTokens returns the refresh token of each refresh that Google received for workEmail.
+func listRefreshTokens(t *testing.T, api *testserver.Server) []string {
 	t.Helper()
-	requests, err := api.Google.ListRequests(email)
+	requests, err := api.Google.ListRequests(workEmail)
 	require.NoError(t, err)
 	var refreshTokens []string
 	for _, request := range requests {
@@ -36,7 +36,7 @@ func TestAccessTokenIsReusedAcrossSyncs(t *testing.T) {
 	require.Equal(t, http.StatusOK, client.Sync(accountID).Status)
 	require.Equal(t, http.StatusOK, client.Sync(accountID).Status)
 
-	assert.Empty(t, listRefreshTokens(t, api, workEmail))
+	assert.Empty(t, listRefreshTokens(t, api))
 }
 
 func TestConcurrentRequestsWithAnExpiredAccessTokenShareOneRefresh(t *testing.T) {
@@ -48,7 +48,7 @@ func TestConcurrentRequestsWithAnExpiredAccessTokenShareOneRefresh(t *testing.T)
 	actual := testserver.Decode[openapi.SyncResponse](client.Sync(accountID))
 
 	assert.Len(t, actual.Sources, 2)
-	assert.Len(t, listRefreshTokens(t, api, workEmail), 1)
+	assert.Len(t, listRefreshTokens(t, api), 1)
 }
 
 func TestWriteIsRepeatedWithItsBodyAfterARefresh(t *testing.T) {
@@ -99,7 +99,7 @@ func TestRefusedRefreshTokenIsNotSentAgain(t *testing.T) {
 
 	client.Sync(accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
 
-	assert.Empty(t, listRefreshTokens(t, api, workEmail))
+	assert.Empty(t, listRefreshTokens(t, api))
 }
 
 func TestReconnectRestoresOnlyThePhoneThatReconnected(t *testing.T) {
@@ -133,7 +133,7 @@ func TestRefreshTokenIsStoredEncrypted(t *testing.T) {
 	client, accountID := api.SignIn(workEmail)
 	require.NoError(t, api.Google.ExpireAccessTokens(workEmail))
 	client.Sync(accountID)
-	refreshTokens := listRefreshTokens(t, api, workEmail)
+	refreshTokens := listRefreshTokens(t, api)
 	require.NotEmpty(t, refreshTokens)
 
 	var stored []byte

@@ -12,6 +12,8 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+
+	"daybraid/server/internal/google"
 )
 
 const minSecretByteCount = 32
@@ -33,8 +35,8 @@ type Config struct {
 
 	GoogleClientID     string `env:"GOOGLE_CLIENT_ID"`
 	GoogleClientSecret string `env:"GOOGLE_CLIENT_SECRET"`
-	// GoogleMaxConcurrentRequests applies to each account.
-	GoogleMaxConcurrentRequests int `env:"GOOGLE_MAX_CONCURRENT_REQUESTS" envDefault:"10"`
+	// GoogleMaxConcurrentRequests applies to each account, and defaults as in package google.
+	GoogleMaxConcurrentRequests int `env:"GOOGLE_MAX_CONCURRENT_REQUESTS"`
 
 	AIBaseURL string `env:"AI_BASE_URL"`
 	AIModel   string `env:"AI_MODEL"`
@@ -56,7 +58,7 @@ func Load(environment map[string]string) (Config, error) {
 
 // Parse applies defaults and converts types, without the checks that production requires.
 func Parse(environment map[string]string) (Config, error) {
-	var config Config
+	config := Config{GoogleMaxConcurrentRequests: google.DefaultMaxConcurrentRequests}
 	err := env.ParseWithOptions(&config, env.Options{Environment: environment})
 	aggregate, ok := errors.AsType[env.AggregateError](err)
 	if !ok {
