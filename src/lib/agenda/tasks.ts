@@ -3,7 +3,7 @@ import type { Item, PlainDate, Task } from '@/lib/model';
 
 import { type Entry, filterByAccount, isTask, toEntries } from './entries';
 
-const CARRY_OVER_DAY_COUNT = 7;
+export const CARRY_OVER_DAY_COUNT = 7;
 
 /** The open tasks that neither today nor a later day lists, each in priority order. */
 export type Backlog = { carriedOver: Task[]; olderOverdue: Task[]; undated: Task[] };

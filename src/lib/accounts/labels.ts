@@ -1,0 +1,30 @@
+import type { Account } from '@/lib/model';
+
+export const MAX_ACCOUNT_COUNT = 5;
+const MAX_LABEL_LENGTH = 40;
+
+function isLabelTaken(label: string, accounts: readonly Account[]): boolean {
+  return accounts.some((account) => account.label.toLowerCase() === label.toLowerCase());
+}
+
+export function getDefaultLabel(
+  { email, hasHostedDomain }: { email: string; hasHostedDomain: boolean },
+  accounts: readonly Account[],
+): string {
+  const label = hasHostedDomain ? 'Work' : 'Personal';
+  return isLabelTaken(label, accounts) ? email : label;
+}
+
+/** Returns the text to show at the label field, or null. `ownId` is the account being renamed. */
+export function getAccountLabelError(
+  label: string,
+  accounts: readonly Account[],
+  ownId: string,
+): string | null {
+  const trimmedLabel = label.trim();
+  if (trimmedLabel === '') return 'Enter a label';
+  if (Array.from(trimmedLabel).length > MAX_LABEL_LENGTH)
+    return `Use ${MAX_LABEL_LENGTH} characters or fewer`;
+  const otherAccounts = accounts.filter((account) => account.id !== ownId);
+  return isLabelTaken(trimmedLabel, otherAccounts) ? 'Another account has this label' : null;
+}

@@ -1,0 +1,5 @@
+import type { components } from './schema';
+
+export type Schemas = components['schemas'];
+
+export type RemoteItem = Schemas['RemoteEvent'] | Schemas['RemoteTask'];

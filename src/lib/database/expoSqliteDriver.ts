@@ -1,0 +1,32 @@
+import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createOrm } from './database';
+import type { SqlDriver } from './driver';
+import migrations from './migrations/migrations';
+
+/** Opens and migrates the phone's database. Only async calls are used, which never block the UI. */
+export async function openExpoSqliteDriver(): Promise<SqlDriver> {
+  const connection = await openDatabaseAsync('daybraid.db');
+  // secure_delete overwrites deleted rows, so that signing out leaves no content in the file.
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
+
+  const driver: SqlDriver = {
+    async execute(sql, parameters) {
+      const statement = await connection.prepareAsync(sql);
+      try {
+        const result =
+          await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
+        return await result.getAllAsync();
+      } finally {
+        // Finalizing a failed statement fails too, with a message that would hide the cause.
+        await statement.finalizeAsync().catch(() => undefined);
+      }
+    },
+  };
+
+  // The migrator is typed for Drizzle's synchronous driver, but works on any SQLite dialect.
+  await migrate(createOrm(driver) as unknown as ExpoSQLiteDatabase, migrations);
+  return driver;
+}

@@ -1,0 +1,35 @@
+import type { Group } from '@/lib/model';
+
+export const MAX_GROUP_NAME_LENGTH = 40;
+
+function isNameTaken(name: string, takenNames: readonly string[]): boolean {
+  return takenNames.some((taken) => taken.toLowerCase() === name.toLowerCase());
+}
+
+/** Returns the text to show at the name field, or null. `ownId` is the group being renamed. */
+export function getGroupNameError(
+  name: string,
+  groups: readonly Group[],
+  ownId?: string,
+): string | null {
+  const trimmedName = name.trim();
+  if (trimmedName === '') return 'Enter a name';
+  if (Array.from(trimmedName).length > MAX_GROUP_NAME_LENGTH) {
+    return `Use ${MAX_GROUP_NAME_LENGTH} characters or fewer`;
+  }
+  const otherNames = groups.filter((group) => group.id !== ownId).map((group) => group.name);
+  return isNameTaken(trimmedName, otherNames) ? 'You already have a group with this name' : null;
+}
+
+/** Returns `name`, with the lowest free number appended when it is taken. */
+export function createUniqueName(name: string, takenNames: readonly string[]): string {
+  let candidate = name;
+  for (let number = 2; isNameTaken(candidate, takenNames); number += 1) {
+    const suffix = ` ${number}`;
+    candidate =
+      Array.from(name)
+        .slice(0, MAX_GROUP_NAME_LENGTH - suffix.length)
+        .join('') + suffix;
+  }
+  return candidate;
+}

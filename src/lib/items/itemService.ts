@@ -1,0 +1,137 @@
+import { deleteOpenDraft, findOpenDraft } from '@/lib/database/draftRepository';
+import * as queries from '@/lib/database/itemQueries';
+import { findItemState, setFocus } from '@/lib/database/itemRepository';
+import { updateSettings } from '@/lib/database/settingsRepository';
+import { listSources } from '@/lib/database/sourceRepository';
+import type {
+  CalendarEvent,
+  DateRange,
+  EventTime,
+  Item,
+  PlainDate,
+  Task,
+  TimedEventTime,
+} from '@/lib/model';
+import type { PlannerContext } from '@/lib/planner/context';
+import { ValidationError } from '@/lib/planner/ValidationError';
+
+import { invertChanges } from './changes';
+import type { CommitEdit, Editor } from './editor';
+import { selectTimeBlockCalendar } from './targetSources';
+import type { ItemChanges, NewItem, Undo } from './types';
+
+/**
+ * Google completes a parent's subtasks with it and ignores reopening one while the parent is
+ * completed. Returns the tasks whose completion changes with `task`, the parent first.
+ */
+async function listAffectedTasks(editor: Editor, task: Task, completed: boolean): Promise<Task[]> {
+  if (completed) return [task, ...(await queries.listOpenSubtasks(editor.transaction, task))];
+  const parent = await queries.findParentTask(editor.transaction, task);
+  return parent?.completed ? [parent, task] : [task];
+}
+
+export function createItemService(context: PlannerContext, commitEdit: CommitEdit) {
+  const { database, clock, createId } = context;
+
+  function create({ id = createId(), sourceId, kind, ...fields }: NewItem): Promise<string> {
+    return commitEdit(async ({ transaction, createItem }) => {
+      if (await findItemState(transaction, id)) return id;
+      const changes = Object.fromEntries(
+        Object.entries(fields).filter(([, value]) => value !== undefined),
+      );
+      await createItem({ id, sourceId, kind }, changes);
+      await updateSettings(
+        transaction,
+        kind === 'event' ? { lastCalendarId: sourceId } : { lastTaskListId: sourceId },
+      );
+      if ((await findOpenDraft(transaction))?.id === id) await deleteOpenDraft(transaction);
+      return id;
+    });
+  }
+
+  async function updateWithUndo(bases: readonly Item[], changes: ItemChanges): Promise<Undo> {
+    await commitEdit(async ({ updateItem }) => {
+      for (const base of bases) await updateItem(base, changes);
+    });
+    return () =>
+      commitEdit(async ({ updateCurrentItem }) => {
+        for (const base of bases) await updateCurrentItem(base.id, invertChanges(base, changes));
+      });
+  }
+
+  async function setCompleted(task: Task, completed: boolean): Promise<Undo> {
+    if (task.completed === completed) return async () => undefined;
+    const tasks = await commitEdit(async (editor) => {
+      const affected = await listAffectedTasks(editor, task, completed);
+      for (const base of affected) await editor.updateItem(base, { completed }, affected[0]?.id);
+      return affected;
+    });
+    return () =>
+      commitEdit(async ({ updateCurrentItem }) => {
+        for (const { id } of tasks)
+          await updateCurrentItem(id, { completed: !completed }, tasks[0]?.id);
+      });
+  }
+
+  async function createTimeBlocks(
+    blocks: readonly { task: Task; time: TimedEventTime }[],
+  ): Promise<Undo> {
+    const blockIds = await commitEdit(async ({ transaction, createItem }) => {
+      const sources = await listSources(transaction);
+      const ids: string[] = [];
+      for (const { task, time } of blocks) {
+        const calendar = selectTimeBlockCalendar(sources, task.accountId);
+        if (!calendar) {
+          throw new ValidationError(
+            `The account of “${task.title}” has no visible calendar. Turn one on in Settings.`,
+          );
+        }
+        const id = createId();
+        await createItem(
+          { id, sourceId: calendar.id, kind: 'event' },
+          { title: task.title, time },
+          task.id,
+        );
+        ids.push(id);
+      }
+      return ids;
+    });
+    return () =>
+      commitEdit(async ({ transaction, deleteItem }) => {
+        for (const id of blockIds) {
+          const block = await queries.findItem(transaction, id);
+          if (block) await deleteItem(block);
+        }
+      });
+  }
+
+  return {
+    create,
+    /** `base` is the item as it was when its form opened. */
+    update: (base: Item, changes: ItemChanges) =>
+      commitEdit(({ updateItem }) => updateItem(base, changes)),
+    delete: (item: Item) => commitEdit(({ deleteItem }) => deleteItem(item)),
+    setCompleted,
+    setGroup: (items: readonly Item[], groupId: string | null) =>
+      updateWithUndo(items, { groupId }),
+    moveTasks: (tasks: readonly Task[], due: PlainDate | null) => updateWithUndo(tasks, { due }),
+    moveEvent: (event: CalendarEvent, time: EventTime) => updateWithUndo([event], { time }),
+    setFocus: (itemId: string | null, date: PlainDate) =>
+      database.write((transaction) => setFocus(transaction, itemId, date)),
+    createTimeBlocks,
+
+    get: (id: string) => database.read((reader) => queries.findItem(reader, id)),
+    listInRange: (range: DateRange, timeZone: string) =>
+      database.read((reader) => queries.listItemsInRange(reader, range, timeZone)),
+    listCarriedOver: (today: PlainDate) =>
+      database.read((reader) => queries.listCarriedOverTasks(reader, today)),
+    listOlderOverdue: (today: PlainDate, accountId?: string | null) =>
+      database.read((reader) => queries.listOlderOverdueTasks(reader, today, accountId)),
+    listUndated: (accountId?: string | null) =>
+      database.read((reader) => queries.listUndatedTasks(reader, accountId)),
+    countBacklog: (today: PlainDate, accountId?: string | null) =>
+      database.read((reader) => queries.countBacklog(reader, today, accountId)),
+    search: (query: queries.SearchQuery) =>
+      database.read((reader) => queries.searchItems(reader, query, clock.getNow())),
+  };
+}

@@ -1,0 +1,99 @@
+import type { Schemas } from '@/lib/api/types';
+import type { Transaction } from '@/lib/database/database';
+import { listItemStatesByRemoteId, listUnlistedItemStates } from '@/lib/database/itemRepository';
+import { findSourceRow, listSourceRows, updateSource } from '@/lib/database/sourceRepository';
+import { toPlainDate } from '@/lib/date';
+import type { PlannerContext } from '@/lib/planner/context';
+
+import { reportFailedEdits } from './failedEdits';
+import { removeRemotelyDeleted, storeRemoteItems } from './remoteChanges';
+import { storeSourceList } from './sourceList';
+
+const MAX_SOURCES_PER_REQUEST = 100;
+
+export type PullScope = { sourceIds: ReadonlySet<string>; includesAllSources: boolean };
+
+export type PullOutcome = {
+  /** The sources that need another request: they have more pages, or have not been asked yet. */
+  unfinishedSourceIds: string[];
+  pages: Schemas['SourcePage'][];
+  isSourceListIncomplete: boolean;
+};
+
+/** Stores a page and its token together. Returns false if the page no longer applies. */
+async function storePage(
+  { clock, createId }: PlannerContext,
+  transaction: Transaction,
+  page: Schemas['SourcePage'],
+  requestedToken: string | null,
+): Promise<boolean> {
+  const stored = await findSourceRow(transaction, page.sourceId);
+  if (!stored || stored.syncToken !== requestedToken) return false;
+
+  const progress = {
+    syncToken: page.syncToken || null,
+    listingNumber: stored.listingNumber + (page.startsFullSync ? 1 : 0),
+    listedRange: page.listedRange ?? stored.listedRange,
+    lastSyncedAt: page.hasMore ? stored.lastSyncedAt : clock.getNow(),
+  };
+  const source = { ...stored, ...progress };
+  await updateSource(transaction, source.id, progress);
+  await storeRemoteItems(transaction, source, [...page.events, ...page.tasks], createId);
+
+  const deleted = await listItemStatesByRemoteId(transaction, source.id, page.deletedRemoteIds);
+  await removeRemotelyDeleted(transaction, deleted);
+  if (page.endsFullSync) {
+    await removeRemotelyDeleted(transaction, await listUnlistedItemStates(transaction, source));
+  }
+  return true;
+}
+
+/** Requests and stores one page of each visible source in `scope`. Null if there is none. */
+export async function pullPages(
+  context: PlannerContext,
+  accountId: string,
+  { sourceIds, includesAllSources }: PullScope,
+): Promise<PullOutcome | null> {
+  const { database, api, clock } = context;
+  const knownSources = await database.read((reader) => listSourceRows(reader, accountId));
+  const selected = knownSources.filter(
+    (source) => source.visible && (includesAllSources || sourceIds.has(source.id)),
+  );
+  if (selected.length === 0 && !includesAllSources) return null;
+
+  const requested = selected.slice(0, MAX_SOURCES_PER_REQUEST);
+  const cursors = requested.map(({ id, syncToken }) => ({ id, syncToken: syncToken ?? undefined }));
+  const response = await api.syncAccount({
+    accountId,
+    today: toPlainDate(clock.getNow(), clock.getTimezone()),
+    // Without `sources`, the server lists them and syncs the visible ones in the same request.
+    sources: knownSources.length === 0 ? undefined : cursors,
+    includeSourceList: includesAllSources,
+  });
+
+  const { staleSourceIds, failedOperationIds } = await database.write((transaction) =>
+    storeSourceList(transaction, accountId, response),
+  );
+  await reportFailedEdits(context, failedOperationIds);
+
+  const unfinished = new Set(staleSourceIds);
+  selected.slice(MAX_SOURCES_PER_REQUEST).forEach((source) => unfinished.add(source.id));
+  // One transaction for each page lets the screens read, and draw, between pages.
+  for (const page of response.pages) {
+    const requestedToken =
+      requested.find((source) => source.id === page.sourceId)?.syncToken ?? null;
+    const isStored =
+      !page.error &&
+      (await database.write((transaction) =>
+        storePage(context, transaction, page, requestedToken),
+      ));
+    if (isStored && page.hasMore) unfinished.add(page.sourceId);
+    else if (isStored || page.error) unfinished.delete(page.sourceId);
+  }
+
+  return {
+    unfinishedSourceIds: [...unfinished],
+    pages: response.pages,
+    isSourceListIncomplete: includesAllSources && response.listedKinds.length === 0,
+  };
+}
