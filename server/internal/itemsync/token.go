@@ -12,11 +12,10 @@ import (
 	"daybraid/server/internal/remoteitem"
 )
 
+// syncPhase is empty on a first sync, which starts with a preview of the days around today.
 type syncPhase string
 
 const (
-	// phasePreview is the phase of a source without a token: the days around today come first.
-	phasePreview syncPhase = ""
 	// phaseFull lists every item, from the first page unless PageToken is set.
 	phaseFull syncPhase = "full"
 	// phaseIncrement lists what changed.

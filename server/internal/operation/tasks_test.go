@@ -129,3 +129,19 @@ func TestReopeningASubtaskWaitsForItsParentInTheSameRequest(t *testing.T) {
 
 	assert.Equal(t, openapi.OperationStatusRetry, results[0].Status)
 }
+
+func TestDeletingATaskRemovesItFromGoogle(t *testing.T) {
+	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
+
+	account.Apply(openapi.Operation{Type: "delete", SourceID: inbox, RemoteID: "task1"})
+
+	assert.Equal(t, []string{"task1"}, account.PullSource(inbox, "").DeletedRemoteIDs)
+}
+
+func TestAnImpossibleDueDateIsRejected(t *testing.T) {
+	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
+
+	result := account.Apply(buildUpdate(inbox, "task1", openapi.ItemFields{Due: nullable.NewNullableWithValue("2027-02-30")}))
+
+	assert.Equal(t, openapi.RejectionReasonInvalid, result.Reason)
+}
