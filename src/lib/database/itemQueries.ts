@@ -135,18 +135,18 @@ export async function listItemsInRange(
   );
 
   // Each alternative is a range of one index, so the cost follows the size of the result.
-  const isInRange = or(
-    and(eq(items.isLong, false), between(items.endAt, earliestEnd, latestShortEnd), touchesRange),
-    and(eq(items.isLong, true), gte(items.endAt, earliestEnd), touchesRange),
+  const isCandidate = or(
+    and(eq(items.isLong, false), between(items.endAt, earliestEnd, latestShortEnd)),
+    and(eq(items.isLong, true), gte(items.endAt, earliestEnd)),
     and(
       isTask,
       inArray(items.isCompleted, [false, true]),
       between(items.startAt, utc.start, utc.end - 1),
     ),
     between(items.completedAt, local.start, local.end - 1),
-    and(between(items.focusDate, range.startDate, addDays(range.endDate, -1)), isTask),
+    between(items.focusDate, range.startDate, addDays(range.endDate, -1)),
   );
-  const found = await selectItems(reader, and(isPresent, isInRange));
+  const found = await selectItems(reader, and(isPresent, isCandidate, or(isTask, touchesRange)));
   return {
     range,
     events: found.filter((item) => item.kind === 'event'),
