@@ -41,8 +41,9 @@ export function CardSegment({
   className = '',
   ...props
 }: CardSegmentProps): ReactElement {
-  const topClasses = `${isFirst ? 'rounded-t-card' : ''} ${isFirst || hasDivider ? 'border-t' : ''}`;
-  const bottomClasses = isLast ? 'rounded-b-card border-b' : '';
+  // Padding replaces an absent border: FlashList ignores a height change of one point.
+  const topClasses = `${isFirst ? 'rounded-t-card' : ''} ${isFirst || hasDivider ? 'border-t' : 'pt-px'}`;
+  const bottomClasses = isLast ? 'rounded-b-card border-b' : 'pb-px';
   return (
     <View
       className={`overflow-hidden border-x border-border bg-card ${topClasses} ${bottomClasses} ${className}`}

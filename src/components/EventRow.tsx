@@ -107,7 +107,7 @@ export const EventRow = memo(function EventRow({
             {entry.hasOverlap && <Chip label="Clash" tone="danger" />}
             {showsDate && <EventDates time={event.time} />}
             {timeNote !== null && (
-              <Text variant="detail" color="muted">
+              <Text variant="detail" color="muted" weight="medium">
                 {timeNote}
               </Text>
             )}

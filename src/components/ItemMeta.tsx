@@ -34,7 +34,7 @@ export function ItemMeta({
   );
 
   return (
-    <View className="min-h-5 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+    <View className="min-h-5 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
       {accounts.map((account) => (
         <AccountLabel
           key={account.id}

@@ -21,7 +21,7 @@ export function SectionHeader({
   const spacingClasses = variant === 'section' ? 'mt-2 min-h-11' : 'pb-2.5 pt-5';
   return (
     <View
-      className={`flex-row flex-wrap items-center justify-between gap-x-3 px-0.5 ${spacingClasses}`}
+      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 px-0.5 ${spacingClasses}`}
     >
       <Text role="heading" variant={variant} className="shrink">
         {title}

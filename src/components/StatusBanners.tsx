@@ -10,10 +10,19 @@ import { showToast } from '@/lib/toast';
 import { Banner } from './Banner';
 import { useConnectAccount } from './useConnectAccount';
 
+type StatusBannersProps = {
+  /** Limits the account banners to this account. */
+  accountId?: string;
+  className?: string;
+};
+
 /** The offline, signed-out and failed-sync banners. Renders nothing while all is well. */
-export function StatusBanners({ className = '' }: { className?: string }): ReactElement | null {
+export function StatusBanners({
+  accountId,
+  className = '',
+}: StatusBannersProps): ReactElement | null {
   const planner = usePlanner();
-  const { data: accounts = [] } = useAccounts();
+  const accounts = useAccounts().data?.filter(({ id }) => !accountId || id === accountId) ?? [];
   const isOffline = useSyncStatus((status) => status.isOffline);
   const failures = useSyncStatus((status) => status.failures);
   const { connectAccount } = useConnectAccount((message) => showToast({ message }));

@@ -1,7 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { FieldError } from './FieldError';
+import { Icon } from './Icon';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
@@ -9,7 +11,9 @@ type TextFieldProps = InputProps & {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
-  /** Shown at the end of the label's line. */
+  /** Shown before the input. */
+  icon?: LucideIcon;
+  /** Shown at the end of the label's line, or of the input's when the label is hidden. */
   labelAccessory?: ReactNode;
   /** Shown under the input, inside the border. */
   footer?: ReactNode;
@@ -21,6 +25,7 @@ type TextFieldProps = InputProps & {
 export function TextField({
   label,
   isLabelHidden = false,
+  icon,
   labelAccessory,
   footer,
   error,
@@ -41,7 +46,7 @@ export function TextField({
   return (
     <View className="gap-1.5">
       <View
-        className={`rounded-card border px-4 py-1.5 ${getBorderClasses()} ${inputProps.editable === false ? 'bg-fill' : 'bg-card'}`}
+        className={`rounded-card border ${icon ? 'px-3.5 py-[3px]' : 'px-4 py-1.5'} ${getBorderClasses()} ${inputProps.editable === false ? 'bg-fill' : 'bg-card'}`}
       >
         {!isLabelHidden && (
           <View className="flex-row items-center justify-between gap-2 pt-2.5">
@@ -49,19 +54,29 @@ export function TextField({
             {labelAccessory}
           </View>
         )}
-        <Input
-          aria-label={label}
-          className={`min-h-11 py-2 ${className}`}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          {...inputProps}
-        />
+        <View className="flex-row items-start gap-3">
+          {icon && (
+            <View className="h-11 justify-center">
+              <Icon icon={icon} color="muted" />
+            </View>
+          )}
+          <Input
+            aria-label={label}
+            className={`min-h-11 flex-1 ${inputProps.variant === 'subtitle' ? 'py-1.5' : 'py-[11px]'} ${className}`}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            {...inputProps}
+          />
+          {isLabelHidden && labelAccessory ? (
+            <View className="min-h-11 justify-center">{labelAccessory}</View>
+          ) : null}
+        </View>
         {footer ? <View className="pb-2">{footer}</View> : null}
       </View>
       <FieldError message={error} className="px-4" />

@@ -11,7 +11,7 @@ const MAX_FONT_SCALE = 1.4;
 /** Returns the width of a time's text, which is the same in every row so that titles align. */
 export function useTimeColumnWidth(): number {
   const { fontScale } = useWindowDimensions();
-  return (useLocale().uses24HourClock ? 46 : 64) * Math.min(fontScale, MAX_FONT_SCALE);
+  return (useLocale().uses24HourClock ? 46 : 66) * Math.min(fontScale, MAX_FONT_SCALE);
 }
 
 type TimeColumnProps = {

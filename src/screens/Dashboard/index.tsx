@@ -13,8 +13,8 @@ import { useServices } from '@/lib/services';
 import { useTheme } from '@/lib/theme';
 
 import { DateHeader } from './components/DateHeader';
-import { DayToolbar } from './components/DayToolbar';
 import { DayStatusView } from './components/DayStatusView';
+import { DayToolbar } from './components/DayToolbar';
 import { FirstSyncBanners } from './components/FirstSyncBanners';
 import { RowCell, RowsContext } from './components/RowCell';
 import { RowView } from './components/RowView';

@@ -1,6 +1,6 @@
-import { Redirect } from 'expo-router';
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
@@ -27,7 +27,10 @@ export function WelcomeScreen(): ReactElement {
   const isAwaitingFirstPage = useIsAwaitingFirstPage();
 
   // The Dashboard shows the rest of the first sync, and its failure.
-  if (newAccounts.length > 0 && !isConnecting && !isAwaitingFirstPage) return <Redirect href="/" />;
+  const isReady = newAccounts.length > 0 && !isConnecting && !isAwaitingFirstPage;
+  useEffect(() => {
+    if (isReady) router.dismissTo('/');
+  }, [isReady]);
 
   const footer =
     newAccounts.length > 0 ? (

@@ -2,21 +2,19 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useWeekStart } from '@/components/useWeekStart';
 import { useToday } from '@/lib/clock';
 import { addDays } from '@/lib/date';
 import type { PlainDate } from '@/lib/model';
 import { useServices } from '@/lib/services';
-
-/** Below this width, in points of unscaled text, "Wednesday" needs the smaller title. */
-const LARGE_TITLE_MIN_WIDTH = 360;
 
 type DateHeaderProps = { date: PlainDate; onSelect: (date: PlainDate) => void };
 
@@ -28,7 +26,7 @@ export const DateHeader = memo(function DateHeader({
   const formatter = useDateFormatter();
   const today = useToday();
   const weekStart = useWeekStart();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   async function pickDate(): Promise<void> {
     const pickedDate = await dateTimePicker.pickDate({
@@ -47,11 +45,7 @@ export const DateHeader = memo(function DateHeader({
         onPress={() => void pickDate()}
         className="flex-1 active:opacity-60"
       >
-        <Text
-          variant={width / fontScale < LARGE_TITLE_MIN_WIDTH ? 'subtitle' : 'title'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text variant={isNarrow ? 'subtitle' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
           {formatter.formatWeekday(date)}
         </Text>
         <View className="flex-row items-center gap-1">

@@ -5,20 +5,23 @@ import { View } from 'react-native';
 
 import { AccountFilter } from '@/components/AccountFilter';
 import { Button } from '@/components/Button';
+import { useIsNarrow } from '@/components/useIsNarrow';
 
 import type { DashboardContent } from '../rows';
 
 /** The account filter, and "Plan my day" while today has tasks to plan. */
 export function DayToolbar({ content }: { content: DashboardContent }): ReactElement {
   const { agenda, today, carriedOver } = content;
+  const isNarrow = useIsNarrow();
   const canPlan = agenda.date === today && agenda.openTasks.length + carriedOver.length > 0;
   return (
-    <View className="-mb-1.5 mt-1 flex-row flex-wrap items-center justify-between gap-x-2">
-      <AccountFilter className="max-w-full" />
+    <View className="-mb-1.5 mt-1 flex-row items-center gap-x-2">
+      <AccountFilter className="shrink" />
       {canPlan && (
         <Button
           label="Plan my day"
-          icon={CalendarClock}
+          icon={isNarrow ? undefined : CalendarClock}
+          className="ml-auto"
           variant="tinted"
           size="small"
           onPress={() => router.push('/plan')}

@@ -3,17 +3,18 @@ import Folder from 'lucide-react-native/icons/folder';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import type { PlainDate } from '@/lib/model';
 
 const ENTERING = FadeIn.duration(150);
-/** Below this width, in points of unscaled text, a full weekday does not fit beside the buttons. */
+/** Below this width a full weekday does not fit beside the buttons. */
 const FULL_WEEKDAY_MIN_WIDTH = 385;
 
 /** Shows `collapsedDate` in place of the logo once the large date has scrolled away. */
@@ -23,9 +24,7 @@ export const TopBar = memo(function TopBar({
   collapsedDate: PlainDate | null;
 }): ReactElement {
   const { formatMediumDate, formatShortDate } = useDateFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const formatDate =
-    width / fontScale < FULL_WEEKDAY_MIN_WIDTH ? formatShortDate : formatMediumDate;
+  const formatDate = useIsNarrow(FULL_WEEKDAY_MIN_WIDTH) ? formatShortDate : formatMediumDate;
 
   return (
     <View className="flex-row items-center gap-1 px-4 pb-2 pt-1">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { WORKLOAD_LEVELS, WorkloadChip } from '@/components/WorkloadChip';
 import type { DayAgenda } from '@/lib/agenda';
 import { formatCount, formatHours } from '@/lib/text';
@@ -21,6 +22,7 @@ type WorkloadCardProps = { agenda: DayAgenda; status: DayStatus };
 
 export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElement | null {
   const { workload, openTasks } = agenda;
+  const isNarrow = useIsNarrow();
   if (status === 'error' || status === 'notDownloaded') return null;
   if (status === 'loading' || (status === 'syncing' && workload.totalHours === 0)) {
     return (
@@ -35,10 +37,11 @@ export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElemen
   const freeHours = FULL_BAR_HOURS - workload.totalHours;
   return (
     <Card accessible className="gap-2.5 px-4 py-3.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
-        <Text color="muted" className="shrink">
+      <View className="flex-row items-center gap-2">
+        <Text color="muted" className="min-w-[45%] flex-1">
           <Text weight="semibold">{describeEvents(agenda)}</Text>
-          {` · ${openTasks.length > 0 ? formatCount(openTasks.length, 'open task') : 'no open tasks'}`}
+          {isNarrow ? '\n' : ' · '}
+          {openTasks.length > 0 ? formatCount(openTasks.length, 'open task') : 'no open tasks'}
         </Text>
         <WorkloadChip workload={workload} showsHours />
       </View>

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+/** True when the screen is narrower than `minWidth`. Larger text counts as a narrower screen. */
+export function useIsNarrow(minWidth = 360): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < minWidth;
+}
