@@ -1,0 +1,1 @@
+export { DraftReviewScreen as default } from '@/screens/ItemForm';

@@ -1,0 +1,3 @@
+export * from './guests';
+export * from './permissions';
+export * from './times';

@@ -1,0 +1,92 @@
+import * as z from 'zod/mini';
+
+import type { PlainDate, Priority } from '@/lib/model';
+
+import { type Schedule, toEventTime } from './schedule';
+
+const MAX_TITLE_LENGTH = 200;
+// Google's limits.
+const MAX_LOCATION_LENGTH = 1024;
+const MAX_NOTES_LENGTH = 8192;
+
+const fieldsSchema = z.object({
+  kind: z.enum(['event', 'task']),
+  title: z.string(),
+  schedule: z.custom<Schedule>(),
+  due: z.custom<PlainDate | null>(),
+  location: z.string(),
+  notes: z.string(),
+  /** The target calendar and the target list. */
+  sourceIds: z.object({ event: z.nullable(z.string()), task: z.nullable(z.string()) }),
+  groupId: z.nullable(z.string()),
+  priority: z.custom<Priority>(),
+});
+
+/** Holds the fields of both kinds, so that switching `kind` loses none. */
+export type ItemFormValues = z.infer<typeof fieldsSchema>;
+
+type FieldErrors = Partial<Record<keyof ItemFormValues, string>>;
+
+type SchemaOptions = {
+  timeZone: string;
+  /** The values of the item being edited. */
+  savedValues?: ItemFormValues;
+};
+
+export function hasFieldChanged(
+  field: keyof ItemFormValues,
+  values: ItemFormValues,
+  savedValues: ItemFormValues,
+): boolean {
+  return JSON.stringify(values[field]) !== JSON.stringify(savedValues[field]);
+}
+
+/** Counts code points, as the server does, so that an emoji is one character. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  const excessCount = countCharacters(text) - maxLength;
+  return excessCount > 0
+    ? `Use ${maxLength} characters or fewer (${excessCount} too many)`
+    : undefined;
+}
+
+function getScheduleError(schedule: Schedule, timeZone: string): string | undefined {
+  if (!schedule.start) return 'Choose when it starts';
+  if (!schedule.end) return 'Choose when it ends';
+  return toEventTime(schedule, timeZone) ? undefined : 'End must be after start';
+}
+
+function getFieldErrors(values: ItemFormValues, timeZone: string): FieldErrors {
+  const { kind, sourceIds } = values;
+  const title = values.title.trim();
+  const isEvent = kind === 'event';
+  return {
+    title: title === '' ? 'Enter a title' : getLengthError(title, MAX_TITLE_LENGTH),
+    schedule: isEvent ? getScheduleError(values.schedule, timeZone) : undefined,
+    location: isEvent ? getLengthError(values.location, MAX_LOCATION_LENGTH) : undefined,
+    notes: getLengthError(values.notes, MAX_NOTES_LENGTH),
+    sourceIds: sourceIds[kind]
+      ? undefined
+      : `Choose a ${isEvent ? 'calendar' : 'list'}. Hidden ones can be turned on in Settings.`,
+  };
+}
+
+/** Google allows more than the form does, so a field that an edit leaves as it is always passes. */
+export function createItemFormSchema({
+  timeZone,
+  savedValues,
+}: SchemaOptions): typeof fieldsSchema {
+  return fieldsSchema.check(
+    z.superRefine((values, context) => {
+      for (const [name, message] of Object.entries(getFieldErrors(values, timeZone))) {
+        const field = name as keyof ItemFormValues;
+        if (message && (!savedValues || hasFieldChanged(field, values, savedValues))) {
+          context.addIssue({ code: 'custom', path: [field], message });
+        }
+      }
+    }),
+  );
+}

@@ -1,0 +1,83 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import type { ComponentProps, ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { TextField } from '@/components/TextField';
+import type { ItemFormValues } from '@/lib/itemForm';
+
+import { MissingChip } from './MissingChip';
+
+type FlagProps = {
+  /** Whether the AI left the field empty. */
+  isFlagged?: boolean;
+};
+
+type FormTextFieldProps = ComponentProps<typeof TextField> &
+  FlagProps & { name: 'title' | 'location' | 'notes' };
+
+function FormTextField({ name, isFlagged = false, ...props }: FormTextFieldProps): ReactElement {
+  const { field, fieldState } = useController<ItemFormValues, typeof name>({ name });
+  const isEmpty = field.value === '';
+  // An empty field is not an error until the user has been in it.
+  const isPristine = isEmpty && !fieldState.isTouched && !fieldState.isDirty;
+  const isMissing = isFlagged && isEmpty;
+  return (
+    <TextField
+      multiline
+      scrollEnabled={false}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={isPristine ? undefined : fieldState.error?.message}
+      isHighlighted={isMissing}
+      labelAccessory={isMissing ? <MissingChip /> : undefined}
+      {...props}
+    />
+  );
+}
+
+export function TitleField({
+  isFlagged,
+  shouldFocus,
+}: FlagProps & { shouldFocus: boolean }): ReactElement {
+  return (
+    <FormTextField
+      name="title"
+      label="Title"
+      placeholder="What’s planned?"
+      variant="subtitle"
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      autoFocus={shouldFocus}
+      isFlagged={isFlagged}
+    />
+  );
+}
+
+export function NotesField({ isFlagged }: FlagProps): ReactElement {
+  return (
+    <FormTextField
+      name="notes"
+      label="Notes"
+      placeholder="Notes"
+      icon={TextAlignStart}
+      isLabelHidden
+      isFlagged={isFlagged}
+    />
+  );
+}
+
+export function LocationField(): ReactElement {
+  return (
+    <FormTextField
+      name="location"
+      label="Location"
+      placeholder="Location"
+      icon={MapPin}
+      isLabelHidden
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+    />
+  );
+}

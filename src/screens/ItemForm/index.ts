@@ -1,0 +1,3 @@
+export { DraftReviewScreen } from './DraftReviewScreen';
+export { EditItemScreen } from './EditItemScreen';
+export { NewItemScreen } from './NewItemScreen';
