@@ -44,6 +44,8 @@ type options struct {
 	RelaxRateLimits bool `env:"RELAX_RATE_LIMITS"`
 	// TemporaryDatabase uses a new database on DATABASE_URL's server, and drops it on exit.
 	TemporaryDatabase bool `env:"TEMPORARY_DATABASE"`
+	// DropDatabase drops DATABASE_URL's database on exit, for a temporary one that replicas share.
+	DropDatabase bool `env:"DROP_DATABASE_ON_EXIT"`
 }
 
 func main() {
@@ -111,7 +113,7 @@ func serveAPI(ctx context.Context, options options, googleURL *url.URL) (err err
 	if err := localdatabase.CreateIfMissing(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
-	if options.TemporaryDatabase {
+	if options.TemporaryDatabase || options.DropDatabase {
 		defer func() { err = errors.Join(err, localdatabase.Drop(context.WithoutCancel(ctx), settings.DatabaseURL)) }()
 	}
 	apiServer, err := server.New(ctx, settings, devserver.NewDependencies(slog.Default(), googleURL, options.PublicHost))
