@@ -577,7 +577,7 @@ components:
     ImportEvent:
       type: object
       additionalProperties: false
-      required: [uid, title, notes, location, time, isFree, recurrence]
+      required: [uid, title, notes, location, time, isFree, isPrivate, recurrence]
       properties:
         uid: { type: string, minLength: 1, maxLength: 1024 }
         title: { type: string }
@@ -585,6 +585,7 @@ components:
         location: { type: string }
         time: { $ref: '#/components/schemas/EventTime' }
         isFree: { type: boolean }
+        isPrivate: { type: boolean, description: Its details are hidden from people who share the calendar. }
         recurrence: { type: array, description: 'RRULE, RDATE and EXDATE lines.', items: { type: string } }
     ImportPreview:
       type: object

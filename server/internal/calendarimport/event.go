@@ -24,6 +24,7 @@ type fileEvent struct {
 	notes       string
 	location    string
 	isFree      bool
+	isPrivate   bool
 	start       dateTime
 	end         time.Time
 	recurrence  []string
@@ -60,6 +61,7 @@ func readEvent(component *ics.VEvent, zones *zoneResolver) (*fileEvent, error) {
 		notes:       readNotes(component),
 		location:    getValue(component, ics.ComponentPropertyLocation),
 		isFree:      getValue(component, ics.ComponentPropertyTransp) == "TRANSPARENT",
+		isPrivate:   hasPrivateClass(component),
 		isCancelled: getValue(component, ics.ComponentPropertyStatus) == "CANCELLED",
 	}
 	if !utf8.ValidString(event.title + event.notes + event.location) {
@@ -90,6 +92,12 @@ func readEvent(component *ics.VEvent, zones *zoneResolver) (*fileEvent, error) {
 		event.start.Time = event.start.In(zones.userLocation)
 	}
 	return event, nil
+}
+
+// hasPrivateClass is also true for an unknown CLASS, which RFC 5545 says to treat as PRIVATE.
+func hasPrivateClass(component *ics.VEvent) bool {
+	class := getValue(component, ics.ComponentPropertyClass)
+	return class != "" && !strings.EqualFold(class, string(ics.ClassificationPublic))
 }
 
 // readNotes appends the event's URL, for which Google has no field that its apps show.
@@ -151,6 +159,7 @@ func (e *fileEvent) toImportEvent() openapi.ImportEvent {
 		Notes:      e.notes,
 		Location:   e.location,
 		IsFree:     e.isFree,
+		IsPrivate:  e.isPrivate,
 		Time:       eventTime,
 		Recurrence: append([]string{}, e.recurrence...),
 	}

@@ -171,5 +171,8 @@ func toRemoteEvent(event openapi.ImportEvent) (*calendar.Event, bool) {
 	if event.IsFree {
 		remoteEvent.Transparency = "transparent"
 	}
+	if event.IsPrivate {
+		remoteEvent.Visibility = "private"
+	}
 	return remoteEvent, true
 }

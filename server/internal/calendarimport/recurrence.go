@@ -100,6 +100,7 @@ func detachOccurrences(events []*fileEvent) {
 		if series, ok := seriesByUID[event.uid]; ok {
 			series.recurrence = append(series.recurrence,
 				formatOccurrenceLine(ics.ComponentPropertyExdate, *event.originalStart, series.start))
+			event.isPrivate = event.isPrivate || series.isPrivate
 			// Outlook writes only the texts that differ from the series.
 			if event.title == "" {
 				event.title = series.title
