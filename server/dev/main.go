@@ -6,8 +6,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
-	"math"
 	"net"
 	"net/http"
 	"net/url"
@@ -21,10 +19,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"daybraid/server/dev/demodata"
-	"daybraid/server/dev/devserver"
 	"daybraid/server/dev/fakegoogle"
-	"daybraid/server/dev/localdatabase"
-	"daybraid/server/internal/server"
 )
 
 const readHeaderTimeout = 10 * time.Second
@@ -32,6 +27,8 @@ const readHeaderTimeout = 10 * time.Second
 type options struct {
 	APIPort        string `env:"API_PORT" envDefault:"8080"`
 	FakeGooglePort string `env:"FAKE_GOOGLE_PORT" envDefault:"8090"`
+	// ReplicaPort adds a second replica, which shares only PostgreSQL and Redis with the first.
+	ReplicaPort string `env:"REPLICA_PORT"`
 	// ListenHost defaults to every interface, so that a phone on the LAN can connect.
 	ListenHost string `env:"LISTEN_HOST"`
 	// PublicHost defaults to the host that each request came in on.
@@ -42,6 +39,8 @@ type options struct {
 	FakeGoogleOnly  bool `env:"FAKE_GOOGLE_ONLY"`
 	DemoData        bool `env:"DEMO_DATA" envDefault:"true"`
 	RelaxRateLimits bool `env:"RELAX_RATE_LIMITS"`
+	// PrintMail writes mail to the console when SMTP_HOST is unset.
+	PrintMail bool `env:"PRINT_MAIL" envDefault:"true"`
 	// TemporaryDatabase uses a new database on DATABASE_URL's server, and drops it on exit.
 	TemporaryDatabase bool `env:"TEMPORARY_DATABASE"`
 	// DropDatabase drops DATABASE_URL's database on exit, for a temporary one that replicas share.
@@ -85,43 +84,6 @@ func run() error {
 		servers.Go(func() error { return serveAPI(ctx, options, googleURL) })
 	}
 	return servers.Wait()
-}
-
-func serveAPI(ctx context.Context, options options, googleURL *url.URL) (err error) {
-	settings, err := devserver.ParseSettings(env.ToMap(os.Environ()))
-	if err != nil {
-		return err
-	}
-	settings.DatabaseURL = localdatabase.GetURL()
-	if options.TemporaryDatabase {
-		if settings.DatabaseURL, err = localdatabase.NewTemporaryURL(); err != nil {
-			return err
-		}
-	}
-	if options.RelaxRateLimits {
-		settings.SignInRequestsPerMinute = math.MaxInt32
-		settings.SessionRequestsPerMinute = math.MaxInt32
-		settings.DraftsPerMinute = math.MaxInt32
-		settings.UploadsPerMinute = math.MaxInt32
-	}
-	slog.SetLogLoggerLevel(settings.LogLevel)
-
-	listener, err := listen(ctx, options.ListenHost, options.APIPort, "API_PORT")
-	if err != nil {
-		return err
-	}
-	if err := localdatabase.CreateIfMissing(ctx, settings.DatabaseURL); err != nil {
-		return err
-	}
-	if options.TemporaryDatabase || options.DropDatabase {
-		defer func() { err = errors.Join(err, localdatabase.Drop(context.WithoutCancel(ctx), settings.DatabaseURL)) }()
-	}
-	apiServer, err := server.New(ctx, settings, devserver.NewDependencies(slog.Default(), googleURL, options.PublicHost))
-	if err != nil {
-		return err
-	}
-	slog.Info("listening", "api", "http://"+getDialAddress(listener), "fake_google", googleURL.String())
-	return apiServer.Serve(ctx, listener)
 }
 
 func serveFakeGoogle(ctx context.Context, listener net.Listener, google *fakegoogle.Server) error {

@@ -18,6 +18,9 @@ import (
 
 	"daybraid/server/internal/account"
 	"daybraid/server/internal/config"
+	"daybraid/server/internal/live"
+	"daybraid/server/internal/logging"
+	"daybraid/server/internal/mail"
 	"daybraid/server/internal/server"
 )
 
@@ -36,8 +39,8 @@ func run() error {
 	if err != nil {
 		return fmt.Errorf("invalid settings:\n%w", err)
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
-	slog.SetDefault(logger)
+	logger := logging.NewLogger(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	logging.SetDefault(logger)
 
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", fmt.Sprintf(":%d", settings.Port))
 	if err != nil {
@@ -53,6 +56,8 @@ func run() error {
 		GoogleTransport:    server.NewPooledTransport(),
 		GetConsentURLs:     func(string) account.ConsentURLs { return consentURLs },
 		IsReturnURLAllowed: account.IsAppURL,
+		SendMail:           mail.NewSMTPSender(settings.GetSMTPConfig()),
+		SocketTimeouts:     live.DefaultTimeouts,
 	})
 	if err != nil {
 		return err

@@ -20,6 +20,7 @@ import (
 	"daybraid/server/internal/account"
 	"daybraid/server/internal/api"
 	"daybraid/server/internal/config"
+	"daybraid/server/internal/live"
 	"daybraid/server/internal/server"
 )
 
@@ -65,6 +66,7 @@ func NewDependencies(logger *slog.Logger, googleURL *url.URL, publicHost string)
 		IsReturnURLAllowed: func(returnURL *url.URL) bool {
 			return account.IsAppURL(returnURL) || isLocalPreviewURL(returnURL, publicHost)
 		},
+		SocketTimeouts: live.DefaultTimeouts,
 		Middleware: []fiber.Handler{cors.New(cors.Config{
 			ExposeHeaders: strings.Join([]string{api.HeaderSessionToken, fiber.HeaderRetryAfter}, ","),
 			MaxAge:        preflightMaxAgeSeconds,

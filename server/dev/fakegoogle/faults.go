@@ -22,6 +22,8 @@ type Settings struct {
 	OmitSyncTokens bool `json:"omitSyncTokens"`
 	// Quotas enforces Calendar's limits per minute and the daily limit of Tasks.
 	Quotas bool `json:"quotas"`
+	// IDTokenIssuer replaces the iss claim of the user's ID tokens.
+	IDTokenIssuer string `json:"idTokenIssuer"`
 }
 
 // Fault replaces the response to a user's matching requests.

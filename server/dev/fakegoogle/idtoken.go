@@ -1,6 +1,7 @@
 package fakegoogle
 
 import (
+	"cmp"
 	"crypto/rand"
 	"crypto/rsa"
 	"crypto/sha256"
@@ -34,7 +35,7 @@ func (u *user) signIDToken(scopes []string, nonce string) (string, error) {
 	// The subject derives from the email, so that it is the same after a restart.
 	digest := sha256.Sum256([]byte(u.email))
 	claims := jwt.MapClaims{
-		"iss": "https://accounts.google.com",
+		"iss": cmp.Or(u.settings.IDTokenIssuer, "https://accounts.google.com"),
 		"aud": ClientID,
 		"azp": ClientID,
 		"sub": new(big.Int).SetBytes(digest[:9]).String(),

@@ -52,6 +52,15 @@ func Drop(ctx context.Context, databaseURL string) error {
 	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
 }
 
+// Execute runs statement in the database that databaseURL names.
+func Execute(ctx context.Context, databaseURL, statement string) error {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return fmt.Errorf("DATABASE_URL is invalid: %w", err)
+	}
+	return execute(ctx, config, statement)
+}
+
 // NewTemporaryURL returns the URL of a uniquely named database on GetURL's server.
 func NewTemporaryURL() (string, error) {
 	databaseURL, err := url.Parse(GetURL())
@@ -74,6 +83,10 @@ func executeOnServer(ctx context.Context, databaseURL, statementFormat string) e
 	}
 	statement := fmt.Sprintf(statementFormat, pgx.Identifier{config.Database}.Sanitize())
 	config.Database = MaintenanceDatabase
+	return execute(ctx, config, statement)
+}
+
+func execute(ctx context.Context, config *pgx.ConnConfig, statement string) error {
 	connection, err := connect(ctx, config)
 	if err != nil {
 		return err

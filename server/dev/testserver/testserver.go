@@ -1,4 +1,5 @@
-// Package testserver runs the real server for a test, on a new database and a new fake Google.
+// Package testserver runs the real server for a test, on a new database, Redis namespace and
+// fake Google. Redis is the one at REDIS_URL, or a miniredis.
 package testserver
 
 import (
@@ -19,7 +20,9 @@ import (
 
 	"daybraid/server/dev/devserver"
 	"daybraid/server/dev/fakegoogle"
+	"daybraid/server/dev/localredis"
 	"daybraid/server/dev/testdatabase"
+	"daybraid/server/internal/logging"
 	"daybraid/server/internal/server"
 )
 
@@ -29,17 +32,24 @@ type Options struct {
 	Environment map[string]string
 	// EditDependencies may replace what the server is handed.
 	EditDependencies func(*server.Dependencies)
+	// UsesRedisProxy routes the server's connections to Redis through Server.RedisProxy.
+	UsesRedisProxy bool
 }
 
 // Server is a running API. It stops when its test ends.
 type Server struct {
 	URL    string
 	Google *fakegoogle.Server
+	// RedisProxy is set by Options.UsesRedisProxy.
+	RedisProxy *Proxy
+	// Logger writes to GetLogs.
+	Logger *slog.Logger
 	// Stop shuts the server down and waits for it.
 	Stop func()
 
 	t           *testing.T
 	databaseURL string
+	redis       localredis.Redis
 	googleURL   *url.URL
 	logs        logBuffer
 	clockOffset atomic.Int64
@@ -60,36 +70,54 @@ func StartWithOptions(t *testing.T, options Options) *Server {
 	googleURL, err := url.Parse(googleServer.URL)
 	require.NoError(t, err)
 
-	s := &Server{Google: google, t: t, databaseURL: testdatabase.CreateDatabase(t), googleURL: googleURL}
+	databaseURL := testdatabase.CreateDatabase(t)
+	redis, err := localredis.Open(databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, redis.Close()) })
+
+	s := &Server{Google: google, t: t, databaseURL: databaseURL, redis: redis, googleURL: googleURL}
 	s.serve(options)
 	return s
 }
 
-// StartReplica runs another server on the same database and fake Google.
+// StartReplica runs another server on the same database, Redis and fake Google.
 func (s *Server) StartReplica(options Options) *Server {
 	s.t.Helper()
-	replica := &Server{Google: s.Google, t: s.t, databaseURL: s.databaseURL, googleURL: s.googleURL}
+	replica := &Server{Google: s.Google, t: s.t, databaseURL: s.databaseURL, redis: s.redis, googleURL: s.googleURL}
 	replica.serve(options)
 	return replica
 }
 
 func (s *Server) serve(options Options) {
-	// The fake Google answers 404 here, so a test that sets no AI service contacts none.
-	environment := map[string]string{"DATABASE_URL": s.databaseURL, "AI_BASE_URL": s.googleURL.String()}
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(s.t, err)
+	s.URL = "http://" + listener.Addr().String()
+
+	environment := map[string]string{
+		"DATABASE_URL":    s.databaseURL,
+		"REDIS_URL":       s.redis.URL,
+		"REDIS_NAMESPACE": s.redis.Namespace,
+		"PUBLIC_URL":      s.URL,
+		// The fake Google answers 404 here, so a test that sets no AI service contacts none.
+		"AI_BASE_URL": s.googleURL.String(),
+		// With push, jobs add requests to the fake Google's log at any moment.
+		"GOOGLE_PUSH_ENABLED": "false",
+	}
+	if options.UsesRedisProxy {
+		s.RedisProxy, environment["REDIS_URL"] = startProxy(s.t, s.redis.URL)
+	}
 	maps.Copy(environment, options.Environment)
 	settings, err := devserver.ParseSettings(environment)
 	require.NoError(s.t, err)
 
-	dependencies := devserver.NewDependencies(slog.New(slog.NewJSONHandler(&s.logs, nil)), s.googleURL, "")
+	s.Logger = logging.NewLogger(slog.NewJSONHandler(&s.logs, nil))
+	dependencies := devserver.NewDependencies(s.Logger, s.googleURL, "")
 	dependencies.Now = func() time.Time { return time.Now().Add(time.Duration(s.clockOffset.Load())) }
 	if options.EditDependencies != nil {
 		options.EditDependencies(&dependencies)
 	}
 	apiServer, err := server.New(s.t.Context(), settings, dependencies)
 	require.NoError(s.t, err)
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(s.t, err)
-	s.URL = "http://" + listener.Addr().String()
 
 	ctx, cancel := context.WithCancel(s.t.Context())
 	serveErr := make(chan error, 1)
@@ -106,7 +134,7 @@ func (s *Server) AdvanceClock(duration time.Duration) {
 	s.clockOffset.Add(int64(duration))
 }
 
-// GetLogs returns the request log so far, as JSON lines.
+// GetLogs returns the log so far, as JSON lines.
 func (s *Server) GetLogs() string {
 	s.logs.mutex.Lock()
 	defer s.logs.mutex.Unlock()

@@ -47,6 +47,9 @@ func (s *Service) refreshAccessToken(ctx context.Context, row store.SessionAccou
 		if err := s.store.MarkNeedsReauth(ctx, row); err != nil {
 			return "", fmt.Errorf("mark account as needing reauthorization: %w", err)
 		}
+		for _, listener := range s.reauthListeners {
+			listener(ctx, row.AccountID)
+		}
 		return "", errNeedsReauth
 	}
 	if err != nil {

@@ -56,6 +56,8 @@ type Service struct {
 	// Both are keyed by the encrypted refresh token, which is unique to a row and changes on reconnect.
 	accessTokens *lru.Cache[string, *oauth2.Token]
 	refreshes    singleflight.Group
+
+	reauthListeners []func(ctx context.Context, accountID string)
 }
 
 // NewService returns a Service. It does not contact Google.
@@ -80,6 +82,11 @@ func NewService(ctx context.Context, config Config, database *store.Store, sessi
 		refreshTokenCipher: refreshTokenCipher,
 		accessTokens:       accessTokens,
 	}, nil
+}
+
+// OnNeedsReauth adds a listener for Google's refusal of a refresh token. Call it before serving.
+func (s *Service) OnNeedsReauth(listener func(ctx context.Context, accountID string)) {
+	s.reauthListeners = append(s.reauthListeners, listener)
 }
 
 // Disconnect deletes the session's refresh token for accountID. It revokes nothing in Google, where

@@ -79,6 +79,7 @@ func New(ctx context.Context, config Config, services Services) (*fiber.App, err
 			addRouteMiddleware(app, route, selectMiddleware(route, services, limiters))
 		}
 	}
+	addLiveRoutes(app, services, limiters)
 	openapi.RegisterHandlers(app, openapi.NewStrictHandler(handlers{services}, nil))
 	return app, nil
 }

@@ -3,6 +3,7 @@ package api
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"daybraid/server/internal/account"
 	"daybraid/server/internal/apierror"
@@ -10,10 +11,12 @@ import (
 	"daybraid/server/internal/draft"
 	"daybraid/server/internal/group"
 	"daybraid/server/internal/itemsync"
+	"daybraid/server/internal/live"
 	"daybraid/server/internal/openapi"
 	"daybraid/server/internal/operation"
 	"daybraid/server/internal/session"
 	"daybraid/server/internal/store"
+	"daybraid/server/internal/watch"
 )
 
 // Services are what the handlers call.
@@ -26,6 +29,8 @@ type Services struct {
 	Operations *operation.Service
 	Drafts     *draft.Service
 	Imports    *calendarimport.Service
+	Live       *live.Service
+	Watches    *watch.Service
 }
 
 // handlers implements openapi.StrictServerInterface. The generated code discards the response of a
@@ -61,11 +66,29 @@ func (h handlers) ConnectGoogleAccount(ctx context.Context, request openapi.Conn
 }
 
 func (h handlers) DisconnectAccount(ctx context.Context, request openapi.DisconnectAccountRequestObject) (openapi.DisconnectAccountResponseObject, error) {
-	return openapi.DisconnectAccount204Response{}, h.Accounts.Disconnect(ctx, getSession(ctx).ID, request.AccountID)
+	authorizations, err := h.Accounts.ListAuthorizations(ctx, getSession(ctx).ID)
+	if err != nil {
+		return nil, err
+	}
+	if err := h.Accounts.Disconnect(ctx, getSession(ctx).ID, request.AccountID); err != nil {
+		return nil, err
+	}
+	isOfOtherAccount := func(authorization account.Authorization) bool { return authorization.AccountID != request.AccountID }
+	h.Watches.StopUnusedChannels(ctx, slices.DeleteFunc(authorizations, isOfOtherAccount))
+	return openapi.DisconnectAccount204Response{}, nil
 }
 
 func (h handlers) SignOut(ctx context.Context, _ openapi.SignOutRequestObject) (openapi.SignOutResponseObject, error) {
-	return openapi.SignOut204Response{}, h.Sessions.Revoke(ctx, getSession(ctx).ID)
+	authorizations, err := h.Accounts.ListAuthorizations(ctx, getSession(ctx).ID)
+	if err != nil {
+		return nil, err
+	}
+	if err := h.Sessions.Revoke(ctx, getSession(ctx).ID); err != nil {
+		return nil, err
+	}
+	h.Live.NotifySignedOut(getSession(ctx).ID)
+	h.Watches.StopUnusedChannels(ctx, authorizations)
+	return openapi.SignOut204Response{}, nil
 }
 
 func (h handlers) SyncAccount(ctx context.Context, request openapi.SyncAccountRequestObject) (openapi.SyncAccountResponseObject, error) {
@@ -74,6 +97,7 @@ func (h handlers) SyncAccount(ctx context.Context, request openapi.SyncAccountRe
 		return nil, err
 	}
 	response, err := h.Items.Sync(ctx, connection, *request.Body)
+	h.Watches.WatchSyncedCalendars(ctx, connection, response.Pages)
 	return openapi.SyncAccount200JSONResponse(response), err
 }
 
@@ -92,6 +116,7 @@ func (h handlers) ApplyOperations(ctx context.Context, request openapi.ApplyOper
 		return nil, err
 	}
 	response, err := h.Operations.Apply(ctx, connection, *request.Body)
+	h.notifyOfOperations(ctx, *request.Body, response.Results)
 	return openapi.ApplyOperations200JSONResponse(response), err
 }
 
@@ -104,6 +129,7 @@ func (h handlers) SaveGroups(ctx context.Context, request openapi.SaveGroupsRequ
 	if err := h.Groups.SaveGroups(ctx, getSession(ctx).ID, request.Body.Groups); err != nil {
 		return nil, err
 	}
+	h.notifyOfGroups(ctx, request.Body.Groups)
 	groups, err := h.Groups.ListGroups(ctx, getSession(ctx).ID)
 	return openapi.SaveGroups200JSONResponse{GroupsJSONResponse: openapi.GroupsJSONResponse{Groups: groups}}, err
 }
@@ -129,6 +155,7 @@ func (h handlers) ImportEvents(ctx context.Context, request openapi.ImportEvents
 		return nil, err
 	}
 	response, err := h.Imports.Import(ctx, connection, *request.Body)
+	h.notifyOfImport(ctx, *request.Body, response.Results)
 	return openapi.ImportEvents200JSONResponse(response), err
 }
 

@@ -24,16 +24,17 @@ const (
 	ipv6SubscriberPrefixBits = 64
 )
 
-// RateLimits are counts per minute: SignIn for each client address, the others for each session.
+// RateLimits are counts per minute: SignIn and Sockets for each client address, the others for each session.
 type RateLimits struct {
 	SignIn  int
 	Session int
 	Drafts  int
 	Uploads int
+	Sockets int
 }
 
 type limiters struct {
-	signIn, session, drafts, uploads fiber.Handler
+	signIn, session, drafts, uploads, sockets fiber.Handler
 }
 
 // selectBodyLimit runs after the header is read, so an oversized body is refused unread.
@@ -58,6 +59,7 @@ func newLimiters(limits RateLimits, trustedProxies []netip.Prefix) limiters {
 		session: newLimiter(limits.Session, getSessionKey),
 		drafts:  newLimiter(limits.Drafts, getSessionKey),
 		uploads: newLimiter(limits.Uploads, getSessionKey),
+		sockets: newLimiter(limits.Sockets, getAddressKey),
 	}
 }
 

@@ -9,6 +9,8 @@ import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/recover"
 	"github.com/google/uuid"
+
+	"daybraid/server/internal/logging"
 )
 
 // newRequestLogger gives each request an id and logs one record for it. The record holds the route
@@ -18,11 +20,12 @@ func newRequestLogger(logger *slog.Logger) fiber.Handler {
 		startedAt := time.Now()
 		requestID := uuid.NewString()
 		c.Set(fiber.HeaderXRequestID, requestID)
+		c.SetUserContext(logging.WithAttributes(c.UserContext(), slog.String("request_id", requestID)))
 
 		handlerErr := c.Next()
 
 		var writeErr error
-		attributes := []any{"request_id", requestID, "method", c.Method(), "route", c.Route().Path}
+		attributes := []any{"method", c.Method(), "route", c.Route().Path}
 		if handlerErr != nil {
 			writeErr = writeError(c, handlerErr)
 			attributes = append(attributes, "error", describeError(handlerErr))
@@ -50,7 +53,7 @@ func newPanicRecovery(logger *slog.Logger) fiber.Handler {
 	return recover.New(recover.Config{
 		EnableStackTrace: true,
 		StackTraceHandler: func(c *fiber.Ctx, _ any) {
-			logger.Error("panic", "request_id", c.GetRespHeader(fiber.HeaderXRequestID), "stack", string(debug.Stack()))
+			logger.ErrorContext(c.UserContext(), "panic", "stack", string(debug.Stack()))
 		},
 	})
 }

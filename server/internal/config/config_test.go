@@ -15,6 +15,7 @@ const sessionSecret = "c2Vzc2lvbiBzZWNyZXQgZm9yIGEgY29uZmlnIHRlc3Qu"
 func newEnvironment() map[string]string {
 	return map[string]string{
 		"DATABASE_URL":         "postgres:///daybraid",
+		"REDIS_URL":            "redis://127.0.0.1:6379",
 		"PUBLIC_URL":           "https://api.example.com",
 		"SESSION_SECRET":       sessionSecret,
 		"ENCRYPTION_KEY":       "ZW5jcnlwdGlvbiBrZXkgZm9yIGEgY29uZmlnIHRlc3Qu",
@@ -61,6 +62,11 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		{"port out of range", "PORT", "70000"},
 		{"unknown level", "LOG_LEVEL", "verbose"},
 		{"host name as a range", "TRUSTED_PROXIES", "proxy"},
+		{"address without a scheme", "REDIS_URL", "127.0.0.1:6379"},
+		{"mail without a sender", "SMTP_HOST", "smtp.example.com"},
+		{"named port", "SMTP_PORT", "submission"},
+		{"unknown encryption", "SMTP_SECURITY", "ssl"},
+		{"user without a password", "SMTP_USERNAME", "daybraid"},
 		{"zero limit", "DRAFTS_PER_MINUTE", "0"},
 	}
 	for _, testCase := range cases {

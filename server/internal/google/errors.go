@@ -92,6 +92,12 @@ func IsMissing(err error) bool {
 	return kind == ErrorNotFound || kind == ErrorGone
 }
 
+// HasReason reports whether err is an answer from Google with the given reason.
+func HasReason(err error, reason string) bool {
+	googleError, ok := errors.AsType[*googleapi.Error](err)
+	return ok && getReason(googleError) == reason
+}
+
 // GetRetryAfterSeconds returns the delay in the response's Retry-After header, or 0.
 func GetRetryAfterSeconds(err error) int {
 	googleError, ok := errors.AsType[*googleapi.Error](err)

@@ -69,7 +69,7 @@ func (r *accountReader) isolateError(ctx context.Context, err error) (openapi.So
 		return "", err
 	}
 	slog.WarnContext(ctx, "read from Google failed",
-		"accountId", r.connection.AccountID, "error", google.DescribeError(err))
+		"account_id", r.connection.AccountID, "error", google.DescribeError(err))
 	switch kind {
 	case google.ErrorNotFound:
 		return openapi.SourceErrorNotFound, nil

@@ -80,7 +80,7 @@ func (b *batch) run(ctx context.Context, operation openapi.Operation) (openapi.O
 		return openapi.OperationResult{}, err
 	}
 	slog.WarnContext(ctx, "operation deferred",
-		"accountId", b.connection.AccountID, "operationId", operation.ID, "error", google.DescribeError(err))
+		"account_id", b.connection.AccountID, "operation_id", operation.ID, "error", google.DescribeError(err))
 	return buildRetryResult(google.GetRetryAfterSeconds(err)), nil
 }
 

@@ -6,24 +6,21 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 	"net"
 	"net/http"
 	"net/url"
+	"slices"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
 
 	"daybraid/server/internal/account"
 	"daybraid/server/internal/api"
-	"daybraid/server/internal/calendarimport"
 	"daybraid/server/internal/config"
-	"daybraid/server/internal/draft"
-	"daybraid/server/internal/google"
-	"daybraid/server/internal/group"
-	"daybraid/server/internal/itemsync"
-	"daybraid/server/internal/operation"
-	"daybraid/server/internal/session"
+	"daybraid/server/internal/live"
+	"daybraid/server/internal/mail"
 	"daybraid/server/internal/store"
 )
 
@@ -34,6 +31,7 @@ const (
 
 // Dependencies are the parts of the environment that development and tests replace.
 type Dependencies struct {
+	// Logger comes from logging.NewLogger, which adds the request id to each record.
 	Logger *slog.Logger
 	Now    func() time.Time
 	// GoogleTransport carries every request to Google.
@@ -41,36 +39,33 @@ type Dependencies struct {
 	// GetConsentURLs and IsReturnURLAllowed are as in account.Config.
 	GetConsentURLs     func(host string) account.ConsentURLs
 	IsReturnURLAllowed func(returnURL *url.URL) bool
+	// SendMail is nil when mail is off.
+	SendMail       mail.Sender
+	SocketTimeouts live.Timeouts
 	// Middleware runs before routing.
 	Middleware []fiber.Handler
 }
 
-// Server is the API with its database connections.
+// Server is the API with its background work and connections.
 type Server struct {
-	app   *fiber.App
-	store *store.Store
+	app *fiber.App
+	// closers are closed last to first, since each may use those before it.
+	closers []io.Closer
 }
 
-// New connects to the database, migrates it, and builds the API.
+// New connects to the database, migrates it, starts the background work and builds the API.
 func New(ctx context.Context, settings config.Config, dependencies Dependencies) (*Server, error) {
-	database, err := store.Open(ctx, settings.DatabaseURL)
-	if err != nil {
-		return nil, err
+	server := &Server{}
+	if err := server.start(ctx, settings, dependencies); err != nil {
+		return nil, errors.Join(err, server.close())
 	}
-	if err := database.Migrate(ctx); err != nil {
-		return nil, errors.Join(err, database.Close())
-	}
-	app, err := newApp(ctx, settings, dependencies, database)
-	if err != nil {
-		return nil, errors.Join(err, database.Close())
-	}
-	return &Server{app: app, store: database}, nil
+	return server, nil
 }
 
-// Serve answers requests on listener until ctx is cancelled. It then lets running requests finish
-// and closes the database connections.
+// Serve answers requests on listener until ctx is cancelled. It then lets running requests and jobs
+// finish, and closes the sockets and the connections to Redis and PostgreSQL.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) (err error) {
-	defer func() { err = errors.Join(err, s.store.Close()) }()
+	defer func() { err = errors.Join(err, s.close()) }()
 
 	serveErr := make(chan error, 1)
 	go func() { serveErr <- s.app.Listener(listener) }()
@@ -95,24 +90,20 @@ func NewPooledTransport() *http.Transport {
 	return transport
 }
 
-func newApp(ctx context.Context, settings config.Config, dependencies Dependencies, database *store.Store) (*fiber.App, error) {
-	sessions := session.NewService(database, settings.SessionSecret, dependencies.Now)
-	accounts, err := account.NewService(ctx, account.Config{
-		ClientID:           settings.GoogleClientID,
-		ClientSecret:       settings.GoogleClientSecret,
-		EncryptionKey:      settings.EncryptionKey,
-		Transport:          dependencies.GoogleTransport,
-		IsReturnURLAllowed: dependencies.IsReturnURLAllowed,
-		GetConsentURLs:     dependencies.GetConsentURLs,
-		Now:                dependencies.Now,
-	}, database, sessions)
+func (s *Server) start(ctx context.Context, settings config.Config, dependencies Dependencies) error {
+	database, err := store.Open(ctx, settings.DatabaseURL)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	groups := group.NewService(database, dependencies.Now)
-	googleClients := google.NewClientFactory(google.Config{MaxConcurrentRequests: settings.GoogleMaxConcurrentRequests})
-
-	return api.New(ctx, api.Config{
+	s.closers = append(s.closers, database)
+	if err := database.Migrate(ctx); err != nil {
+		return err
+	}
+	services, err := s.startServices(ctx, settings, dependencies, database)
+	if err != nil {
+		return err
+	}
+	s.app, err = api.New(ctx, api.Config{
 		Logger:         dependencies.Logger,
 		TrustedProxies: settings.TrustedProxies,
 		Middleware:     dependencies.Middleware,
@@ -121,15 +112,16 @@ func newApp(ctx context.Context, settings config.Config, dependencies Dependenci
 			Session: settings.SessionRequestsPerMinute,
 			Drafts:  settings.DraftsPerMinute,
 			Uploads: settings.UploadsPerMinute,
+			Sockets: settings.SocketsPerMinute,
 		},
-	}, api.Services{
-		Store:      database,
-		Sessions:   sessions,
-		Accounts:   accounts,
-		Groups:     groups,
-		Items:      itemsync.NewService(googleClients, database, dependencies.Now),
-		Operations: operation.NewService(googleClients, database, groups),
-		Drafts:     draft.NewService(draft.Config{BaseURL: settings.AIBaseURL, Model: settings.AIModel, APIKey: settings.AIAPIKey}),
-		Imports:    calendarimport.NewService(googleClients),
-	})
+	}, services)
+	return err
+}
+
+func (s *Server) close() error {
+	var errs []error
+	for _, closer := range slices.Backward(s.closers) {
+		errs = append(errs, closer.Close())
+	}
+	return errors.Join(errs...)
 }

@@ -65,22 +65,31 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 		return Session{}, errInvalid
 	}
 
-	now := s.now()
-	row, err := s.store.GetSession(ctx, claims.Subject)
-	if err != nil && !errors.Is(err, store.ErrNotFound) {
-		return Session{}, fmt.Errorf("get session: %w", err)
-	}
-	if err != nil || !row.ExpiresAt.After(now) {
-		return Session{}, errInvalid
+	sessionID := claims.Subject
+	if err := s.CheckActive(ctx, sessionID); err != nil {
+		return Session{}, err
 	}
 
+	now := s.now()
 	if claims.ExpiresAt.Sub(now) > idleLifetime-renewalInterval {
-		return Session{ID: row.ID, Token: token}, nil
+		return Session{ID: sessionID, Token: token}, nil
 	}
-	if err := s.store.ExtendSession(ctx, row.ID, now.Add(idleLifetime)); err != nil {
+	if err := s.store.ExtendSession(ctx, sessionID, now.Add(idleLifetime)); err != nil {
 		return Session{}, fmt.Errorf("extend session: %w", err)
 	}
-	return s.issueToken(row.ID, now)
+	return s.issueToken(sessionID, now)
+}
+
+// CheckActive returns session_invalid when the session is expired or revoked.
+func (s *Service) CheckActive(ctx context.Context, sessionID string) error {
+	row, err := s.store.GetSession(ctx, sessionID)
+	if err != nil && !errors.Is(err, store.ErrNotFound) {
+		return fmt.Errorf("get session: %w", err)
+	}
+	if err != nil || !row.ExpiresAt.After(s.now()) {
+		return errInvalid
+	}
+	return nil
 }
 
 // Revoke ends the session and deletes its refresh tokens.

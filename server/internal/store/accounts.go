@@ -33,6 +33,7 @@ type SessionAccount struct {
 	Account               Account
 	EncryptedRefreshToken []byte
 	Status                AccountStatus
+	IsReconnectMailSent   bool
 }
 
 // GetSessionAccount returns the session's authorization for accountID, or ErrNotFound.
@@ -41,6 +42,13 @@ func (s *Store) GetSessionAccount(ctx context.Context, sessionID, accountID stri
 	err := s.db.WithContext(ctx).Joins("Account").
 		Take(&row, "session_id = ? AND account_id = ?", sessionID, accountID).Error
 	return row, err
+}
+
+// ListSessionAccounts returns the session's authorizations, without their Account.
+func (s *Store) ListSessionAccounts(ctx context.Context, sessionID string) ([]SessionAccount, error) {
+	var rows []SessionAccount
+	err := s.db.WithContext(ctx).Find(&rows, "session_id = ?", sessionID).Error
+	return rows, err
 }
 
 // SaveSessionAccount inserts or replaces row and its Account. It returns ErrAccountLimit when the

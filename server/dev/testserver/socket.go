@@ -1,0 +1,80 @@
+package testserver
+
+import (
+	"context"
+	"testing"
+	"time"
+
+	"github.com/coder/websocket"
+	"github.com/coder/websocket/wsjson"
+	"github.com/stretchr/testify/require"
+
+	"daybraid/server/internal/live"
+	"daybraid/server/internal/openapi"
+)
+
+// WaitTimeout limits a test's wait for background work.
+const WaitTimeout = 20 * time.Second
+
+// Socket is a phone's WebSocket. It answers pings only while a method reads from it.
+type Socket struct {
+	t          *testing.T
+	connection *websocket.Conn
+}
+
+// Dial opens a socket without authenticating it.
+func (s *Server) Dial() *Socket {
+	s.t.Helper()
+	connection, _, err := websocket.Dial(s.t.Context(), s.URL+live.Path, nil) //nolint:bodyclose // Dial closes the body.
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { _ = connection.CloseNow() })
+	return &Socket{t: s.t, connection: connection}
+}
+
+// OpenSocket returns a socket on s that has authenticated as client and received ready.
+func (s *Server) OpenSocket(client *Client) *Socket {
+	s.t.Helper()
+	socket := s.Dial()
+	socket.Send(openapi.LiveAuthentication{SessionToken: client.SessionToken})
+	require.Equal(s.t, openapi.LiveMessageTypeReady, socket.Receive().Type)
+	return socket
+}
+
+// Send writes message as JSON.
+func (s *Socket) Send(message any) {
+	s.t.Helper()
+	require.NoError(s.t, wsjson.Write(s.t.Context(), s.connection, message))
+}
+
+// Receive waits for the next message.
+func (s *Socket) Receive() openapi.LiveMessage {
+	s.t.Helper()
+	message, err := s.read()
+	require.NoError(s.t, err)
+	return message
+}
+
+// WaitForClose returns the server's close code. It fails the test if a message comes first.
+func (s *Socket) WaitForClose() int {
+	s.t.Helper()
+	message, err := s.read()
+	require.ErrorAs(s.t, err, new(websocket.CloseError), "message: %+v", message)
+	return int(websocket.CloseStatus(err))
+}
+
+func (s *Socket) read() (openapi.LiveMessage, error) {
+	ctx, cancel := context.WithTimeout(s.t.Context(), WaitTimeout)
+	defer cancel()
+	var message openapi.LiveMessage
+	err := wsjson.Read(ctx, s.connection, &message)
+	return message, err
+}
+
+// WaitUntil fails the test unless isSatisfied returns true within WaitTimeout.
+func WaitUntil(t *testing.T, description string, isSatisfied func() bool) {
+	t.Helper()
+	const pollInterval = 20 * time.Millisecond
+	for deadline := time.Now().Add(WaitTimeout); !isSatisfied(); time.Sleep(pollInterval) {
+		require.True(t, time.Now().Before(deadline), "timed out waiting until %s", description)
+	}
+}
