@@ -18,12 +18,14 @@ import { useItem } from '@/lib/planner';
 
 import { Button } from './Button';
 import { Chip } from './Chip';
+import { IconButton } from './IconButton';
 import { ItemMeta, useAccount } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
 import { Text } from './Text';
 import { TimeColumn } from './TimeColumn';
 import { useDateFormatter } from './useDateFormatter';
+import { useIsNarrow } from './useIsNarrow';
 import { useOpenUrl } from './useOpenUrl';
 
 /** An agenda's entry, or a plain one that belongs to no particular day. */
@@ -75,7 +77,6 @@ export const EventRow = memo(function EventRow({
   const { item: event } = entry;
   const now = useNow();
   const formatter = useDateFormatter();
-  const openUrl = useOpenUrl();
   const account = useAccount(event.accountId);
 
   const title = getDisplayTitle(event);
@@ -116,21 +117,42 @@ export const EventRow = memo(function EventRow({
         <PriorityFlag priority={event.priority} />
       </Pressable>
       {account && shouldShowJoin(event, now) && (
-        <Button
-          label="Join"
-          aria-label={`Join ${title}`}
-          icon={Video}
-          variant="tinted"
-          size="small"
-          className="-ml-2 mr-3.5"
-          onPress={() => openUrl(getJoinUrl(event, account.email))}
-        />
+        <JoinButton event={event} accountEmail={account.email} />
       )}
       {event.linkedTaskId !== null && <LinkedTaskCheckbox taskId={event.linkedTaskId} />}
       {accessory}
     </View>
   );
 });
+
+function JoinButton({
+  event,
+  accountEmail,
+}: {
+  event: CalendarEvent;
+  accountEmail: string;
+}): ReactElement {
+  const openUrl = useOpenUrl();
+  const isNarrow = useIsNarrow();
+  const label = `Join ${getDisplayTitle(event)}`;
+  const joinCall = (): void => openUrl(getJoinUrl(event, accountEmail));
+  return (
+    <View className="-ml-2 mr-3">
+      {isNarrow ? (
+        <IconButton icon={Video} label={label} color="primary" onPress={joinCall} />
+      ) : (
+        <Button
+          label="Join"
+          aria-label={label}
+          icon={Video}
+          variant="tinted"
+          size="small"
+          onPress={joinCall}
+        />
+      )}
+    </View>
+  );
+}
 
 function EventDates({ time }: { time: EventTime }): ReactElement {
   const today = useToday();

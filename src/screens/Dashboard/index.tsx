@@ -80,8 +80,8 @@ export function DashboardScreen(): ReactElement {
     <Screen isScrollable={false} header={<TopBar collapsedDate={isCollapsed ? date : null} />}>
       <StatusBanners className="px-4 pb-2" />
       <FirstSyncBanners />
+      <View className={`h-px ${isCollapsed ? 'bg-border' : 'bg-transparent'}`} />
       <RowsContext value={rowsContext}>
-        {' '}
         <FlashList
           ref={listRef}
           data={rows}
@@ -112,7 +112,7 @@ export function DashboardScreen(): ReactElement {
             />
           }
         />
-      </RowsContext>{' '}
+      </RowsContext>
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export type DashboardContent = {
   upcoming: { agenda: DayAgenda; isDownloaded: boolean }[];
 };
 
-export type CardRow = { key: string } & (
+type CardRow = { key: string } & (
   | { type: 'event'; entry: EventEntry }
   | { type: 'task'; task: Task; showsDate: boolean }
   | { type: 'gap'; date: PlainDate; interval: Interval }
@@ -31,10 +31,12 @@ export type CardRow = { key: string } & (
   | { type: 'day'; agenda: DayAgenda; isDownloaded: boolean; isExpanded: boolean }
 );
 
-export type CardPosition = { isFirst: boolean; isLast: boolean; hasDivider: boolean };
+export type PositionedRow = CardRow & {
+  position: { isFirst: boolean; isLast: boolean; hasDivider: boolean };
+};
 
 export type DashboardRow =
-  | (CardRow & { position: CardPosition })
+  | PositionedRow
   | ({ key: string } & (
       | { type: 'header'; title: string; detail: string }
       | { type: 'carriedOverHeader'; tasks: Task[] }

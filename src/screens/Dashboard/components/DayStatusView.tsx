@@ -30,7 +30,7 @@ export function DayStatusView({ status, onRetry }: DayStatusViewProps): ReactEle
           icon={CloudOff}
           tone="warning"
           title="This day isn’t downloaded"
-          message="Its events load as soon as you have a connection."
+          message="Its events load once you’re back online."
           action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
         />
       );

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AccountFilter } from '@/components/AccountFilter';
 import { Button } from '@/components/Button';
 import { useIsNarrow } from '@/components/useIsNarrow';
+import { useAccounts } from '@/lib/planner';
 
 import type { DashboardContent } from '../rows';
 
@@ -13,6 +14,7 @@ import type { DashboardContent } from '../rows';
 export function DayToolbar({ content }: { content: DashboardContent }): ReactElement {
   const { agenda, today, carriedOver } = content;
   const isNarrow = useIsNarrow();
+  const hasFilter = (useAccounts().data?.length ?? 0) > 1;
   const canPlan = agenda.date === today && agenda.openTasks.length + carriedOver.length > 0;
   return (
     <View className="-mb-1.5 mt-1 flex-row items-center gap-x-2">
@@ -20,8 +22,8 @@ export function DayToolbar({ content }: { content: DashboardContent }): ReactEle
       {canPlan && (
         <Button
           label="Plan my day"
-          icon={isNarrow ? undefined : CalendarClock}
-          className="ml-auto"
+          icon={isNarrow && hasFilter ? undefined : CalendarClock}
+          className={hasFilter ? 'ml-auto' : 'flex-1'}
           variant="tinted"
           size="small"
           onPress={() => router.push('/plan')}

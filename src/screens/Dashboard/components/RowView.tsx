@@ -10,7 +10,7 @@ import { useToday } from '@/lib/clock';
 import type { Task } from '@/lib/model';
 import { formatCount } from '@/lib/text';
 
-import type { CardRow, DashboardRow } from '../rows';
+import type { DashboardRow, PositionedRow } from '../rows';
 import { DisclosureRow, UpcomingDayRow } from './DisclosureRows';
 import { FocusCard } from './FocusCard';
 import { GapRow, NowLine } from './TimelineRows';
@@ -39,7 +39,7 @@ export const RowView = memo(function RowView({
   }
 });
 
-function CardRowView({ row, onToggle }: RowProps<CardRow>): ReactElement {
+function CardRowView({ row, onToggle }: RowProps<PositionedRow>): ReactElement {
   switch (row.type) {
     case 'event':
       return <EventRow entry={row.entry} />;
@@ -48,7 +48,7 @@ function CardRowView({ row, onToggle }: RowProps<CardRow>): ReactElement {
     case 'gap':
       return <GapRow date={row.date} interval={row.interval} />;
     case 'now':
-      return <NowLine />;
+      return <NowLine isAtCardEdge={row.position.isFirst || row.position.isLast} />;
     case 'section':
       return (
         <DisclosureRow

@@ -11,10 +11,16 @@ import { useNow } from '@/lib/clock';
 import { formatDuration, HOUR_MS } from '@/lib/date';
 import type { Interval, PlainDate } from '@/lib/model';
 
-export function NowLine(): ReactElement {
+/** `isAtCardEdge` adds the space that keeps the line clear of the card's corners. */
+export function NowLine({ isAtCardEdge }: { isAtCardEdge: boolean }): ReactElement {
   const time = useDateFormatter().formatTime(useNow());
   return (
-    <View accessible role="img" aria-label={`Now, ${time}`} className="flex-row items-center pl-2">
+    <View
+      accessible
+      role="img"
+      aria-label={`Now, ${time}`}
+      className={`flex-row items-center pl-2 ${isAtCardEdge ? 'py-2.5' : ''}`}
+    >
       <View className="rounded-full bg-now px-1.5">
         <Text variant="caption" color="card" isTabular maxFontSizeMultiplier={1.4}>
           {time}
