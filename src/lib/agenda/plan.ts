@@ -5,7 +5,7 @@ import { buildDayAgenda, type DayAgenda } from './dayAgenda';
 import { isTask } from './entries';
 import { findFocus, getBacklog, sortByPriority } from './tasks';
 
-const DEFAULT_BLOCK_MINUTES = 30;
+export const DEFAULT_BLOCK_MINUTES = 30;
 
 export type PlannedBlock = { task: Task; interval: Interval; durationMinutes: number };
 
@@ -37,7 +37,7 @@ function listCandidateTasks(
   return ordered.filter(({ id }) => !blockedTaskIds.has(id));
 }
 
-function findFirstSlot(
+export function findFirstSlot(
   freeBlocks: Interval[],
   earliestStart: Instant,
   duration: number,

@@ -24,6 +24,8 @@ export type DateFormatter = {
   formatWeekdayIndex: (weekday: Weekday) => string;
   /** "January" */
   formatMonth: (date: PlainDate, today?: PlainDate) => string;
+  /** "Jan" */
+  formatShortMonth: (date: PlainDate) => string;
   /** "January 12" */
   formatMonthDay: (date: PlainDate, today?: PlainDate) => string;
   /** "Fri, Jan 15" */
@@ -140,6 +142,7 @@ export function createDateFormatter({
     formatWeekdayIndex: (weekday) =>
       formatDate(addDays(REFERENCE_SUNDAY, weekday), { weekday: 'long' }),
     formatMonth: (date, today) => formatDate(date, { month: 'long' }, today),
+    formatShortMonth: (date) => formatDate(date, { month: 'short' }),
     formatMonthDay: (date, today) => formatDate(date, { month: 'long', day: 'numeric' }, today),
     formatShortDate,
     formatMediumDate: (date, today) =>

@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+
+import { useIsAwaitingFirstPage } from '@/components/useIsAwaitingFirstPage';
+import { buildDayAgenda, buildDayAgendas, type DayAgenda } from '@/lib/agenda';
+import { useTimezone } from '@/lib/clock';
+import { listDates } from '@/lib/date';
+import type { DateRange } from '@/lib/model';
+import { useItemsInRange, useRangeDownload } from '@/lib/planner';
+import { useAccountFilter } from '@/lib/selection';
+
+import { type GridEvent, toGridEvents } from '../gridEvents';
+import { containsRange, type DayCount, getPreloadedRange } from '../pages';
+
+export type PageStatus = 'ready' | 'reading' | 'downloading' | 'notDownloaded' | 'error';
+
+type CalendarContent = {
+  status: PageStatus;
+  /** One for each date of the page; empty ones while it is read. */
+  agendas: DayAgenda[];
+  /** Includes the neighboring pages. */
+  gridEvents: GridEvent[];
+  retry: () => void;
+};
+
+/** Reads only the days around `page`, so the cost of paging does not grow with the database. */
+export function useCalendarContent(page: DateRange, dayCount: DayCount): CalendarContent {
+  const timeZone = useTimezone();
+  const accountId = useAccountFilter();
+  const isAwaitingFirstPage = useIsAwaitingFirstPage();
+  const download = useRangeDownload(page, timeZone);
+  const { data, isError, refetch } = useItemsInRange(getPreloadedRange(page, dayCount), timeZone);
+
+  const loadedAgendas = useMemo(
+    () =>
+      data
+        ? buildDayAgendas([...data.events, ...data.tasks], data.range, { timeZone, accountId })
+        : [],
+    [data, timeZone, accountId],
+  );
+  const gridEvents = useMemo(() => toGridEvents(loadedAgendas), [loadedAgendas]);
+  const agendas = useMemo(
+    () =>
+      listDates(page).map(
+        (date) =>
+          loadedAgendas.find((agenda) => agenda.date === date) ??
+          buildDayAgenda([], date, { timeZone }),
+      ),
+    [page, loadedAgendas, timeZone],
+  );
+
+  function getStatus(): PageStatus {
+    if (isError) return 'error';
+    if (download.status === 'loading' || isAwaitingFirstPage) return 'downloading';
+    if (download.status === 'unavailable') return 'notDownloaded';
+    return data && containsRange(data.range, page) ? 'ready' : 'reading';
+  }
+
+  const retry = isError ? () => void refetch() : download.retry;
+  return { status: getStatus(), agendas, gridEvents, retry };
+}
