@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+
+import { defineRegressionTests } from './regressions';
+import { runSchedule, type ScheduleResult } from './simulation';
+import { type Stack, startStack } from './stack';
+import { generateSchedule } from './steps';
+
+const REPLICA_COUNT = 6;
+
+function readInteger(variableName: string, defaultValue: number): number {
+  const value = Number(process.env[variableName] ?? defaultValue);
+  if (!Number.isInteger(value) || value < 1) {
+    throw new Error(
+      `${variableName} must be a positive integer, not "${process.env[variableName]}"`,
+    );
+  }
+  return value;
+}
+
+const firstSeed = readInteger('FAULT_SEED', 1);
+const runCount = readInteger('FAULT_RUN_COUNT', 40);
+
+/** Each replica runs one schedule at a time, taking the next seed when it is free. */
+async function runSchedules({ google, replicas }: Stack): Promise<ScheduleResult[]> {
+  const results: ScheduleResult[] = [];
+  const seeds = Array.from({ length: runCount }, (_, index) => firstSeed + index).values();
+  await Promise.all(
+    replicas.map(async (replica) => {
+      for (const seed of seeds) {
+        const result = await runSchedule(google, replica, generateSchedule(seed)).catch(
+          (cause: unknown) => {
+            throw new Error(`The schedule with seed ${seed} did not finish`, { cause });
+          },
+        );
+        result.violations.forEach((violation) => console.error(`seed ${seed}: ${violation}`));
+        results.push(result);
+      }
+    }),
+  );
+  return results;
+}
+
+describe('phone, server and Google', () => {
+  let stack: Stack;
+  before(async () => {
+    stack = await startStack(REPLICA_COUNT);
+  });
+  after(() => stack?.stop());
+
+  describe('reported faults', { concurrency: 4 }, () => defineRegressionTests(() => stack));
+
+  test(`phones equal Google and no edit is lost in ${runCount} schedules from seed ${firstSeed}`, async (context) => {
+    const results = await runSchedules(stack);
+
+    const editCount = results.reduce((sum, result) => sum + result.editCount, 0);
+    const failedEditCount = results.reduce((sum, result) => sum + result.failedEditCount, 0);
+    context.diagnostic(
+      `${editCount} writes and deletes checked, ${failedEditCount} in Sync activity`,
+    );
+    const failedCount = results.filter((result) => result.violations.length > 0).length;
+    assert.equal(
+      failedCount,
+      0,
+      `${failedCount} of ${runCount} schedules failed. Repeat one with FAULT_SEED=<seed> FAULT_RUN_COUNT=1`,
+    );
+  });
+});
