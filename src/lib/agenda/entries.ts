@@ -20,7 +20,11 @@ export function isTimedEvent(item: Item): item is TimedEvent {
 
 export function getDisplayTitle(item: Item): string {
   if (item.kind === 'event' && item.isWithheld) return 'Busy';
-  return item.title.trim() || '(No title)';
+  return formatTitle(item.title);
+}
+
+export function formatTitle(title: string): string {
+  return title.trim() || '(No title)';
 }
 
 /** Equal for all copies of one occurrence of a meeting. An unsent event has no `iCalUID` yet. */

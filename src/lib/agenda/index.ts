@@ -3,6 +3,7 @@ export * from './dayAgenda';
 export {
   type Entry,
   filterByAccount,
+  formatTitle,
   getDisplayTitle,
   isTimedEvent,
   type TimedEvent,

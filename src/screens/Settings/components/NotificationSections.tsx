@@ -14,6 +14,7 @@ import type { Settings } from '@/lib/model';
 import { useServices } from '@/lib/services';
 
 import { OptionRow } from './OptionRow';
+import { PermissionBanner } from './PermissionBanner';
 
 const REMINDER_OPTIONS: Option<Settings['reminderMinutes']>[] = [
   { value: null, label: 'Off' },
@@ -86,6 +87,7 @@ export function NotificationSections({
           onChange={(reminderMinutes) => onChange({ reminderMinutes })}
         />
       </ListCard>
+      {(settings.briefEnabled || settings.reminderMinutes !== null) && <PermissionBanner />}
     </>
   );
 }

@@ -23,9 +23,8 @@ export function SignOutCard(): ReactElement {
         confirmLabel: 'Sign out',
         isDestructive: true,
       });
-      if (!isConfirmed) return;
-      await planner.accounts.signOut();
-      await services.notifications.cancelAll();
+      // useNotificationScheduling cancels the notifications once no account is left.
+      if (isConfirmed) await planner.accounts.signOut();
     } catch {
       showToast({ message: 'Signing out didn’t finish. Try again.' });
     }

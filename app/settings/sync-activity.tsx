@@ -1,0 +1,1 @@
+export { SyncActivityScreen as default } from '@/screens/SyncActivity';
