@@ -25,7 +25,7 @@ const interval = createInterval('11:00', '12:30');
 
 test('the Brief repeats daily at its time and opens the Brief', () => {
   expect(planNotifications([], briefOptions)).toMatchObject([
-    { route: '/brief', trigger: { kind: 'daily', hour: 7, minute: 30 } },
+    { route: '/brief', trigger: { type: 'daily', time: '07:30' } },
   ]);
 });
 
@@ -37,7 +37,7 @@ test('a reminder precedes its event and opens it', () => {
       title: 'Design review',
       body: '11:00 – 12:30 · Room 4B',
       route: '/item/a',
-      trigger: { kind: 'instant', instant: createInstant('10:50') },
+      trigger: { type: 'date', at: createInstant('10:50') },
     },
   ]);
 });

@@ -1,18 +1,10 @@
 import { getDisplayTitle, isTimedEvent, type TimedEvent, toEntries } from '@/lib/agenda';
-import { type DateFormatter, MINUTE_MS, parseClockTime } from '@/lib/date';
+import { type DateFormatter, MINUTE_MS } from '@/lib/date';
 import type { ClockTime, Instant, Item, Settings } from '@/lib/model';
+import type { LocalNotification } from '@/lib/services';
 
 /** iOS keeps at most this many pending notifications for an app. */
 const MAX_PENDING_COUNT = 64;
-
-export type PlannedNotification = {
-  id: string;
-  title: string;
-  body: string;
-  /** The route that a tap opens. */
-  route: string;
-  trigger: { kind: 'daily'; hour: number; minute: number } | { kind: 'instant'; instant: Instant };
-};
 
 type NotificationPlanOptions = {
   settings: Pick<Settings, 'briefEnabled' | 'briefTime' | 'reminderMinutes'>;
@@ -21,13 +13,13 @@ type NotificationPlanOptions = {
 };
 
 /** It repeats, so it arrives on days when the app is not opened; its text is the same each day. */
-function planBrief(briefTime: ClockTime): PlannedNotification {
+function planBrief(briefTime: ClockTime): LocalNotification {
   return {
     id: 'brief',
     title: 'Your Daily Brief is ready',
     body: 'See today’s events and tasks, and choose what to do first.',
     route: '/brief',
-    trigger: { kind: 'daily', ...parseClockTime(briefTime) },
+    trigger: { type: 'daily', time: briefTime },
   };
 }
 
@@ -35,13 +27,13 @@ function planReminder(
   event: TimedEvent,
   leadMs: number,
   formatter: DateFormatter,
-): PlannedNotification {
+): LocalNotification {
   return {
     id: `reminder-${event.id}`,
     title: getDisplayTitle(event),
     body: [formatter.formatTimeRange(event.time), event.location].filter(Boolean).join(' · '),
     route: `/item/${event.id}`,
-    trigger: { kind: 'instant', instant: event.time.start - leadMs },
+    trigger: { type: 'date', at: event.time.start - leadMs },
   };
 }
 
@@ -49,7 +41,7 @@ function planReminder(
 export function planNotifications(
   items: readonly Item[],
   { settings, now, formatter }: NotificationPlanOptions,
-): PlannedNotification[] {
+): LocalNotification[] {
   const briefs = settings.briefEnabled ? [planBrief(settings.briefTime)] : [];
   if (settings.reminderMinutes === null) return briefs;
 

@@ -1,0 +1,1 @@
+export { GroupViewScreen as default } from '@/screens/GroupView';

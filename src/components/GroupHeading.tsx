@@ -1,0 +1,58 @@
+import Folder from 'lucide-react-native/icons/folder';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { GroupSummary } from '@/lib/agenda';
+import type { Group } from '@/lib/model';
+import { formatCount } from '@/lib/text';
+import { useTheme } from '@/lib/theme';
+
+import { Text } from './Text';
+
+/** "14 items · 5 open tasks" */
+export function formatGroupCounts({ itemCount, openTaskCount }: GroupSummary): string {
+  return `${formatCount(itemCount, 'item')} · ${formatCount(openTaskCount, 'open task')}`;
+}
+
+type GroupHeadingProps = {
+  group: Group;
+  /** Absent while the items load. */
+  summary?: GroupSummary;
+  /** Shows the name as the screen's title. */
+  isTitle?: boolean;
+  className?: string;
+};
+
+/** A group's colored tile, name and counts. */
+export function GroupHeading({
+  group,
+  summary,
+  isTitle = false,
+  className = '',
+}: GroupHeadingProps): ReactElement {
+  const { solid, tint } = useTheme().getAccent(group.color);
+  return (
+    <View className={`flex-row items-center gap-3 ${className}`}>
+      <View
+        aria-hidden
+        className={`items-center justify-center rounded-lg ${isTitle ? 'h-12 w-12' : 'h-10 w-10'}`}
+        style={{ backgroundColor: tint }}
+      >
+        <Folder size={isTitle ? 24 : 20} color={solid} strokeWidth={1.9} />
+      </View>
+      <View className="flex-1">
+        <Text
+          role={isTitle ? 'heading' : undefined}
+          variant={isTitle ? 'subtitle' : 'row'}
+          numberOfLines={2}
+          className="text-left"
+        >
+          {group.name}
+        </Text>
+        <Text variant="detail" color="muted">
+          {summary ? formatGroupCounts(summary) : 'Loading…'}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import type { Brief } from '@/lib/agenda';
+import { formatCount } from '@/lib/text';
+
+function describeDay({ agenda: { eventCount, openTasks }, carriedOver }: Brief): string {
+  const counts = [];
+  if (eventCount > 0) counts.push(formatCount(eventCount, 'event'));
+  if (openTasks.length > 0) counts.push(formatCount(openTasks.length, 'task'));
+  if (counts.length > 0) return `${counts.join(' and ')}.`;
+  return carriedOver.length > 0 ? 'A day to catch up.' : 'Your day is clear.';
+}
+
+export function Greeting({ brief }: { brief: Brief }): ReactElement {
+  return (
+    <View className="pb-3.5">
+      <Text role="heading" variant="title">{`Good ${brief.dayPeriod}.`}</Text>
+      <Text variant="title" color="muted">
+        {describeDay(brief)}
+      </Text>
+    </View>
+  );
+}

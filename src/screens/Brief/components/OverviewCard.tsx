@@ -1,0 +1,62 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { DayTimelineBar } from '@/components/DayTimelineBar';
+import { Text } from '@/components/Text';
+import { useDateFormatter } from '@/components/useDateFormatter';
+import { WorkloadChip } from '@/components/WorkloadChip';
+import { type Brief, getDisplayTitle, type TimedEntry } from '@/lib/agenda';
+
+function describeOverlaps(entries: TimedEntry[]): string {
+  if (entries.length > 2) return `Clash: ${entries.length} events overlap today`;
+  return `Clash: ${entries.map(({ item }) => getDisplayTitle(item)).join(' and ')}`;
+}
+
+/** The first event, the workload, each account's busy time, the free blocks and any overlap. */
+export function OverviewCard({ brief: { agenda, firstEvent } }: { brief: Brief }): ReactElement {
+  const formatter = useDateFormatter();
+  const overlappingEvents = agenda.timedEvents.filter(({ hasOverlap }) => hasOverlap);
+
+  return (
+    <Card>
+      <View className="gap-2.5 px-4 py-3.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" weight="regular" color="muted" numberOfLines={2} className="flex-1">
+            {firstEvent ? 'First event  ' : 'No meetings today'}
+            {firstEvent && (
+              <Text weight="semibold">
+                {`${formatter.formatTime(firstEvent.interval.start)} ${getDisplayTitle(firstEvent.item)}`}
+              </Text>
+            )}
+          </Text>
+          <WorkloadChip workload={agenda.workload} />
+        </View>
+        <DayTimelineBar agenda={agenda} />
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          <Text variant="detail" color="muted">
+            {agenda.freeBlocks.length > 0 ? 'Free' : 'No free half hour today'}
+          </Text>
+          {agenda.freeBlocks.map((block) => (
+            <Chip
+              key={block.start}
+              tone="primary"
+              label={formatter.formatCompactTimeRange(block)}
+            />
+          ))}
+        </View>
+      </View>
+      {overlappingEvents.length > 0 && (
+        <Banner
+          isFlush
+          icon={TriangleAlert}
+          tone="danger"
+          message={describeOverlaps(overlappingEvents)}
+        />
+      )}
+    </Card>
+  );
+}

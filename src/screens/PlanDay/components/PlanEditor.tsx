@@ -1,0 +1,122 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card, ListCard } from '@/components/Card';
+import { DayTimelineBar } from '@/components/DayTimelineBar';
+import { EmptyState } from '@/components/EmptyState';
+import { FieldError } from '@/components/FieldError';
+import { ListRow } from '@/components/ListRow';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Switch } from '@/components/Switch';
+import { Text } from '@/components/Text';
+import { buildDayAgenda, type DayPlan } from '@/lib/agenda';
+import { useTimezone, useToday } from '@/lib/clock';
+import type { Item } from '@/lib/model';
+import { goBack } from '@/lib/navigation';
+import { formatCount } from '@/lib/text';
+
+import { useDayPlan, useSavePlan } from '../hooks/useDayPlan';
+import { PlanRow } from './PlanRow';
+
+const MAX_UNSCHEDULED_ROW_COUNT = 5;
+
+function describePlan({ blocks, unscheduled }: DayPlan): string {
+  if (blocks.length === 0) {
+    return unscheduled.length > 0
+      ? 'No task fits into the free time that’s left today.'
+      : 'Every task is left out of the plan.';
+  }
+  const verb = blocks.length === 1 ? 'fits' : 'fit';
+  return `${formatCount(blocks.length, 'task')} ${verb} into the time that’s free in every account.`;
+}
+
+function getConfirmLabel({ blocks, unscheduled }: DayPlan): string {
+  return blocks.length > 0
+    ? `Add ${formatCount(blocks.length, 'block')} to my calendar`
+    : `Move ${formatCount(unscheduled.length, 'task')} to tomorrow`;
+}
+
+export function PlanEditor({ items }: { items: Item[] }): ReactElement {
+  const agenda = buildDayAgenda(items, useToday(), { timeZone: useTimezone() });
+  const { plan, removedCount, setDuration, removeTask, restoreTasks } = useDayPlan(items);
+  const { blocks, unscheduled } = plan;
+  const [movesUnscheduled, setMovesUnscheduled] = useState(false);
+  // Without a block, the move is all that the confirm button does.
+  const { save, isSaving, errorMessage } = useSavePlan(
+    plan,
+    movesUnscheduled || blocks.length === 0,
+  );
+
+  const hasTasks = blocks.length + unscheduled.length > 0;
+  const hiddenCount = unscheduled.length - MAX_UNSCHEDULED_ROW_COUNT;
+  const rowHandlers = { onDurationChange: setDuration, onRemove: removeTask };
+
+  if (!hasTasks && removedCount === 0) {
+    return (
+      <EmptyState
+        icon={CalendarCheck}
+        title="Nothing left to plan"
+        message="None of today’s tasks is waiting for a time block."
+        action={{ label: 'Done', onPress: goBack }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Text aria-live="polite" variant="detail" color="muted" className="-mt-3">
+        {describePlan(plan)}
+      </Text>
+      <Card className="px-4 pb-2.5 pt-3.5">
+        <DayTimelineBar agenda={agenda} plannedIntervals={blocks.map(({ interval }) => interval)} />
+      </Card>
+      {blocks.length > 0 && (
+        <ListCard>
+          {blocks.map((block) => (
+            <PlanRow key={block.task.id} {...block} {...rowHandlers} />
+          ))}
+        </ListCard>
+      )}
+      {unscheduled.length > 0 && (
+        <View className="-mt-3">
+          <SectionHeader variant="overline" title={`Didn’t fit · ${unscheduled.length}`} />
+          <ListCard>
+            {unscheduled.slice(0, MAX_UNSCHEDULED_ROW_COUNT).map((entry) => (
+              <PlanRow key={entry.task.id} {...entry} {...rowHandlers} />
+            ))}
+            {hiddenCount > 0 && (
+              <Text color="muted" className="p-3.5">{`and ${hiddenCount} more`}</Text>
+            )}
+            {blocks.length > 0 && (
+              <ListRow
+                label="Move to tomorrow"
+                accessory={
+                  <Switch
+                    label="Move what didn’t fit to tomorrow"
+                    value={movesUnscheduled}
+                    onChange={setMovesUnscheduled}
+                  />
+                }
+              />
+            )}
+          </ListCard>
+        </View>
+      )}
+      {removedCount > 0 && (
+        <Banner
+          icon={CircleMinus}
+          message={`${formatCount(removedCount, 'task')} left out`}
+          action={{ label: 'Put back', onPress: restoreTasks }}
+        />
+      )}
+      <FieldError message={errorMessage} />
+      {hasTasks && (
+        <Button label={getConfirmLabel(plan)} isLoading={isSaving} onPress={() => void save()} />
+      )}
+    </>
+  );
+}

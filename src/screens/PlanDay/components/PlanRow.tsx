@@ -1,0 +1,88 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { ItemMeta, useAccount } from '@/components/ItemMeta';
+import { OptionSheet } from '@/components/OptionSheet';
+import { Text } from '@/components/Text';
+import { TimeColumn } from '@/components/TimeColumn';
+import { useDateFormatter } from '@/components/useDateFormatter';
+import { getDisplayTitle } from '@/lib/agenda';
+import { formatDuration, MINUTE_MS } from '@/lib/date';
+import type { Interval, Task } from '@/lib/model';
+
+const DURATION_OPTIONS = [15, 30, 45, 60, 90, 120].map((minutes) => ({
+  value: minutes,
+  label: formatDuration(minutes * MINUTE_MS),
+}));
+
+type PlanRowProps = {
+  task: Task;
+  durationMinutes: number;
+  /** Absent for a task that did not fit. */
+  interval?: Interval;
+  onDurationChange: (taskId: string, minutes: number) => void;
+  onRemove: (taskId: string) => void;
+};
+
+export function PlanRow({
+  task,
+  durationMinutes,
+  interval,
+  onDurationChange,
+  onRemove,
+}: PlanRowProps): ReactElement {
+  const formatter = useDateFormatter();
+  const account = useAccount(task.accountId);
+  const [isChoosingDuration, setIsChoosingDuration] = useState(false);
+  const title = getDisplayTitle(task);
+  const duration = formatDuration(durationMinutes * MINUTE_MS);
+
+  return (
+    <View className="min-h-16 flex-row items-center py-2.5 pl-3.5">
+      {interval && (
+        <View accessible className="pr-3">
+          <TimeColumn
+            startText={formatter.formatTime(interval.start)}
+            endText={formatter.formatTime(interval.end)}
+            accentColor={account?.color}
+          />
+        </View>
+      )}
+      {/* The duration wraps under the title when both do not fit. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View accessible className="shrink grow basis-28 gap-0.5">
+          <Text variant="row" numberOfLines={2} className="text-left">
+            {title}
+          </Text>
+          <ItemMeta item={task} />
+        </View>
+        <Button
+          label={duration}
+          aria-label={`Length of ${title}: ${duration}`}
+          variant="neutral"
+          size="small"
+          onPress={() => setIsChoosingDuration(true)}
+        />
+      </View>
+      <IconButton
+        icon={X}
+        label={`Remove ${title} from the plan`}
+        variant="plain"
+        color="muted"
+        onPress={() => onRemove(task.id)}
+      />
+      <OptionSheet
+        isOpen={isChoosingDuration}
+        title="How long?"
+        subtitle={title}
+        options={DURATION_OPTIONS}
+        value={durationMinutes}
+        onChange={(minutes) => onDurationChange(task.id, minutes)}
+        onClose={() => setIsChoosingDuration(false)}
+      />
+    </View>
+  );
+}
