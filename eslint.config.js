@@ -33,7 +33,14 @@ function restrictImports(files, forbiddenLayers) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '**/dist', 'server', 'e2e/.output', 'src/lib/api/schema.ts']),
+  globalIgnores([
+    'src/lib/database/migrations',
+    '**/.expo',
+    '**/dist',
+    'server',
+    'e2e/.output',
+    'src/lib/api/schema.ts',
+  ]),
   expoConfig,
   prettierConfig,
   {

@@ -26,6 +26,7 @@ test('saved items show after a restart without the server', async ({ app, google
 
 test('returning to the foreground syncs', async ({ app, device, google, page }) => {
   const user = await google.createUser();
+  await app.blockLiveUpdates();
   await app.connect(user);
   await device.setForeground(false);
   await user.createEvent(buildEvent('Dentist', '15:00', '16:00'));

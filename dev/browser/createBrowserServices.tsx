@@ -1,11 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import type { SecureStorage } from '@/lib/api/session';
 import type { PickedFile, Services } from '@/lib/services';
 import { createDialog } from '@/lib/services/createDialog';
 import { createServices } from '@/lib/services/createServices';
 import { createDateTimePicker, type PickerRequest } from '@/lib/services/picker/dateTimePicker';
 import { PickerSheet } from '@/lib/services/picker/PickerSheet';
-import type { SecureStorage } from '@/lib/api/session';
 import { showToast } from '@/lib/toast';
 
 import { ConfirmDialog } from './ConfirmDialog';

@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
 
       /* React Native Web's font stack reaches Roboto on Linux. Inter is closest to a phone's font. */
       @font-face {

@@ -11,3 +11,13 @@ defineScene('root-database-error', async ({ app, page }) => {
   await app.launch();
   await expect(page.getByText('Your day didn’t open')).toBeVisible();
 });
+
+defineScene('root-render-error', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    // The root layout reads the locale while it renders, and React logs the error that it catches.
+    Object.defineProperty(navigator, 'languages', { value: [] });
+    console.error = () => {};
+  });
+  await app.launch();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+});

@@ -43,6 +43,9 @@ export class App {
       );
       await expect(this.page).toHaveURL('/', { timeout: SYNC_TIMEOUT_MS });
       await this.waitForSync();
+      await expect(this.page.getByRole('progressbar', { name: /^Syncing/ })).toHaveCount(0, {
+        timeout: SYNC_TIMEOUT_MS,
+      });
     }
   }
 
@@ -101,6 +104,11 @@ export class App {
 
   async unblockApi(): Promise<void> {
     await this.page.unroute(`${this.apiUrl}/**`);
+  }
+
+  /** Call before `launch` or `connect`: changes in Google then arrive only with a sync. */
+  async blockLiveUpdates(): Promise<void> {
+    await this.page.routeWebSocket(/\/live$/, (socket) => socket.close());
   }
 
   private removeRequest(request: Request): void {

@@ -31,21 +31,25 @@ export default async function startServices(): Promise<() => Promise<void>> {
 
   const fakeAi = await startFakeAiServer(0);
   const apiPort = await getPort();
+  const replicaPort = await getPort();
   const googlePort = await getPort();
   const server = await startDevServer(serverBinary, {
     LISTEN_HOST: HOST,
     API_PORT: String(apiPort),
+    REPLICA_PORT: String(replicaPort),
     FAKE_GOOGLE_PORT: String(googlePort),
     AI_BASE_URL: fakeAi.baseUrl,
     TEMPORARY_DATABASE: 'true',
     RELAX_RATE_LIMITS: 'true',
     DEMO_DATA: 'false',
+    PRINT_MAIL: 'false',
     LOG_LEVEL: 'warn',
   });
 
   // Playwright's workers inherit these.
   process.env.E2E_PREVIEW_URL = `http://${HOST}:${previewPort}`;
   process.env.E2E_API_URL = `http://${HOST}:${apiPort}`;
+  process.env.E2E_REPLICA_URL = `http://${HOST}:${replicaPort}`;
   process.env.E2E_GOOGLE_URL = `http://${HOST}:${googlePort}`;
 
   return async () => {

@@ -50,6 +50,7 @@ export function createServices({
 
   return {
     openPlanner: createPlannerOpener({ apiUrl, secureStorage, clock }),
+    openSocket: (url) => new WebSocket(url),
     clock,
     getLocale: getDeviceLocale,
     foreground: createForegroundState(),

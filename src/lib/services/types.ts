@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
+import type { OpenSocket } from '@/lib/live/socket';
 import type { ClockTime, Instant, PlainDate, Weekday } from '@/lib/model';
 import type { Planner } from '@/lib/planner/createPlanner';
 
@@ -84,6 +85,7 @@ export type PickedFile = {
 export type Services = {
   /** Opens the local database and the API client. Rejects when the database fails to open. */
   openPlanner(): Promise<Planner>;
+  openSocket: OpenSocket;
   clock: Clock;
   getLocale(): Locale;
   /** True while the app is in the foreground. */

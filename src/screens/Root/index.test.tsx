@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createConnectedPlanner } from '../../../dev/testing/connectedPlanner';
+import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { createRemoteTime, createTestPlanner } from '../../../dev/testing/testPlanner';
+
+test('a fresh install opens on Welcome', async () => {
+  const app = await renderApp(await createTestPlanner());
+
+  expect(app.getPathname()).toBe('/welcome');
+});
+
+test('with an account the app opens on the Dashboard', async () => {
+  const app = await renderApp(await createConnectedPlanner());
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('signing out returns to Welcome', async () => {
+  const fixture = await createConnectedPlanner();
+  const app = await renderApp(fixture);
+
+  await act(() => fixture.planner.accounts.signOut());
+  await flushUpdates();
+
+  expect(app.getPathname()).toBe('/welcome');
+});
+
+test('a restored connection syncs at once', async () => {
+  const fixture = await createConnectedPlanner();
+  const app = await renderApp(fixture);
+  act(() => app.setConnected(false));
+  fixture.backend.addEvent(fixture.work.calendarId, {
+    title: 'Dentist',
+    time: createRemoteTime('15:00', '16:00'),
+  });
+
+  act(() => app.setConnected(true));
+
+  expect(await screen.findByText('Dentist')).toBeOnTheScreen();
+});
+
+test('a database that failed to open can be tried again', async () => {
+  const fixture = await createTestPlanner();
+  const openPlanner = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('disk I/O error'))
+    .mockResolvedValue(fixture.planner);
+  const logSpy = jest.spyOn(console, 'warn').mockImplementation();
+  await renderApp(fixture, { services: { openPlanner } });
+  logSpy.mockRestore();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('button', { name: 'Connect Google account' })).toBeOnTheScreen();
+});
+
+test('the app recovers from a render error through "Try again"', async () => {
+  const DialogHost = jest.fn(() => {
+    throw new Error('render failure');
+  });
+  const logSpy = jest.spyOn(console, 'error').mockImplementation();
+  await renderApp(await createTestPlanner(), { services: { DialogHost } });
+  logSpy.mockRestore();
+  DialogHost.mockImplementation(() => null);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('button', { name: 'Connect Google account' })).toBeOnTheScreen();
+});
