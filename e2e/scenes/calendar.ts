@@ -32,9 +32,11 @@ async function openDistantDays({ page, device }: SceneFixtures): Promise<void> {
   await device.pickDate('2026-09-07');
 }
 
-defineScene('calendar-3-days', async (fixtures) => {
+defineScene('calendar-3-days', openDemoCalendar);
+
+defineScene('calendar-time-block', async (fixtures) => {
   const { page, device } = fixtures;
-  await openDemoCalendar(fixtures);
+  await openSmallCalendar(fixtures);
   await page.getByRole('button', { name: /^Tuesday, January 12, today/ }).click();
   await page.getByRole('button', { name: 'Block time for Write release notes' }).click();
   await device.pickTime('13:00');

@@ -17,7 +17,7 @@ async function connectTwoAccounts({ app, google }: SceneFixtures): Promise<void>
 defineScene('search-initial', async (fixtures) => {
   await connectTwoAccounts(fixtures);
   await searchFor(fixtures.page, '');
-  await expect(fixtures.page.getByText(/^Covers all tasks/)).toBeVisible();
+  await expect(fixtures.page.getByText(/^Covers tasks/)).toBeVisible();
 });
 
 defineScene('search-results', async ({ page, app, google }) => {

@@ -37,7 +37,7 @@ export function SearchScreen(): ReactElement {
           <EmptyState
             icon={Search}
             title="Find it in any account"
-            message="Type a word from a title, a note or a place. It works offline too."
+            message="Type a word from a title, a note or a place."
           />
         </SearchMessage>
       )}

@@ -26,7 +26,7 @@ export const AllDayRows = memo(function AllDayRows({
 
   return (
     <View className="flex-row pb-1 pt-0.5">
-      <View className="h-7 justify-center pl-4" style={{ width: HOUR_COLUMN_WIDTH }}>
+      <View className="h-7 justify-center pl-3" style={{ width: HOUR_COLUMN_WIDTH }}>
         <Text variant="caption" weight="regular" color="muted" maxFontSizeMultiplier={1}>
           All day
         </Text>

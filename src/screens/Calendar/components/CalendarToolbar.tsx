@@ -5,7 +5,6 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AccountFilter } from '@/components/AccountFilter';
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -18,7 +17,9 @@ import { addDays } from '@/lib/date';
 import { useSelectedDate } from '@/lib/selection';
 import { useServices } from '@/lib/services';
 
+import { MIN_WIDE_TOOLBAR_WIDTH } from '../metrics';
 import type { DayCount } from '../pages';
+import { TodayButton } from './TodayButton';
 
 const VIEW_OPTIONS = [
   { value: 1, label: 'Day' },
@@ -62,7 +63,7 @@ function MonthButton(): ReactElement {
   const formatter = useDateFormatter();
   const today = useToday();
   const weekStart = useWeekStart();
-  const isNarrow = useIsNarrow(375);
+  const isNarrow = useIsNarrow(MIN_WIDE_TOOLBAR_WIDTH);
 
   async function pickDate(): Promise<void> {
     const pickedDate = await dateTimePicker.pickDate({
@@ -102,7 +103,7 @@ function MonthButton(): ReactElement {
 
 function PageButtons({ dayCount }: { dayCount: DayCount }): ReactElement {
   const [date, selectDate] = useSelectedDate();
-  const today = useToday();
+  const isNarrow = useIsNarrow(MIN_WIDE_TOOLBAR_WIDTH);
   return (
     <View className="ml-auto flex-row items-center">
       <IconButton
@@ -111,12 +112,7 @@ function PageButtons({ dayCount }: { dayCount: DayCount }): ReactElement {
         label={`Previous ${PAGE_NAMES[dayCount]}`}
         onPress={() => selectDate(addDays(date, -dayCount))}
       />
-      <Button
-        label="Today"
-        size="small"
-        variant={date === today ? 'neutral' : 'tinted'}
-        onPress={() => selectDate(today)}
-      />
+      {!isNarrow && <TodayButton />}
       <IconButton
         variant="plain"
         icon={ChevronRight}

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -6,13 +6,15 @@ import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import type { DayAgenda } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import { getDayOfMonth } from '@/lib/date';
 import type { PlainDate } from '@/lib/model';
 import { formatCount, formatItemCounts } from '@/lib/text';
 
-import { HOUR_COLUMN_WIDTH } from '../metrics';
+import { HOUR_COLUMN_WIDTH, MIN_WIDE_TOOLBAR_WIDTH } from '../metrics';
+import { TodayButton } from './TodayButton';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -25,10 +27,14 @@ export const DayHeaders = memo(function DayHeaders({
 }: DayHeadersProps): ReactElement {
   const formatter = useDateFormatter();
   const today = useToday();
+  const isNarrow = useIsNarrow(MIN_WIDE_TOOLBAR_WIDTH);
   const Heading = agendas.length === 7 ? CompactHeading : WideHeading;
 
   return (
-    <View className="flex-row" style={{ paddingLeft: HOUR_COLUMN_WIDTH }}>
+    <View className="flex-row pt-1">
+      <View className="items-center" style={{ width: HOUR_COLUMN_WIDTH }}>
+        {isNarrow && <TodayButton />}
+      </View>
       {agendas.map(({ date, eventCount, openTasks }, columnIndex) => (
         <Pressable
           key={columnIndex}
@@ -95,8 +101,8 @@ function CompactHeading({ date, isToday, taskCount }: HeadingProps): ReactElemen
       </View>
       <View className="h-5">
         {taskCount > 0 && (
-          <View className="h-5 flex-row items-center gap-0.5 rounded-full bg-fill px-1.5">
-            <Icon icon={Check} size={10} color="muted" />
+          <View className="h-5 flex-row items-center gap-0.5 rounded-full bg-fill px-1">
+            <Icon icon={CircleCheck} size={11} color="muted" />
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1}>
               {taskCount}
             </Text>

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Text, type TextColor } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
 import { getDisplayTitle, type TimedEntry } from '@/lib/agenda';
 import { HOUR_MS } from '@/lib/date';
@@ -20,6 +20,7 @@ import type { DayCount } from '../pages';
 const LINE_HEIGHT = 16;
 const VERTICAL_PADDING = 4;
 const MAX_FONT_SCALE = 1.3;
+const WEEK_TEXT_STYLE = { fontSize: 11, letterSpacing: -0.2 };
 
 type EventBlockProps = { entry: TimedEntry; dayCount: DayCount };
 
@@ -37,6 +38,7 @@ export const EventBlock = memo(function EventBlock({
   const lineCount = Math.max(1, Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight));
   const showsDetails = dayCount === 1;
   const titleLineCount = showsDetails ? Math.max(1, lineCount - 1) : lineCount;
+  const title = getDisplayTitle(event);
   const { readOnlyReason } = event;
 
   return (
@@ -46,17 +48,19 @@ export const EventBlock = memo(function EventBlock({
     >
       <View className="max-w-full flex-row gap-1">
         {event.linkedTaskId !== null && dayCount < 7 && <TaskMark taskId={event.linkedTaskId} />}
-        <Text
-          variant="caption"
-          weight={dayCount === 7 ? 'medium' : 'semibold'}
-          color={colors.text}
-          numberOfLines={titleLineCount}
-          ellipsizeMode={showsDetails ? 'tail' : 'clip'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="shrink text-left"
-        >
-          {getDisplayTitle(event)}
-        </Text>
+        {dayCount === 7 ? (
+          <WordColumn title={title} lineCount={lineCount} color={colors.text} />
+        ) : (
+          <Text
+            variant="caption"
+            color={colors.text}
+            numberOfLines={titleLineCount}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="shrink text-left"
+          >
+            {title}
+          </Text>
+        )}
       </View>
       {showsDetails && <EventDetails entry={entry} />}
       {readOnlyReason !== null && (
@@ -70,6 +74,30 @@ export const EventBlock = memo(function EventBlock({
     </View>
   );
 });
+
+type WordColumnProps = { title: string; lineCount: number; color: TextColor };
+
+/** One word a line, since wrapping in a week's narrow column would break inside words. */
+function WordColumn({ title, lineCount, color }: WordColumnProps): ReactElement {
+  return (
+    <View className="shrink">
+      {title.split(/\s+/, lineCount).map((word, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          ellipsizeMode="clip"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={WEEK_TEXT_STYLE}
+        >
+          {word}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 function TaskMark({ taskId }: { taskId: string }): ReactElement {
   const { data: task } = useItem(taskId);
@@ -87,8 +115,8 @@ function EventDetails({ entry }: { entry: TimedEntry }): ReactElement {
   const { data: accounts = [] } = useAccounts();
   const details = [
     hasOverlap && 'Clash',
-    formatter.formatCompactTimeRange(event.time),
     ...accounts.filter(({ id }) => accountIds.includes(id)).map(({ label }) => label),
+    formatter.formatCompactTimeRange(event.time),
     event.location,
   ];
   return (

@@ -119,7 +119,7 @@ function HourLabel({ text }: { text: string | undefined }): ReactElement {
       color="muted"
       isTabular
       maxFontSizeMultiplier={1.1}
-      className="absolute -top-2 pl-4"
+      className="absolute -top-2 pl-3"
       style={{ width: HOUR_COLUMN_WIDTH + 8 }}
     >
       {text}

@@ -19,7 +19,7 @@ export function GridSkeleton(): ReactElement {
     >
       {Array.from({ length: HOUR_COUNT }, (_, index) => (
         <View key={index} className="flex-row" style={{ height: HOUR_HEIGHT }}>
-          <View className="pl-4" style={{ width: HOUR_COLUMN_WIDTH }}>
+          <View className="pl-3" style={{ width: HOUR_COLUMN_WIDTH }}>
             <Skeleton className="-mt-1 h-2.5 w-8" />
           </View>
           <View className="h-px flex-1 bg-border" />

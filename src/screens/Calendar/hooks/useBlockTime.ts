@@ -1,6 +1,5 @@
 import { useDateFormatter } from '@/components/useDateFormatter';
 import { type DayAgenda, DEFAULT_BLOCK_MINUTES, findFirstSlot } from '@/lib/agenda';
-import { useToday } from '@/lib/clock';
 import { ceilToQuarterHour, MINUTE_MS, toClockTime, toInstant } from '@/lib/date';
 import type { Instant, Task, TimedEventTime } from '@/lib/model';
 import { usePlanner } from '@/lib/planner';
@@ -20,7 +19,6 @@ export function useBlockTime(): (task: Task, agenda: DayAgenda) => Promise<Insta
   const { clock, dateTimePicker } = useServices();
   const planner = usePlanner();
   const formatter = useDateFormatter();
-  const today = useToday();
 
   return async (task, agenda) => {
     const timezone = clock.getTimezone();
@@ -33,7 +31,7 @@ export function useBlockTime(): (task: Task, agenda: DayAgenda) => Promise<Insta
     const start = toInstant(agenda.date, clockTime, timezone);
     const time: TimedEventTime = { allDay: false, start, end: start + BLOCK_MS, timezone };
     await offerUndo(
-      `Time blocked: ${formatter.formatEventTime(time, today)}`,
+      `Time blocked at ${formatter.formatTime(start)}`,
       planner.items.createTimeBlocks([{ task, time }]),
     );
     return start;

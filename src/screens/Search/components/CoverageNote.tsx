@@ -6,6 +6,8 @@ import { useToday } from '@/lib/clock';
 import { addDays } from '@/lib/date';
 import { useDownloadedRange } from '@/lib/planner';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Says which dates are searched, since the phone does not hold every event. */
 export function CoverageNote({ className }: { className: string }): ReactElement | null {
   const { data: range } = useDownloadedRange();
@@ -15,9 +17,10 @@ export function CoverageNote({ className }: { className: string }): ReactElement
 
   const firstDate = formatter.formatRelativeDate(range.startDate, today);
   const lastDate = formatter.formatRelativeDate(addDays(range.endDate, -1), today);
+  const dates = `${firstDate} – ${lastDate}`.replace(/ /g, NO_BREAK_SPACE);
   return (
     <Text variant="detail" color="muted" className={className}>
-      {`Covers all tasks, and events from ${firstDate} to ${lastDate}.`}
+      {`Covers tasks, and events ${dates}`}
     </Text>
   );
 }

@@ -1,0 +1,120 @@
+import { CalendarContainer } from '@howljs/calendar-kit';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { useSelectionStore } from '@/lib/selection';
+
+import { createInstant, TEST_DATE } from '../../../dev/testing/itemFactories';
+import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import {
+  createRemoteDates,
+  createRemoteTime,
+  createTestPlanner,
+} from '../../../dev/testing/testPlanner';
+
+async function renderCalendar() {
+  const fixture = await createTestPlanner();
+  const { backend } = fixture;
+  const account = backend.addAccount('work@example.com');
+  backend.addEvent(account.calendarId, {
+    title: 'Stand-up',
+    time: createRemoteTime('09:00', '10:00'),
+  });
+  backend.addEvent(account.calendarId, {
+    title: 'Offsite',
+    time: createRemoteDates('2027-01-14', '2027-01-15'),
+  });
+  backend.addTask(account.taskListId, { title: 'Pay rent', due: TEST_DATE });
+  await fixture.connect(account);
+  return { ...fixture, app: await renderApp(fixture, { route: '/calendar' }) };
+}
+
+async function press(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+function listDayLabels(): string[] {
+  return screen
+    .getAllByLabelText(/^\w+day, \w+ \d+/)
+    .map((button) => button.props['aria-label'] ?? button.props.accessibilityLabel);
+}
+
+async function reportLeftmostDate(date: string): Promise<void> {
+  const dateTime = new Date(createInstant('00:00', date)).toISOString();
+  act(() => screen.UNSAFE_getByType(CalendarContainer as never).props.onChange(dateTime));
+  await flushUpdates();
+}
+
+beforeEach(() => useSelectionStore.setState({ date: null, accountId: null }));
+
+test('each day’s button says what the day holds', async () => {
+  await renderCalendar();
+
+  expect(listDayLabels()).toEqual([
+    'Tuesday, January 12, today, 1 event · 1 task',
+    'Wednesday, January 13',
+    'Thursday, January 14, 1 event',
+  ]);
+});
+
+test('the week view starts on the week start setting', async () => {
+  const { planner } = await renderCalendar();
+  await act(() => planner.settings.update({ weekStart: 6 }));
+
+  await press('radio', 'Week');
+
+  expect(listDayLabels()[0]).toBe('Saturday, January 9');
+});
+
+test('Next moves by a whole page', async () => {
+  await renderCalendar();
+
+  await press('button', 'Next 3 days');
+
+  expect(listDayLabels()[0]).toBe('Friday, January 15');
+});
+
+test('a swipe selects the day that it reaches', async () => {
+  await renderCalendar();
+  fireEvent(screen.getByTestId('time-grid', { includeHiddenElements: true }), 'touchStart');
+
+  await reportLeftmostDate('2027-01-13');
+
+  expect(useSelectionStore.getState().date).toBe('2027-01-13');
+});
+
+test('scrolling that the user did not start keeps the selected day', async () => {
+  await renderCalendar();
+
+  await reportLeftmostDate('2027-01-13');
+
+  expect(useSelectionStore.getState().date).toBeNull();
+});
+
+test('a day’s sheet lists its events for screen readers', async () => {
+  await renderCalendar();
+
+  await press('button', /^Tuesday/);
+
+  expect(screen.getByRole('button', { name: /Stand-up/ })).toBeOnTheScreen();
+});
+
+test('a time block is suggested at the first free time', async () => {
+  const { app } = await renderCalendar();
+  await press('button', /^Tuesday/);
+
+  await press('button', 'Block time for Pay rent');
+
+  expect(app.services.dateTimePicker.pickTime).toHaveBeenCalledWith(
+    expect.objectContaining({ value: '10:00' }),
+  );
+});
+
+test('a failed read is shown', async () => {
+  const { planner } = await renderCalendar();
+  jest.spyOn(planner.items, 'listInRange').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await press('button', 'Next 3 days');
+
+  expect(screen.getByText('Your calendar didn’t load')).toBeOnTheScreen();
+});
