@@ -52,6 +52,11 @@ func Drop(ctx context.Context, databaseURL string) error {
 	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
 }
 
+// RefuseConnections makes the database that databaseURL names refuse new connections.
+func RefuseConnections(ctx context.Context, databaseURL string) error {
+	return executeOnServer(ctx, databaseURL, "ALTER DATABASE %s ALLOW_CONNECTIONS false")
+}
+
 // Execute runs statement in the database that databaseURL names.
 func Execute(ctx context.Context, databaseURL, statement string) error {
 	config, err := pgx.ParseConfig(databaseURL)

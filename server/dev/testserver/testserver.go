@@ -134,6 +134,11 @@ func (s *Server) AdvanceClock(duration time.Duration) {
 	s.clockOffset.Add(int64(duration))
 }
 
+// GetGoogleURL returns the origin of the fake Google.
+func (s *Server) GetGoogleURL() string {
+	return s.googleURL.String()
+}
+
 // GetLogs returns the log so far, as JSON lines.
 func (s *Server) GetLogs() string {
 	s.logs.mutex.Lock()

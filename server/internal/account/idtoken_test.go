@@ -11,6 +11,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"daybraid/server/dev/fakegoogle"
 	"daybraid/server/dev/testserver"
@@ -51,4 +52,17 @@ func TestIDTokenWithAnInvalidSignatureIsRefused(t *testing.T) {
 
 	actual.RequireError(http.StatusServiceUnavailable, openapi.ErrorCodeUpstreamUnavailable)
 	assert.Contains(t, api.GetLogs(), "validate ID token")
+}
+
+func TestIDTokenFromAnotherIssuerIsRefused(t *testing.T) {
+	t.Parallel()
+	api := testserver.Start(t)
+	client := api.NewClient()
+	consent := client.GrantConsent(url.Values{"email": {workEmail}})
+	require.NoError(t, api.Google.Configure(workEmail, fakegoogle.Settings{IDTokenIssuer: "https://accounts.example.com"}))
+
+	actual := client.Exchange(consent)
+
+	actual.RequireError(http.StatusServiceUnavailable, openapi.ErrorCodeUpstreamUnavailable)
+	assert.Contains(t, api.GetLogs(), "unexpected iss")
 }

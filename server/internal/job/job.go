@@ -24,6 +24,8 @@ const (
 	// A calendar has no live updates until its job has run, so an idle worker polls often.
 	pollInterval    = 200 * time.Millisecond
 	shutdownTimeout = 5 * time.Second
+	// asynq's own shutdown waits for Redis, which may not answer.
+	closeTimeout = shutdownTimeout + time.Second
 )
 
 // Queue enqueues jobs and runs those of every replica that shares its name.
@@ -106,8 +108,17 @@ func (q *Queue) Start() error {
 
 // Close lets running jobs finish for up to shutdownTimeout, and returns the others to the queue.
 func (q *Queue) Close() error {
-	q.scheduler.Shutdown()
-	q.worker.Shutdown()
+	stopped := make(chan struct{})
+	go func() {
+		defer close(stopped)
+		q.worker.Shutdown()
+		q.scheduler.Shutdown()
+	}()
+	select {
+	case <-stopped:
+	case <-time.After(closeTimeout):
+		q.logger.Warn("job workers did not stop in time", "timeout", closeTimeout.String())
+	}
 	q.outbox.Close()
 	return q.client.Close()
 }

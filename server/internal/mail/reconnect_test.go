@@ -1,0 +1,78 @@
+package mail_test
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"daybraid/server/dev/testserver"
+	"daybraid/server/internal/mail"
+	"daybraid/server/internal/openapi"
+	"daybraid/server/internal/server"
+)
+
+const (
+	workEmail     = "work@example.com"
+	personalEmail = "personal@example.com"
+)
+
+type inbox chan mail.Message
+
+func newInbox() inbox {
+	return make(inbox, 10)
+}
+
+func (i inbox) send(_ context.Context, message mail.Message) error {
+	i <- message
+	return nil
+}
+
+func (i inbox) receive(t *testing.T) mail.Message {
+	t.Helper()
+	testserver.WaitUntil(t, "a mail arrives", func() bool { return len(i) > 0 })
+	return <-i
+}
+
+func withSender(send mail.Sender) testserver.Options {
+	return testserver.Options{EditDependencies: func(dependencies *server.Dependencies) { dependencies.SendMail = send }}
+}
+
+func revokeAndSync(t *testing.T, api *testserver.Server, client *testserver.Client, accountID string) {
+	t.Helper()
+	require.NoError(t, api.Google.RevokeAccess(workEmail))
+	client.Sync(accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
+}
+
+func TestMailGoesToTheRevokedAccountAndNamesNoOther(t *testing.T) {
+	t.Parallel()
+	messages := newInbox()
+	api := testserver.StartWithOptions(t, withSender(messages.send))
+	client, accountID := api.SignIn(workEmail)
+	client.Connect(personalEmail)
+
+	revokeAndSync(t, api, client, accountID)
+
+	actual := messages.receive(t)
+	assert.Equal(t, workEmail, actual.To)
+	assert.Contains(t, actual.Body, workEmail)
+	assert.NotContains(t, actual.Subject+actual.Body, personalEmail)
+}
+
+func TestMailThatFailedIsSentByTheNextSweep(t *testing.T) {
+	t.Parallel()
+	api := testserver.StartWithOptions(t, withSender(func(context.Context, mail.Message) error { return errors.New("SMTP is down") }))
+	client, accountID := api.SignIn(workEmail)
+	revokeAndSync(t, api, client, accountID)
+	testserver.WaitUntil(t, "the job fails", func() bool { return strings.Contains(api.GetLogs(), "SMTP is down") })
+	api.Stop()
+	messages := newInbox()
+
+	api.StartReplica(withSender(messages.send))
+
+	assert.Equal(t, workEmail, messages.receive(t).To)
+}
