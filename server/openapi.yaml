@@ -77,7 +77,7 @@ paths:
   /accounts/{accountId}:
     delete:
       operationId: disconnectAccount
-      summary: Deletes this session's refresh token for the account. Google is not contacted.
+      summary: Deletes this session's refresh token for the account. No access is revoked in Google.
       parameters:
         - name: accountId
           in: path
@@ -89,7 +89,7 @@ paths:
   /session:
     delete:
       operationId: signOut
-      summary: Revokes the session and deletes its refresh tokens. Google is not contacted.
+      summary: Revokes the session and deletes its refresh tokens. No access is revoked in Google.
       responses:
         '204': { description: The session is revoked. }
         default: { $ref: '#/components/responses/Error' }
