@@ -65,7 +65,7 @@ func readEvent(component *ics.VEvent, zones *zoneResolver) (*fileEvent, error) {
 		isCancelled: getValue(component, ics.ComponentPropertyStatus) == "CANCELLED",
 	}
 	if !utf8.ValidString(event.title + event.notes + event.location) {
-		return nil, errors.New("has letters that can't be read. Save the file as UTF-8 and try again")
+		return nil, errors.New("has letters that can’t be read. Save the file as UTF-8 and try again")
 	}
 	if event.uid == "" || len(event.uid) > maxUIDLength {
 		event.uid = event.contentHash + "@daybraid"

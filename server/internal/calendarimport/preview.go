@@ -72,7 +72,7 @@ func parseCalendar(content []byte) (*ics.Calendar, error) {
 	case len(text) == 0:
 		return nil, newFileError("This file is empty.")
 	case !bytes.HasPrefix(text, []byte("BEGIN:VCALENDAR")):
-		return nil, newFileError("This isn't a calendar file. Choose a file that ends in .ics, and unzip it first if it's zipped.")
+		return nil, newFileError("This isn’t a calendar file. Choose a file that ends in .ics, and unzip it first if it’s zipped.")
 	case !bytes.HasSuffix(text, []byte("END:VCALENDAR")):
 		return nil, newFileError("This file is incomplete. Download or export it again.")
 	}
@@ -83,7 +83,7 @@ func parseCalendar(content []byte) (*ics.Calendar, error) {
 		return nil, newFileError("This file holds more than one calendar. Export each calendar on its own.")
 	}
 	if err != nil {
-		return nil, newFileError("This file is damaged: one of its lines can't be read. Export it again.")
+		return nil, newFileError("This file is damaged: one of its lines can’t be read. Export it again.")
 	}
 
 	switch eventCount := len(calendar.Events()); {

@@ -165,7 +165,7 @@ func TestInvalidFileGetsAMessageThatNamesTheCause(t *testing.T) {
 	const start = "DTSTART:20270115T190000"
 	testCases := []struct{ expected, content string }{
 		{"This file is empty.", "\ufeff\r\n"},
-		{"This isn't a calendar file.", "Subject,Start Date\nConcert,1/15/2027\n"},
+		{"This isn’t a calendar file.", "Subject,Start Date\nConcert,1/15/2027\n"},
 		{"This file is incomplete.", "BEGIN:VCALENDAR\n" + buildEvent(start)},
 		{"This file is damaged", buildFile(start, "a line without a colon")},
 		{"more than one calendar", buildFile(start) + buildFile(start)},
@@ -174,11 +174,11 @@ func TestInvalidFileGetsAMessageThatNamesTheCause(t *testing.T) {
 		{"larger than 5 MB", buildFile(start, "DESCRIPTION:"+strings.Repeat("a", calendarimport.MaxFileBytes))},
 		{"more than 2,000 events", buildLargeFile(2001)},
 		{"“Concert” has no start date.", buildFile("UID:1")},
-		{"“Concert” has a date that can't be read (20270231).", buildFile("DTSTART:20270231")},
-		{"“Concert” has a length that can't be read (2 hours).", buildFile(start, "DURATION:2 hours")},
+		{"“Concert” has a date that can’t be read (20270231).", buildFile("DTSTART:20270231")},
+		{"“Concert” has a length that can’t be read (2 hours).", buildFile(start, "DURATION:2 hours")},
 		{"“Concert” ends before it starts.", buildFile(start, "DTEND:20270115T180000")},
 		{"“Concert” uses an unknown time zone (Venue).", buildFile("DTSTART;TZID=Venue:20270115T190000")},
-		{"“Concert” repeats in a way that can't be read", buildFile(start, "RRULE:FREQ=OFTEN")},
+		{"“Concert” repeats in a way that can’t be read", buildFile(start, "RRULE:FREQ=OFTEN")},
 		{"“Concert” changes all later events", buildFile(start, "RECURRENCE-ID;RANGE=THISANDFUTURE:20270115")},
 		{"Save the file as UTF-8", buildFile(start, "LOCATION:Caf\xe9")},
 	}

@@ -41,7 +41,7 @@ func readRecurrence(component *ics.VEvent, start dateTime, zones *zoneResolver) 
 // normalizeRule validates rule. A timed series must state UNTIL in UTC, which not every file does.
 func normalizeRule(rule string, start dateTime) (string, error) {
 	if _, err := ics.ParseRecurrenceRule(rule); err != nil {
-		return "", fmt.Errorf("repeats in a way that can't be read (%.60s)", rule)
+		return "", fmt.Errorf("repeats in a way that can’t be read (%.60s)", rule)
 	}
 	parts := strings.Split(strings.TrimSuffix(rule, ";"), ";")
 	for index, part := range parts {
@@ -78,7 +78,7 @@ func readOriginalStart(component *ics.VEvent, zones *zoneResolver) (*dateTime, e
 		return nil, nil
 	}
 	if getParameter(property, ics.ParameterRange) != "" {
-		return nil, errors.New("changes all later events of its series, which can't be imported")
+		return nil, errors.New("changes all later events of its series, which can’t be imported")
 	}
 	originalStart, err := parseDateTime(property.Value, property, zones)
 	return &originalStart, err

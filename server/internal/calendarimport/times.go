@@ -41,7 +41,7 @@ func parseDateTime(value string, property *ics.IANAProperty, zones *zoneResolver
 	}
 	wallClock, err := time.Parse(localTimeLayout, value)
 	if err != nil {
-		return dateTime{}, fmt.Errorf("has a date that can't be read (%.40s)", value)
+		return dateTime{}, fmt.Errorf("has a date that can’t be read (%.40s)", value)
 	}
 	location, err := zones.resolveLocation(getParameter(property, ics.ParameterTzid), wallClock.Year())
 	if err != nil {
@@ -99,7 +99,7 @@ func readStatedEnd(component *ics.VEvent, start dateTime, zones *zoneResolver) (
 	}
 	length, err := duration.Parse(strings.TrimPrefix(value, "+"))
 	if err != nil || length.Negative {
-		return dateTime{}, fmt.Errorf("has a length that can't be read (%.40s)", value)
+		return dateTime{}, fmt.Errorf("has a length that can’t be read (%.40s)", value)
 	}
 	// Days and weeks keep the wall-clock time across a DST change (RFC 5545, 3.3.6).
 	endDay := start.AddDate(int(length.Years), int(length.Months), int(7*length.Weeks+length.Days))

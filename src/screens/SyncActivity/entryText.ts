@@ -18,12 +18,14 @@ const REJECTION_TEXTS: Record<NonNullable<ActivityEntry['reason']>, string> = {
   ignored: 'Google kept its own version and left this change out.',
 };
 
+type Edit = Pick<ActivityEntry, 'type' | 'changes'>;
+
 type ChangeLine = { label: string; value: string };
 
 type FormatContext = {
   formatter: DateFormatter;
   today: PlainDate;
-  groups: readonly Group[];
+  groups: readonly Pick<Group, 'id' | 'name'>[];
   priorityLabels: Record<Priority, string>;
 };
 
@@ -42,13 +44,16 @@ export function describeFailure({ status, type, reason, isItemGone }: ActivityEn
     : 'It was changed in Google too, and that version was kept.';
 }
 
-function formatGroup(groupId: string | null, groups: readonly Group[]): string {
+function formatGroup(
+  groupId: string | null,
+  groups: readonly Pick<Group, 'id' | 'name'>[],
+): string {
   if (groupId === null) return 'None';
   return groups.find(({ id }) => id === groupId)?.name ?? 'A deleted group';
 }
 
 /** The title of a new item heads its entry, and its empty fields are not changes. */
-function selectShownChanges({ type, changes }: ActivityEntry): ItemChanges {
+function selectShownChanges({ type, changes }: Edit): ItemChanges {
   if (type !== 'create') return changes;
   return Object.fromEntries(
     Object.entries(changes).filter(([field, value]) => field !== 'title' && value),
@@ -57,7 +62,7 @@ function selectShownChanges({ type, changes }: ActivityEntry): ItemChanges {
 
 /** The values that the edit sets, in the order of the item form. */
 export function listChangeLines(
-  entry: ActivityEntry,
+  entry: Edit,
   { formatter, today, groups, priorityLabels }: FormatContext,
 ): ChangeLine[] {
   const { title, time, due, completed, location, notes, reply, groupId, priority } =

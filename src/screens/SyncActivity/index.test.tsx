@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  type ConnectedPlanner,
+  createPlannerWithTask,
+} from '../../../dev/testing/connectedPlanner';
+import { pressControl } from '../../../dev/testing/screenSteps';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const route = '/settings/sync-activity';
+
+/** Makes each rename of "Send quote" conflict. */
+async function createPlannerWithConflicts(...titles: string[]): Promise<ConnectedPlanner> {
+  const fixture = await createPlannerWithTask();
+  fixture.backend.switches.forcesConflict = true;
+  for (const title of titles) {
+    await fixture.planner.items.update(await fixture.getTask('Send quote'), { title });
+    await fixture.waitUntilIdle();
+  }
+  fixture.backend.switches.forcesConflict = false;
+  return fixture;
+}
+
+test('a pending edit shows what it changes and cannot be dismissed', async () => {
+  const fixture = await createPlannerWithTask();
+  fixture.backend.switches.hasNetworkError = true;
+  await fixture.planner.items.update(await fixture.getTask('Send quote'), { notes: 'Add freight' });
+
+  await renderApp(fixture, { route });
+
+  expect(screen.getByText('Add freight')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Dismiss/ })).toBeNull();
+});
+
+test('"Restore my edit" writes the conflicted title to Google', async () => {
+  const fixture = await createPlannerWithConflicts('Send revised quote');
+  await renderApp(fixture, { route });
+
+  await pressControl('Restore my edit: Send revised quote');
+
+  expect(fixture.backend.findItem('quote')?.title).toBe('Send revised quote');
+});
+
+test('"Delete anyway" repeats a conflicted delete', async () => {
+  const fixture = await createPlannerWithTask();
+  fixture.backend.switches.forcesConflict = true;
+  await fixture.planner.items.delete(await fixture.getTask('Send quote'));
+  await fixture.waitUntilIdle();
+  fixture.backend.switches.forcesConflict = false;
+  await renderApp(fixture, { route });
+
+  await pressControl('Delete anyway: Send quote');
+
+  expect(fixture.backend.findItem('quote')).toBeUndefined();
+});
+
+test('a cancelled dismissal keeps the edit', async () => {
+  const fixture = await createPlannerWithConflicts('Send revised quote');
+  await renderApp(fixture, { route, services: { confirm: jest.fn().mockResolvedValue(false) } });
+
+  await pressControl('Dismiss: Send revised quote');
+
+  expect(await fixture.planner.activity.list()).toHaveLength(1);
+});
+
+test('"Dismiss all" empties the list', async () => {
+  await renderApp(await createPlannerWithConflicts('First title', 'Second title'), { route });
+
+  await pressControl('Dismiss all');
+
+  expect(screen.getByText('Every change is in Google')).toBeOnTheScreen();
+});
