@@ -46,6 +46,7 @@ async function runAll(): Promise<number> {
   const server = await startDevServer(SERVER_BINARY, {
     API_PORT: String(apiPort),
     FAKE_GOOGLE_PORT: String(googlePort),
+    ...(process.env.LAN_HOST ? { PUBLIC_HOST: lanHost } : {}),
     AI_BASE_URL: process.env.AI_BASE_URL ?? fakeAi.baseUrl,
   });
   children.push(server);

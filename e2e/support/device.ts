@@ -49,11 +49,9 @@ export class Device {
   /** Chooses `date` in the open date picker. */
   async pickDate(date: PlainDate): Promise<void> {
     const day = parseISO(date);
-    const shownMonth = parse(
-      await this.page.getByTestId('picker-month').innerText(),
-      'MMMM yyyy',
-      day,
-    );
+    const monthTitle = this.page.getByTestId('picker-month');
+    await monthTitle.waitFor();
+    const shownMonth = parse(await monthTitle.innerText(), 'MMMM yyyy', day);
     const monthOffset = differenceInCalendarMonths(day, shownMonth);
     const arrowLabels = Array<string>(Math.abs(monthOffset)).fill(
       monthOffset > 0 ? 'Next month' : 'Previous month',

@@ -84,7 +84,17 @@ func isLocalPreviewURL(returnURL *url.URL, publicHost string) bool {
 		(address.IsLoopback() || address.IsPrivate() || carrierGradeRange.Contains(address)) {
 		return true
 	}
-	return hostname == "localhost" || hostname == publicHost
+	return hostname == "localhost" || hostname == publicHost || isOwnAddress(hostname)
+}
+
+// isOwnAddress reports whether hostname is an IP address of this computer. Some networks assign
+// addresses outside the private ranges.
+func isOwnAddress(hostname string) bool {
+	addresses, err := net.InterfaceAddrs()
+	return err == nil && slices.ContainsFunc(addresses, func(address net.Addr) bool {
+		network, isNetwork := address.(*net.IPNet)
+		return isNetwork && network.IP.String() == hostname
+	})
 }
 
 // rewritingTransport sends every request to target, whichever of Google's hosts it names.
