@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { drizzle } from 'drizzle-orm/sql-js';
 import { migrate } from 'drizzle-orm/sql-js/migrator';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Statement } from 'sql.js';
 
 import type { SqlDriver } from '@/lib/database/driver';
 
@@ -16,15 +16,20 @@ export async function openSqlJsDriver(): Promise<SqlJsDriver> {
   const connection = new Database();
   migrate(drizzle(connection), { migrationsFolder: MIGRATIONS_DIRECTORY });
 
+  // Compiling a statement takes sql.js longer than running it.
+  const statements = new Map<string, Statement>();
+
   return {
     async execute(sql, parameters) {
-      const statement = connection.prepare(sql, parameters);
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      statements.set(sql, statement);
       try {
+        statement.bind(parameters);
         const rows = [];
         while (statement.step()) rows.push(statement.get());
         return rows;
       } finally {
-        statement.free();
+        statement.reset();
       }
     },
     close: () => connection.close(),

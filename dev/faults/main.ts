@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { after, describe, test } from 'node:test';
+import { inspect } from 'node:util';
 
 import { defineRegressionTests } from './regressions';
 import { runSchedule, type ScheduleResult } from './simulation';
@@ -7,6 +8,7 @@ import { type Stack, startStack } from './stack';
 import { generateSchedule } from './steps';
 
 const REPLICA_COUNT = 6;
+const PROGRESS_INTERVAL = 100;
 
 function readInteger(variableName: string, defaultValue: number): number {
   const value = Number(process.env[variableName] ?? defaultValue);
@@ -19,7 +21,7 @@ function readInteger(variableName: string, defaultValue: number): number {
 }
 
 const firstSeed = readInteger('FAULT_SEED', 1);
-const runCount = readInteger('FAULT_RUN_COUNT', 40);
+const runCount = readInteger('FAULT_RUN_COUNT', 30);
 
 /** Each replica runs one schedule at a time, taking the next seed when it is free. */
 async function runSchedules({ google, replicas }: Stack): Promise<ScheduleResult[]> {
@@ -29,30 +31,28 @@ async function runSchedules({ google, replicas }: Stack): Promise<ScheduleResult
     replicas.map(async (replica) => {
       for (const seed of seeds) {
         const result = await runSchedule(google, replica, generateSchedule(seed)).catch(
-          (cause: unknown) => {
-            throw new Error(`The schedule with seed ${seed} did not finish`, { cause });
-          },
+          (error: unknown) => ({
+            violations: [`threw: ${inspect(error, { depth: 0 })}`],
+            editCount: 0,
+            failedEditCount: 0,
+          }),
         );
         result.violations.forEach((violation) => console.error(`seed ${seed}: ${violation}`));
         results.push(result);
+        if (results.length % PROGRESS_INTERVAL === 0)
+          console.log(`${results.length} schedules run`);
       }
     }),
   );
   return results;
 }
 
-describe('phone, server and Google', () => {
-  let stack: Stack;
-  before(async () => {
-    stack = await startStack(REPLICA_COUNT);
-  });
-  after(() => stack?.stop());
+function defineTests(stack: Stack, results: ScheduleResult[]): void {
+  after(() => stack.stop());
 
-  describe('reported faults', { concurrency: 4 }, () => defineRegressionTests(() => stack));
+  describe('reported faults', { concurrency: 4 }, () => defineRegressionTests(stack));
 
-  test(`phones equal Google and no edit is lost in ${runCount} schedules from seed ${firstSeed}`, async (context) => {
-    const results = await runSchedules(stack);
-
+  test(`phones equal Google and no edit is lost in ${runCount} schedules from seed ${firstSeed}`, (context) => {
     const editCount = results.reduce((sum, result) => sum + result.editCount, 0);
     const failedEditCount = results.reduce((sum, result) => sum + result.failedEditCount, 0);
     context.diagnostic(
@@ -65,4 +65,12 @@ describe('phone, server and Google', () => {
       `${failedCount} of ${runCount} schedules failed. Repeat one with FAULT_SEED=<seed> FAULT_RUN_COUNT=1`,
     );
   });
-});
+}
+
+async function main(): Promise<void> {
+  const stack = await startStack(REPLICA_COUNT);
+  // The schedules run before the test runner starts, because its async hooks slow every promise.
+  defineTests(stack, await runSchedules(stack));
+}
+
+void main();

@@ -22,6 +22,7 @@ export function createNetwork() {
   const requestsInFlight = new Set<Promise<unknown>>();
 
   const deliver: AxiosAdapter = async (config) => {
+    config.headers.set('Accept-Encoding', 'identity');
     const request = httpAdapter({ ...config, proxy: false, maxRedirects: 0 });
     requestsInFlight.add(request);
     const response = await request.finally(() => requestsInFlight.delete(request));

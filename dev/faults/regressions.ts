@@ -53,9 +53,8 @@ function buildWeeklyEvent(id: string, summary: string) {
 }
 
 /** Faults that users of similar apps reported, which need phone, server and Google together. */
-export function defineRegressionTests(getStack: () => Stack): void {
+export function defineRegressionTests({ google, replicas }: Stack): void {
   async function connectUser(options: UserOptions, timeZone?: string) {
-    const { google, replicas } = getStack();
     const user = await google.createUser(options);
     const phone = await createPhone(replicas[0]?.apiUrl ?? '', timeZone);
     await phone.connect(user.email);
@@ -253,7 +252,7 @@ export function defineRegressionTests(getStack: () => Stack): void {
       phone,
       planner,
     } = await connectUser({ isWork: true, tasks: [buildTask('First'), buildTask('Second')] });
-    const personal = await getStack().google.createUser();
+    const personal = await google.createUser();
     await phone.connect(personal.email);
     await phone.waitUntilIdle();
     await work.revokeAccess();

@@ -130,7 +130,7 @@ export function createAccountSync(
       return false;
     }
     if ((await push()) || (await pull())) {
-      status.setOffline(false);
+      status.setServerReachable(true);
       return true;
     }
     if (isFullSyncUnfinished) await finishFullSync();
@@ -150,7 +150,7 @@ export function createAccountSync(
   async function handleFailure(error: unknown): Promise<void> {
     logUnexpectedError(error);
     const isUnreachable = isApiError(error, 'network', 'timeout');
-    status.setOffline(isUnreachable);
+    status.setServerReachable(!isUnreachable);
     if (isApiError(error, 'account_needs_reauth')) return markForReauth();
     if (!(await database.read((reader) => findActiveAccount(reader, accountId)))) return reset();
     status.setFailure(accountId, isUnreachable ? 'unreachable' : 'server');

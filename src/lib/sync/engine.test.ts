@@ -109,6 +109,18 @@ describe('status', () => {
     });
   });
 
+  test('a response that arrives after the connection ended leaves the status offline', async () => {
+    const { planner, backend } = await createConnectedPlanner();
+    backend.overrideOnce('POST /sync', (_, respond) => {
+      planner.sync.setConnected(false);
+      return respond();
+    });
+
+    await planner.sync.syncAll();
+
+    expect(planner.sync.status.getState().isOffline).toBe(true);
+  });
+
   test('a first sync reports its progress', async () => {
     const { planner, backend, connect } = await createTestPlanner();
     const work = backend.addAccount('work@example.com');

@@ -28,7 +28,6 @@ export function createSyncEngine(context: PlannerContext) {
   const rangeLoader = createRangeLoader(context, getAccountSync);
   const enqueueSessionChange = createTaskQueue();
   let cancelPeriodicSync: CancelTimer | null = null;
-  let isConnected = true;
 
   function getAccountSync(accountId: string): AccountSync {
     const accountSync =
@@ -112,10 +111,9 @@ export function createSyncEngine(context: PlannerContext) {
     },
 
     setConnected(hasConnection: boolean): void {
-      if (hasConnection === isConnected) return;
-      isConnected = hasConnection;
-      status.setOffline(!isConnected);
-      if (isConnected) void syncAll();
+      if (hasConnection === status.isConnected()) return;
+      status.setConnected(hasConnection);
+      if (hasConnection) void syncAll();
     },
 
     syncAll,
@@ -127,7 +125,7 @@ export function createSyncEngine(context: PlannerContext) {
     /** Sends the account's operations, then pulls only the sources that they touched. */
     pushEdits(accountId: string): void {
       // An operation that was never attempted can still be dropped when its item is deleted.
-      if (isConnected) void getAccountSync(accountId).pushEdits();
+      if (status.isConnected()) void getAccountSync(accountId).pushEdits();
     },
 
     sendRevocations: revocationJob.run,

@@ -32,7 +32,8 @@ export async function storeSourceList(
 ): Promise<{ staleSourceIds: string[]; failedOperationIds: string[] }> {
   const staleSourceIds: string[] = [];
   const failedOperationIds: string[] = [];
-  if (!(await findActiveAccount(transaction, accountId)))
+  const hasSourceList = response.sources.length > 0 || response.listedKinds.length > 0;
+  if (!hasSourceList || !(await findActiveAccount(transaction, accountId)))
     return { staleSourceIds, failedOperationIds };
 
   const storedSources = await listSourceRows(transaction, accountId);

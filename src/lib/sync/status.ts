@@ -41,10 +41,18 @@ export function createStatusTracker() {
     failures: {},
   }));
   let activeRunCount = 0;
+  let isConnected = true;
 
   return {
     store,
-    setOffline: (isOffline: boolean) => store.setState({ isOffline }),
+    isConnected: () => isConnected,
+    setConnected(hasConnection: boolean): void {
+      isConnected = hasConnection;
+      store.setState({ isOffline: !isConnected });
+    },
+    /** A response that was under way when the connection ended does not bring it back. */
+    setServerReachable: (isReachable: boolean) =>
+      store.setState({ isOffline: !isConnected || !isReachable }),
     setFailure: (accountId: string, failure: SyncFailure | null) =>
       store.setState(({ failures }) => ({ failures: setEntry(failures, accountId, failure) })),
     setFirstSync: (accountId: string, progress: FirstSyncProgress | null) =>
