@@ -21,6 +21,7 @@ async function openDemoBrief({ page, app, google }: Fixtures & { page: Page }): 
 defineScene('brief', async (fixtures) => {
   await openDemoBrief(fixtures);
   await fixtures.page.getByRole('checkbox', { name: 'Do first: Review the hiring plan' }).click();
+  await expect(fixtures.page.getByRole('checkbox', { checked: true })).toBeVisible();
 });
 
 defineScene('brief-scrolled', async (fixtures) => {

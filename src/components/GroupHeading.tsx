@@ -11,7 +11,9 @@ import { Text } from './Text';
 
 /** "14 items · 5 open tasks" */
 export function formatGroupCounts({ itemCount, openTaskCount }: GroupSummary): string {
-  return `${formatCount(itemCount, 'item')} · ${formatCount(openTaskCount, 'open task')}`;
+  if (itemCount === 0) return 'No items yet';
+  const openTasks = openTaskCount > 0 ? formatCount(openTaskCount, 'open task') : 'no open tasks';
+  return `${formatCount(itemCount, 'item')} · ${openTasks}`;
 }
 
 type GroupHeadingProps = {

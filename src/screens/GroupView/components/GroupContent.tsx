@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -94,7 +93,6 @@ function GroupFooter({ group, onAddExisting }: GroupFooterProps): ReactElement {
       <Button label="Add existing" variant="tinted" className="grow" onPress={onAddExisting} />
       <Button
         label="Quick add"
-        icon={Plus}
         className="grow"
         onPress={() => router.push({ pathname: '/quick-add', params: { groupId: group.id } })}
       />

@@ -28,7 +28,7 @@ export function GroupItemList({ sections }: { sections: GroupSections }): ReactE
         return (
           <SectionHeader
             title="Next"
-            detail={beforeCount > 0 ? `${beforeCount} earlier above` : undefined}
+            detail={beforeCount > 0 ? `${beforeCount} earlier` : undefined}
           />
         );
       case 'nextEmpty':

@@ -49,14 +49,14 @@ function NextItemLine({ item }: { item: Item }): ReactElement {
         variant="detail"
         weight="semibold"
         color={isOverdue ? 'danger' : 'muted'}
-        className="pr-1"
+        className="shrink-0 pr-1"
       >
         {isOverdue ? 'Overdue' : 'Next'}
       </Text>
       <Text variant="detail" color="muted" numberOfLines={1} className="shrink">
         {getDisplayTitle(item)}
       </Text>
-      <Text variant="detail" color="muted" numberOfLines={1} className="max-w-[55%]">
+      <Text variant="detail" color="muted" numberOfLines={1} className="max-w-[55%] shrink-0">
         {`· ${dateText}`}
       </Text>
     </View>

@@ -1,0 +1,104 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  createConnectedPlanner,
+  createPlannerWithTask,
+} from '../../../dev/testing/connectedPlanner';
+import { TEST_DATE } from '../../../dev/testing/itemFactories';
+import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/screenSteps';
+import { createRemoteTime } from '../../../dev/testing/testPlanner';
+
+const OPTIONS = { route: '/brief' };
+
+test('Top 3 lists the three tasks of highest priority, in order', async () => {
+  const fixture = await createConnectedPlanner((backend, work) =>
+    ['None', 'Low', 'Medium', 'High'].forEach((title, priority) =>
+      backend.addTask(work.taskListId, { title, priority, due: TEST_DATE }),
+    ),
+  );
+
+  await renderApp(fixture, OPTIONS);
+
+  const actual = screen.getAllByLabelText(/^Open: /).map(({ props }) => props.accessibilityLabel);
+  expect(actual).toEqual(['Open: High', 'Open: Medium', 'Open: Low']);
+});
+
+test('the overview names the first event and the free blocks around it', async () => {
+  const fixture = await createConnectedPlanner((backend, work) =>
+    backend.addEvent(work.calendarId, {
+      title: 'Review',
+      time: createRemoteTime('11:00', '12:30'),
+    }),
+  );
+
+  await renderApp(fixture, OPTIONS);
+
+  for (const text of ['11:00 Review', '08–11', '12:30–20']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('the counts follow a sync', async () => {
+  const fixture = await createPlannerWithTask();
+  await renderApp(fixture, OPTIONS);
+  fixture.backend.addEvent(fixture.work.calendarId, { time: createRemoteTime('11:00', '12:00') });
+
+  await act(() => fixture.planner.sync.syncAll());
+  await flushUpdates();
+
+  expect(screen.getByText('1 event and 1 task.')).toBeOnTheScreen();
+});
+
+test('"Move to today" makes a carried-over task due today', async () => {
+  const fixture = await createConnectedPlanner((backend, work) =>
+    backend.addTask(work.taskListId, { remoteId: 'rent', title: 'Pay rent', due: '2027-01-10' }),
+  );
+  await renderApp(fixture, OPTIONS);
+
+  await pressControl('Move to today: Pay rent');
+
+  expect(fixture.backend.findItem('rent')).toMatchObject({ due: TEST_DATE });
+});
+
+test('"Do first" on an event replaces the task that was the focus', async () => {
+  const fixture = await createConnectedPlanner((backend, work) => {
+    backend.addTask(work.taskListId, { title: 'Pay rent', due: TEST_DATE });
+    backend.addEvent(work.calendarId, { title: 'Pitch', time: createRemoteTime('11:00', '12:00') });
+  });
+  await renderApp(fixture, OPTIONS);
+  await pressControl('Do first: Pay rent', 'checkbox');
+
+  await pressControl('Do first: Pitch', 'checkbox');
+
+  expect(screen.getByRole('checkbox', { name: /^Do first/, checked: true })).toHaveAccessibleName(
+    'Do first: Pitch',
+  );
+});
+
+test('"Open" opens the item', async () => {
+  const fixture = await createPlannerWithTask();
+  const app = await renderApp(fixture, OPTIONS);
+
+  await pressControl('Open: Send quote');
+
+  expect(app.getPathname()).toBe(`/item/${(await fixture.getTask('Send quote')).id}`);
+});
+
+test('an empty day offers Quick add and no plan', async () => {
+  await renderApp(await createConnectedPlanner(), OPTIONS);
+
+  expect(screen.getByRole('button', { name: 'Quick add' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Plan my day' })).toBeNull();
+});
+
+test('a failed read can be retried', async () => {
+  const fixture = await createPlannerWithTask();
+  const read = jest.spyOn(fixture.planner.items, 'listInRange').mockRejectedValue(new Error('I/O'));
+  await renderApp(fixture, OPTIONS);
+  read.mockRestore();
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('1 task.')).toBeOnTheScreen();
+});
