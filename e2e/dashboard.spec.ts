@@ -49,6 +49,7 @@ test('acceptance 7: pulling to refresh shows an event that was renamed in Google
   google,
 }) => {
   const user = await google.createUser({ events: [buildEvent('Lunch', '12:00', '13:00')] });
+  await app.blockLiveUpdates();
   await app.connect(user);
   await user.updateEvent('Lunch', { summary: 'Picnic with Sam' });
 

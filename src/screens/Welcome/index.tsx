@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -25,9 +26,11 @@ export function WelcomeScreen(): ReactElement {
   const newAccounts = accounts.slice(initialAccountCount);
   const { connectAccount, isConnecting, errorMessage } = useConnectAccount();
   const isAwaitingFirstPage = useIsAwaitingFirstPage();
+  // The navigator adds the tabs one render after the first account, and ignores a link until then.
+  const hasTabs = useNavigationState((state) => state.routeNames.includes('(tabs)'));
 
   // The Dashboard shows the rest of the first sync, and its failure.
-  const isReady = newAccounts.length > 0 && !isConnecting && !isAwaitingFirstPage;
+  const isReady = hasTabs && newAccounts.length > 0 && !isConnecting && !isAwaitingFirstPage;
   useEffect(() => {
     if (isReady) router.dismissTo('/');
   }, [isReady]);
