@@ -1,11 +1,17 @@
 import { defineScene, expect } from '../support';
-import { getButton, getSentenceField, makeDraft, typeSentence } from '../support/itemSteps';
+import {
+  getButton,
+  getSentenceField,
+  makeDraft,
+  openQuickAdd,
+  typeSentence,
+} from '../support/itemSteps';
 
 const SENTENCE = 'Dentist Friday 3pm for an hour';
 
 defineScene('quick-add-empty', async ({ page, app, google }) => {
   await app.connect(await google.createDemoUser('work'));
-  await getButton(page, 'Quick add').click();
+  await openQuickAdd(page);
   await expect(getSentenceField(page)).toBeFocused();
 });
 
@@ -41,7 +47,7 @@ defineScene('quick-add-error', async ({ page, app, google }) => {
 defineScene('quick-add-offline', async ({ page, app, device, google }) => {
   await app.connect(await google.createUser());
   await device.goOffline();
-  await getButton(page, 'Quick add').click();
+  await openQuickAdd(page);
   await expect(page.getByText('AI drafts need a connection')).toBeVisible();
 });
 
@@ -49,6 +55,6 @@ defineScene('quick-add-open-draft', async ({ page, app, google }) => {
   await app.connect(await google.createUser());
   await makeDraft(page, SENTENCE);
   await app.launch();
-  await getButton(page, 'Quick add').click();
+  await openQuickAdd(page);
   await expect(page.getByRole('dialog').getByText('You have an unsaved draft')).toBeVisible();
 });

@@ -41,8 +41,13 @@ export async function renameItem(page: Page, title: string, newTitle: string): P
   await saveForm(page);
 }
 
+/** Presses the tab bar's button. An empty day has a second one of that name. */
+export async function openQuickAdd(page: Page): Promise<void> {
+  await getButton(page, 'Quick add').last().click();
+}
+
 export async function typeSentence(page: Page, sentence: string): Promise<void> {
-  await getButton(page, 'Quick add').click();
+  await openQuickAdd(page);
   await getSentenceField(page).fill(sentence);
 }
 

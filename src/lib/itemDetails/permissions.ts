@@ -33,13 +33,13 @@ export function describeDeletion(item: Item): string {
   if (item.kind === 'task') {
     return item.isAssigned
       ? 'This task was assigned to you. Deleting it also removes it from the document or chat it came from.'
-      : 'It’s deleted in Google Tasks too.';
+      : 'It will be deleted in Google Tasks too.';
   }
   const isInvitation = canReply(item);
   const sentences = [
     isInvitation
-      ? 'It leaves your Google Calendar, and the organizer will be told that you’re not going.'
-      : 'It’s deleted in Google Calendar too.',
+      ? 'It will leave your Google Calendar, and the organizer will be told that you’re not going.'
+      : 'It will be deleted in Google Calendar too.',
     !isInvitation && hasOtherGuests(item) && 'Guests will be told.',
     item.seriesId !== null && 'The rest of the series stays.',
   ];

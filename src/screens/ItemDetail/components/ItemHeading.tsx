@@ -56,7 +56,7 @@ function EventTimes({ time }: { time: EventTime }): ReactElement {
   return (
     <View>
       <Text variant="row">{formatter.formatEventTime(time, today)}</Text>
-      {[foreignTimeText, durationText].filter(Boolean).map((text) => (
+      {[durationText, foreignTimeText].filter(Boolean).map((text) => (
         <Text key={text} variant="detail" color="muted">
           {text}
         </Text>

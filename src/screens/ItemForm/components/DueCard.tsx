@@ -6,37 +6,31 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import type { ItemFormValues } from '@/lib/itemForm';
 
 import { MissingChip } from './MissingChip';
 import { DateButton } from './PickerButtons';
+import { PickerRow } from './PickerRow';
 
 export function DueCard({ isFlagged }: { isFlagged: boolean }): ReactElement {
   const { field } = useController<ItemFormValues, 'due'>({ name: 'due' });
   return (
     <Card>
-      <ListRow
-        icon={CalendarCheck}
-        label="Due"
-        accessory={
-          <>
-            {isFlagged && field.value === null && <MissingChip />}
-            <DateButton label="Due date" value={field.value} onChange={field.onChange} />
-            {field.value !== null && (
-              <View className="-ml-1.5 -mr-2.5">
-                <IconButton
-                  icon={X}
-                  label="Remove due date"
-                  variant="plain"
-                  color="muted"
-                  onPress={() => field.onChange(null)}
-                />
-              </View>
-            )}
-          </>
-        }
-      />
+      <PickerRow icon={CalendarCheck} label="Due">
+        {isFlagged && field.value === null && <MissingChip />}
+        <DateButton label="Due date" value={field.value} onChange={field.onChange} />
+        {field.value !== null && (
+          <View className="-ml-1.5 -mr-2.5">
+            <IconButton
+              icon={X}
+              label="Remove due date"
+              variant="plain"
+              color="muted"
+              onPress={() => field.onChange(null)}
+            />
+          </View>
+        )}
+      </PickerRow>
     </Card>
   );
 }

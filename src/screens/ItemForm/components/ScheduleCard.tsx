@@ -23,6 +23,7 @@ import type { CalendarEvent, ClockTime } from '@/lib/model';
 import { MissingChip } from './MissingChip';
 import { OverlapWarning } from './OverlapWarning';
 import { DateButton, TimeButton } from './PickerButtons';
+import { PickerRow } from './PickerRow';
 
 type ScheduleCardProps = {
   timeZone: string;
@@ -95,26 +96,20 @@ function DateTimeRow({
   onChange,
 }: DateTimeRowProps): ReactElement {
   return (
-    <ListRow
-      icon={Clock}
-      label={`${name}s`}
-      accessory={
-        <>
-          {value === null && <MissingChip />}
-          <DateButton
-            label={`${name} date`}
-            value={value && value.date}
-            onChange={(date) => onChange({ date, time: value?.time ?? defaultTime })}
-          />
-          {value && !isAllDay && (
-            <TimeButton
-              label={`${name} time`}
-              value={value.time}
-              onChange={(time) => onChange({ ...value, time })}
-            />
-          )}
-        </>
-      }
-    />
+    <PickerRow icon={Clock} label={`${name}s`}>
+      {value === null && <MissingChip />}
+      <DateButton
+        label={`${name} date`}
+        value={value && value.date}
+        onChange={(date) => onChange({ date, time: value?.time ?? defaultTime })}
+      />
+      {value && !isAllDay && (
+        <TimeButton
+          label={`${name} time`}
+          value={value.time}
+          onChange={(time) => onChange({ ...value, time })}
+        />
+      )}
+    </PickerRow>
   );
 }

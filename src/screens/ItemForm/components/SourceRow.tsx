@@ -55,7 +55,8 @@ export function SourceRow({ kind, isFixed }: SourceRowProps): ReactElement {
           source && account ? (
             <AccountLabel
               account={account}
-              detail={getSourceName(source, account)}
+              // The account's label says enough for its default, and leaves the row uncut.
+              detail={source.isDefault ? undefined : source.title}
               variant="body"
             />
           ) : (

@@ -1,0 +1,58 @@
+import { createInstant, createTask, TEST_TIME_ZONE } from '../../../dev/testing/itemFactories';
+import { createValuesFromItem, createValuesFromParams, switchKind } from './values';
+
+const CONTEXT = {
+  now: createInstant('10:20'),
+  timeZone: TEST_TIME_ZONE,
+  sourceIds: { event: 'calendar', task: 'list' },
+};
+
+describe('createValuesFromParams', () => {
+  test('an event for today starts at the next quarter hour and lasts an hour', () => {
+    expect(createValuesFromParams({}, CONTEXT).schedule).toEqual({
+      allDay: false,
+      start: { date: '2027-01-12', time: '10:30' },
+      end: { date: '2027-01-12', time: '11:30' },
+    });
+  });
+
+  test('an event for another day starts at 09:00', () => {
+    const actual = createValuesFromParams({ date: '2027-01-20' }, CONTEXT);
+    expect(actual.schedule.start).toEqual({ date: '2027-01-20', time: '09:00' });
+  });
+
+  test('a free gap gives the start and the end', () => {
+    const params = { start: String(createInstant('13:00')), end: String(createInstant('13:45')) };
+    const { start, end } = createValuesFromParams(params, CONTEXT).schedule;
+    expect([start?.time, end?.time]).toEqual(['13:00', '13:45']);
+  });
+
+  test('malformed parameters are ignored', () => {
+    const actual = createValuesFromParams(
+      { kind: 'note', date: '2027-02-31', start: 'soon', end: '-1' },
+      CONTEXT,
+    );
+    expect(actual).toEqual(createValuesFromParams({}, CONTEXT));
+  });
+});
+
+describe('switchKind', () => {
+  test('a task is due on the event’s date', () => {
+    const values = createValuesFromParams({ date: '2027-01-20' }, CONTEXT);
+    expect(switchKind(values, 'task').due).toBe('2027-01-20');
+  });
+
+  test('an event keeps its times after being a task', () => {
+    const values = createValuesFromParams({}, CONTEXT);
+    expect(switchKind(switchKind(values, 'task'), 'event').schedule).toEqual(values.schedule);
+  });
+
+  test('a task’s due date becomes an all-day event', () => {
+    const values = createValuesFromItem(createTask('rent', { due: '2027-02-01' }), TEST_TIME_ZONE);
+    expect(switchKind(values, 'event').schedule).toMatchObject({
+      allDay: true,
+      start: { date: '2027-02-01' },
+      end: { date: '2027-02-01' },
+    });
+  });
+});
