@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
-import { TIMEZONE } from './e2e/support/time';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,7 +17,6 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
-    timezoneId: TIMEZONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -4,7 +4,7 @@ import { PREVIEW_KEYS } from '../../dev/browser/previewState';
 import { App } from './app';
 import { Device } from './device';
 import { FakeGoogle } from './fakeGoogle';
-import { START_TIME } from './time';
+import { START_TIME, TIMEZONE } from './time';
 
 export type Fixtures = { app: App; device: Device; google: FakeGoogle };
 
@@ -25,6 +25,7 @@ function readServiceUrl(variableName: string): string {
 /** Each test has a fresh install, and fails on an uncaught error or a console error. */
 export const test = baseTest.extend<Fixtures & Options>({
   startTime: [START_TIME, { option: true }],
+  timezoneId: TIMEZONE,
 
   baseURL: async ({}, use) => use(readServiceUrl('E2E_PREVIEW_URL')),
 
