@@ -57,7 +57,13 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { ...shared.moduleNameMapper, '\\.css$': '<rootDir>/dev/testing/empty.ts' },
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      '\\.css$': '<rootDir>/dev/testing/empty.ts',
+      // Metro bundles this source file. In the prebuilt one, some callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns,
     transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
