@@ -19,7 +19,7 @@ defineScene('welcome-first-sync', async ({ page, app, google }) => {
   await app.launch();
   await app.grantConsent(
     page.getByRole('button', CONNECT_BUTTON),
-    await google.createDemoUser('work'),
+    await google.createUser({ isWork: true }),
   );
   await expect(page.getByRole('progressbar', { name: 'Syncing Work' })).toBeVisible();
 });

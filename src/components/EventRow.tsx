@@ -19,7 +19,7 @@ import { useItem } from '@/lib/planner';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { IconButton } from './IconButton';
-import { ItemMeta, useAccount } from './ItemMeta';
+import { ItemMeta, MetaSeparator, useAccount } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
 import { Text } from './Text';
@@ -83,6 +83,7 @@ export const EventRow = memo(function EventRow({
   const isSignedOut = account?.status === 'needs_reauth';
   const hasEnded = !event.time.allDay && getEventPhase(event.time, now) === 'ended';
   const timeNote = getTimeNote(entry, now, formatter);
+  const hasChip = event.groupId !== null || entry.hasOverlap;
 
   return (
     <View className="flex-row items-center">
@@ -106,9 +107,11 @@ export const EventRow = memo(function EventRow({
           </Text>
           <ItemMeta item={event} accountIds={entry.accountIds}>
             {entry.hasOverlap && <Chip label="Clash" tone="danger" />}
+            {!hasChip && (showsDate || timeNote !== null) && <MetaSeparator />}
             {showsDate && <EventDates time={event.time} />}
+            {showsDate && timeNote !== null && <MetaSeparator />}
             {timeNote !== null && (
-              <Text variant="detail" color="muted" weight="medium">
+              <Text variant="detail" color="muted">
                 {timeNote}
               </Text>
             )}

@@ -34,7 +34,7 @@ export function ItemMeta({
   );
 
   return (
-    <View className="min-h-5 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+    <View className="min-h-5 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
       {accounts.map((account) => (
         <AccountLabel
           key={account.id}
@@ -53,5 +53,14 @@ export function ItemMeta({
         </View>
       )}
     </View>
+  );
+}
+
+/** Goes between two texts of the line. A chip needs none. */
+export function MetaSeparator(): ReactElement {
+  return (
+    <Text aria-hidden variant="detail" color="muted">
+      ·
+    </Text>
   );
 }

@@ -18,7 +18,7 @@ export function SectionHeader({
   detail,
   action,
 }: SectionHeaderProps): ReactElement {
-  const spacingClasses = variant === 'section' ? 'mt-2 min-h-11' : 'pb-2.5 pt-5';
+  const spacingClasses = variant === 'section' ? 'mt-3 min-h-11' : 'pb-2.5 pt-5';
   return (
     <View
       className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 px-0.5 ${spacingClasses}`}

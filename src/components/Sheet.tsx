@@ -120,6 +120,8 @@ function useSheetProps(
       backgroundComponent: SheetBackground,
       handleComponent: SheetHandle,
       enablePanDownToClose: !hasUnsavedInput,
+      enableOverDrag: false,
+      overDragResistanceFactor: 0,
       enableBlurKeyboardOnGesture: true,
       keyboardBlurBehavior: 'restore',
       topInset: insets.top + 16,

@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { getDisplayTitle } from '@/lib/agenda';
 import type { Task } from '@/lib/model';
 
-import { Icon } from './Icon';
+import { CheckMark } from './CheckMark';
 import { useTaskActions } from './useTaskActions';
 
 /** Completes or reopens `task`, with Undo. */
@@ -19,11 +18,7 @@ export function TaskCheckbox({ task }: { task: Task }): ReactElement {
       onPress={() => void toggleCompleted(task)}
       className="min-h-11 w-12 items-center justify-center self-stretch active:opacity-50"
     >
-      <View
-        className={`h-[22px] w-[22px] items-center justify-center rounded-full ${task.completed ? 'bg-primary' : 'border-[1.5px] border-outline'}`}
-      >
-        {task.completed && <Icon icon={Check} size={14} color="on-primary" />}
-      </View>
+      <CheckMark isChecked={task.completed} />
     </Pressable>
   );
 }

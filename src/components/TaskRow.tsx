@@ -10,7 +10,7 @@ import type { PlainDate, Task } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
 
 import { Icon } from './Icon';
-import { ItemMeta, useAccount } from './ItemMeta';
+import { ItemMeta, MetaSeparator, useAccount } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
 import { Text } from './Text';
@@ -80,7 +80,10 @@ export const TaskRow = memo(function TaskRow({
             )}
             <ItemMeta item={task}>
               {showsDate && task.due !== null && (
-                <DueDate due={task.due} isCompleted={task.completed} />
+                <>
+                  {task.groupId === null && <MetaSeparator />}
+                  <DueDate due={task.due} isCompleted={task.completed} />
+                </>
               )}
             </ItemMeta>
           </View>

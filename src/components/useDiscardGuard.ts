@@ -22,7 +22,7 @@ type DiscardGuardOptions = {
 
 /**
  * Asks before a button, Android back or the iOS swipe removes a screen with unsaved input.
- * Returns a function that runs `navigate` without asking, for when the input has been saved.
+ * Returns a function that runs `navigate` once, without asking, for when the input is saved.
  */
 export function useDiscardGuard({
   hasUnsavedInput,
@@ -42,6 +42,7 @@ export function useDiscardGuard({
   });
 
   return (navigate) => {
+    if (isDisabledRef.current) return;
     isDisabledRef.current = true;
     navigate();
   };

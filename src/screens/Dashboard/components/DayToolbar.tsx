@@ -17,7 +17,7 @@ export function DayToolbar({ content }: { content: DashboardContent }): ReactEle
   const hasFilter = (useAccounts().data?.length ?? 0) > 1;
   const canPlan = agenda.date === today && agenda.openTasks.length + carriedOver.length > 0;
   return (
-    <View className="-mb-1.5 mt-1 flex-row items-center gap-x-2">
+    <View className="-mb-2 mt-1 flex-row items-center gap-x-2">
       <AccountFilter className="shrink" />
       {canPlan && (
         <Button
