@@ -5,6 +5,7 @@ import { createServices } from '@/lib/services/createServices';
 import { registerApp } from '@/registerApp';
 
 import { createBrowserServices } from './browser/createBrowserServices';
+import { preventScrollingDuringDrag } from './browser/gridDragging';
 import { listenForLinks } from './browser/links';
 import { installPolyfills } from './browser/polyfills';
 
@@ -13,6 +14,7 @@ if (Platform.OS !== 'web') {
 } else if (maybeCompleteAuthSession().type !== 'success') {
   // The consent popup only reports its result: a second window cannot open the database.
   installPolyfills();
+  preventScrollingDuringDrag();
   listenForLinks();
   registerApp(createBrowserServices());
 }

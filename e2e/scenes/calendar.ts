@@ -97,16 +97,27 @@ defineScene('calendar-long-text', async ({ page, app, google }) => {
 });
 
 defineScene('calendar-200-items', async ({ page, app, google }) => {
-  const size = { calendars: 3, taskLists: 2, events: 2600, tasks: 700, itemsPerDay: 200 };
-  await app.connect(await google.createLargeUser(size));
+  const events = Array.from({ length: 100 }, (_, index) => {
+    const hour = 10 + (index % 10);
+    return buildEvent(`Call ${index + 1}`, `${hour}:00`, `${hour}:45`);
+  });
+  const tasks = Array.from({ length: 100 }, (_, index) => buildTask(`Invoice ${index + 1}`));
+  await app.connect(await google.createUser({ events, tasks }));
   await openCalendar(page);
   await selectView(page, 'Day');
 });
 
-defineScene('calendar-filtered', async (fixtures) => {
-  await openDemoCalendar(fixtures);
-  await fixtures.page.getByRole('checkbox', { name: 'Only Personal' }).click();
-  await expect(getGridEvent(fixtures.page, 'Design review')).toHaveCount(0);
+defineScene('calendar-filtered', async ({ page, app, google }) => {
+  await app.connect(
+    await google.createUser({
+      isWork: true,
+      events: [buildEvent('Design review', '11:00', '12:30')],
+    }),
+    await google.createUser({ events: [buildEvent('Dentist', '09:30', '10:30', TOMORROW)] }),
+  );
+  await openCalendar(page);
+  await page.getByRole('checkbox', { name: 'Only Personal' }).click();
+  await expect(getGridEvent(page, 'Design review')).toHaveCount(0);
 });
 
 defineScene('calendar-offline-signed-out', async ({ page, app, device, google }) => {

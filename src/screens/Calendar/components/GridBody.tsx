@@ -130,6 +130,7 @@ function HourLabel({ text }: { text: string | undefined }): ReactElement {
 function DragLabel({ text }: { text: string }): ReactElement {
   return (
     <View
+      testID="drag-time"
       className="absolute -top-2.5 h-5 items-center justify-center rounded-r-md bg-primary"
       style={{ width: HOUR_COLUMN_WIDTH + 2 }}
     >
