@@ -68,13 +68,15 @@ test('plan my day: a blocked task counts once and is not proposed again after a 
   app,
   google,
 }) => {
-  await app.connect(await google.createUser({ tasks: [buildTask('Send quote')] }));
+  const user = await google.createUser({ tasks: [buildTask('Send quote')] });
+  await app.connect(user);
   await getButton(page, 'Daily Brief').click();
   await getButton(page, 'Plan my day').click();
-  await page.getByRole('button', { name: 'Add 1 block to my calendar' }).click();
-  await app.waitForSync();
+  await getButton(page, 'Add 1 block to my calendar').click();
+  await expect.poll(() => listBlocks(user)).toHaveLength(1);
 
   await app.launch();
+  await expect(getVisibleText(page, '0.5 h of events')).toBeVisible();
   await expect(getVisibleText(page, 'Light · 0.5 h')).toBeVisible();
   await getButton(page, 'Plan my day').click();
 
