@@ -107,13 +107,13 @@ const BAD_FILES = [
   },
 ];
 
-for (const { file, expected } of BAD_FILES) {
-  test(`import: ${file.name} is refused with its cause`, async ({ page, app, google }) => {
-    await app.connect(await google.createUser());
-    await openImport(page);
+test('import: each bad file is refused with its cause', async ({ page, app, google }) => {
+  await app.connect(await google.createUser());
+  await openImport(page);
 
+  for (const { file, expected } of BAD_FILES) {
     await chooseFile(page, file);
 
-    await expect(getVisibleText(page, expected)).toBeVisible();
-  });
-}
+    await expect(getVisibleText(page, expected), file.name).toBeVisible();
+  }
+});

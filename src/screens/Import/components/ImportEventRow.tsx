@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { CheckMark } from '@/components/CheckMark';
 import { Chip } from '@/components/Chip';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
 import { formatTitle } from '@/lib/agenda';
@@ -44,11 +43,7 @@ export function ImportEventRow({ event, isSelected, onToggle }: ImportEventRowPr
       onPress={onToggle}
       className="flex-row items-center gap-3 px-3.5 py-2.5 active:bg-fill"
     >
-      <View
-        className={`h-[22px] w-[22px] items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'border-[1.5px] border-outline'}`}
-      >
-        {isSelected && <Icon icon={Check} size={14} color="on-primary" />}
-      </View>
+      <CheckMark isChecked={isSelected} />
       <ImportEventText event={event} />
     </Pressable>
   );
