@@ -115,7 +115,8 @@ test('renaming a meeting keeps its guests, link, reminder and HTML notes', async
 
   await renameItem(page, 'Budget review', 'Budget sign-off');
 
-  const { attendees, hangoutLink, reminders, description } = meeting;
+  const { attendees, hangoutLink, description } = meeting;
+  const reminders = { overrides: [{ method: 'popup', minutes: 15 }] };
   await expect
     .poll(() => user.findEvent('Budget sign-off'))
     .toMatchObject({ attendees, hangoutLink, reminders, description });

@@ -14,6 +14,7 @@ import {
   getField,
   getVisibleText,
   openItem,
+  waitForSheet,
 } from '../support/itemSteps';
 import { buildMeeting, inviteUser } from '../support/meetings';
 
@@ -73,6 +74,15 @@ defineScene('item-detail-task-done-offline', async ({ page, app, device, google 
   await expect(page.getByText('Waiting to sync')).toBeVisible();
 });
 
+defineScene('item-detail-time-block', async ({ page, app, google }) => {
+  await app.connect(await google.createUser({ tasks: [buildTask('Send quote')] }));
+  await getButton(page, 'Plan my day').click();
+  await getButton(page, /^Add 1 block/).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await getButton(page, /^10:30.*Send quote/).click();
+  await expect(page.getByText('Time set aside for')).toBeVisible();
+});
+
 defineScene('item-detail-signed-out', async ({ page, app, google }) => {
   const user = await google.createUser({ events: [buildEvent('Dentist', '15:00', '16:00')] });
   await app.connect(user);
@@ -116,5 +126,6 @@ defineScene('item-detail-new-group-sheet', async ({ page, app, google }) => {
   await openItem(page, 'Send quote');
   await getButton(page, /^Group /).click();
   await getButton(page, 'New group').click();
+  await waitForSheet(page, 'New group');
   await getField(page, 'Name').fill('Launch');
 });

@@ -10,7 +10,7 @@ import {
 const SENTENCE = 'Dentist Friday 3pm for an hour';
 
 defineScene('quick-add-empty', async ({ page, app, google }) => {
-  await app.connect(await google.createDemoUser('work'));
+  await app.connect(await google.createUser());
   await openQuickAdd(page);
   await expect(getSentenceField(page)).toBeFocused();
 });

@@ -17,6 +17,11 @@ export function getSentenceField(page: Page): Locator {
   return getField(page, 'Describe an event or task');
 }
 
+/** Filling a field while its sheet slides in would scroll the sheet's clipped parent. */
+export async function waitForSheet(page: Page, title: string): Promise<void> {
+  await expect(page.getByRole('dialog', { name: title })).toBeInViewport({ ratio: 0.95 });
+}
+
 /** Opens Item Detail from the first row whose text contains `title`. */
 export async function openItem(page: Page, title: string): Promise<void> {
   await page.getByRole('button').filter({ hasText: title }).first().click();
@@ -44,6 +49,7 @@ export async function renameItem(page: Page, title: string, newTitle: string): P
 /** Presses the tab bar's button. An empty day has a second one of that name. */
 export async function openQuickAdd(page: Page): Promise<void> {
   await getButton(page, 'Quick add').last().click();
+  await waitForSheet(page, 'Quick add');
 }
 
 export async function typeSentence(page: Page, sentence: string): Promise<void> {

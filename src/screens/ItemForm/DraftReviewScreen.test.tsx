@@ -108,3 +108,11 @@ test('a draft that was open when the app was killed is offered at launch', async
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
 });
+
+test('after Save a toast says where the item went', async () => {
+  await renderDraft();
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Saved to Work · Main calendar')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -10,15 +10,16 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
-import { applyValuesToDraft, createValuesFromDraft, toNewItem } from '@/lib/itemForm';
+import { createValuesFromDraft, toNewItem } from '@/lib/itemForm';
 import { goBack } from '@/lib/navigation';
 import { type Draft, usePlanner } from '@/lib/planner';
 import { reportFailure } from '@/lib/toast';
 
+import { DraftAutosave } from './components/DraftAutosave';
 import { FormLoader, type FormSnapshot } from './components/FormLoader';
 import { ItemForm } from './components/ItemForm';
-import { useCreateItem } from './hooks/useCreateItem';
 import { useItemForm } from './hooks/useItemForm';
+import { saveNewItem } from './saveNewItem';
 
 const TITLE = 'Review draft';
 
@@ -37,29 +38,16 @@ function DraftForm({
   timeZone,
   defaultSourceIds,
 }: FormSnapshot<Draft>): ReactElement {
-  const { drafts } = usePlanner();
-  const createItem = useCreateItem();
+  const planner = usePlanner();
   const defaultValues = createValuesFromDraft(draft, defaultSourceIds, timeZone);
   const form = useItemForm({ defaultValues, timeZone });
 
-  const discardDraft = () => void reportFailure(drafts.discard());
+  const discardDraft = () => void reportFailure(planner.drafts.discard());
   const leave = useDiscardGuard({
     hasUnsavedInput: true,
     title: 'Discard this draft?',
     onDiscard: discardDraft,
   });
-
-  // Every change is stored, so that the draft survives the app being killed.
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          void reportFailure(drafts.save(applyValuesToDraft(draft, values, timeZone))),
-      }),
-    [subscribe, drafts, draft, timeZone],
-  );
 
   return (
     <ItemForm
@@ -71,7 +59,7 @@ function DraftForm({
         <Button
           label="Discard"
           variant="neutral"
-          className="grow"
+          className="flex-1"
           onPress={() => {
             discardDraft();
             leave(goBack);
@@ -80,10 +68,11 @@ function DraftForm({
       }
       onSave={async (values) => {
         // An item with the draft's id replaces the draft in the same transaction.
-        await createItem({ ...toNewItem(values, timeZone), id: draft.id });
+        await saveNewItem(planner, { ...toNewItem(values, timeZone), id: draft.id });
         leave(goBack);
       }}
     >
+      <DraftAutosave draft={draft} timeZone={timeZone} />
       <View className="flex-row gap-2">
         <Icon icon={Sparkles} size={16} color="primary" />
         <Text variant="detail" color="muted" className="flex-1">

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { createValuesFromParams, type NewItemParams, toNewItem } from '@/lib/itemForm';
 import { goBack } from '@/lib/navigation';
+import { usePlanner } from '@/lib/planner';
 
 import { FormLoader, type FormSnapshot } from './components/FormLoader';
 import { ItemForm } from './components/ItemForm';
-import { useCreateItem } from './hooks/useCreateItem';
 import { useItemForm } from './hooks/useItemForm';
+import { saveNewItem } from './saveNewItem';
 
 export function NewItemScreen(): ReactElement {
   const params = useLocalSearchParams<NewItemParams>();
@@ -25,7 +26,7 @@ function NewItemForm({
   timeZone,
   defaultSourceIds: sourceIds,
 }: FormSnapshot<NewItemParams>): ReactElement {
-  const createItem = useCreateItem();
+  const planner = usePlanner();
   const defaultValues = createValuesFromParams(params, { now, timeZone, sourceIds });
   const form = useItemForm({ defaultValues, timeZone });
 
@@ -40,7 +41,7 @@ function NewItemForm({
       timeZone={timeZone}
       shouldFocusTitle={!hasPresetTitle}
       onSave={async (values) => {
-        await createItem(toNewItem(values, timeZone));
+        await saveNewItem(planner, toNewItem(values, timeZone));
         leave(goBack);
       }}
     />

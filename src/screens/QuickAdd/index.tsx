@@ -78,7 +78,7 @@ export function QuickAddScreen(): ReactElement {
       <SentenceField
         value={text}
         error={lengthError}
-        isDisabled={isOffline}
+        isDisabled={isOffline || isPending}
         onChange={setText}
         onSubmit={() => void makeDraft()}
       />

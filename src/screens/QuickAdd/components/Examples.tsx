@@ -22,7 +22,7 @@ export function Examples({ text, isDisabled, onSelect }: ExamplesProps): ReactEl
   }
 
   return (
-    <View className="-my-1.5 flex-row flex-wrap gap-x-1.5">
+    <View className="-my-1 flex-row flex-wrap gap-x-1.5">
       {EXAMPLES.map((example) => (
         <Button
           key={example}

@@ -31,7 +31,7 @@ export function SentenceField({
       isLabelHidden
       placeholder="Describe an event or task"
       variant="lead"
-      className="max-h-40 min-h-20"
+      className="max-h-36 min-h-20"
       multiline
       autoFocus={!isDisabled}
       editable={!isDisabled}
@@ -42,7 +42,7 @@ export function SentenceField({
       onChangeText={onChange}
       onSubmitEditing={onSubmit}
       footer={
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row items-center gap-1.5 pt-1">
           <Icon icon={Lock} size={13} color="muted" />
           <Text variant="detail" color="muted" className="flex-1">
             Only this text and the date are sent
