@@ -43,7 +43,7 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} color={tone ?? 'muted'} />)}
-      <View className="flex-1">
+      <View className={`flex-1 ${value === undefined ? '' : 'min-w-18'}`}>
         <Text color={tone} weight={tone ? 'semibold' : leading ? 'medium' : 'regular'}>
           {label}
         </Text>
@@ -54,7 +54,7 @@ export function ListRow({
         ) : null}
       </View>
       {value !== undefined && (
-        <View className="max-w-[55%] flex-row items-center justify-end gap-1.5">
+        <View className="max-w-[55%] shrink flex-row items-center justify-end gap-1.5">
           {typeof value === 'string' ? (
             <Text numberOfLines={2} className="shrink text-right">
               {value}
