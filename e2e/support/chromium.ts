@@ -1,6 +1,8 @@
 import which from 'which';
 
+/** The headless shell comes first: it has no browser UI to load for each test, so it is faster. */
 const EXECUTABLES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
