@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   type ConnectedPlanner,
+  createConnectedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
 import { pressControl } from '../../../dev/testing/screenSteps';
@@ -69,4 +70,20 @@ test('"Dismiss all" empties the list', async () => {
   await pressControl('Dismiss all');
 
   expect(screen.getByText('Every change is in Google')).toBeOnTheScreen();
+});
+
+test('500 pending operations render only the rows near the viewport', async () => {
+  const fixture = await createConnectedPlanner((backend, work) => {
+    for (let index = 0; index < 500; index += 1) {
+      backend.addTask(work.taskListId, { title: 'Call supplier', due: '2027-01-11' });
+    }
+  });
+  const { items } = fixture.planner;
+  fixture.backend.switches.hasNetworkError = true;
+  await items.moveTasks(await items.listCarriedOver('2027-01-12'), '2027-01-12');
+
+  await renderApp(fixture, { route });
+
+  expect(screen.getByText('Waiting · 500')).toBeOnTheScreen();
+  expect(screen.getAllByText('Call supplier').length).toBeLessThan(100);
 });

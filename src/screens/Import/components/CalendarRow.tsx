@@ -1,12 +1,14 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { AccountLabel } from '@/components/AccountLabel';
 import { Banner } from '@/components/Banner';
 import { Dot } from '@/components/Dot';
 import { ListRow } from '@/components/ListRow';
 import { OptionSheet } from '@/components/OptionSheet';
+import { Text } from '@/components/Text';
 import { getSourceName } from '@/lib/accounts/sourceNames';
 
 import type { TargetCalendar } from '../hooks/useTargetCalendars';
@@ -38,11 +40,12 @@ export function CalendarRow({ targets, selected, onChange }: CalendarRowProps): 
         icon={Calendar}
         label="Add to"
         value={
-          <AccountLabel
-            variant="body"
-            account={selected.account}
-            detail={getSourceName(selected.source, selected.account)}
-          />
+          <View className="shrink items-end">
+            <Text numberOfLines={1} className="max-w-full">
+              {getSourceName(selected.source, selected.account)}
+            </Text>
+            <AccountLabel account={selected.account} />
+          </View>
         }
         onPress={() => setIsOpen(true)}
       />

@@ -8,7 +8,6 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAccountSyncText } from '@/components/useAccountSyncText';
-import { useIsNarrow } from '@/components/useIsNarrow';
 import type { Account } from '@/lib/model';
 import { useSyncStatus } from '@/lib/planner';
 
@@ -16,17 +15,10 @@ type AccountRowProps = { account: Account; onReconnect: () => void };
 
 /** The pressable area lies behind the content, so that Reconnect is not nested inside it. */
 export function AccountRow({ account, onReconnect }: AccountRowProps): ReactElement {
-  const isNarrow = useIsNarrow();
   const syncText = useAccountSyncText(account);
   const hasFailed = useSyncStatus((status) => !status.isOffline && account.id in status.failures);
   const isSignedOut = account.status === 'needs_reauth';
   const statusText = hasFailed ? 'Didn’t sync' : syncText;
-
-  const statusLabel = !isSignedOut && (
-    <Text aria-hidden variant="detail" color={hasFailed ? 'warning' : 'muted'}>
-      {statusText}
-    </Text>
-  );
 
   return (
     <View className="min-h-[62px] flex-row items-center gap-1.5 px-3.5 py-2">
@@ -40,15 +32,20 @@ export function AccountRow({ account, onReconnect }: AccountRowProps): ReactElem
       <View aria-hidden className="pointer-events-none flex-1 flex-row items-center gap-3">
         <AccountAvatar account={account} />
         <View className="flex-1">
-          <Text variant="row" numberOfLines={1}>
-            {account.label}
-          </Text>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <Text variant="row" numberOfLines={1} className="shrink">
+              {account.label}
+            </Text>
+            {!isSignedOut && (
+              <Text variant="detail" color={hasFailed ? 'warning' : 'muted'}>
+                {statusText}
+              </Text>
+            )}
+          </View>
           <Text variant="detail" color="muted" numberOfLines={1}>
             {account.email}
           </Text>
-          {isNarrow && statusLabel}
         </View>
-        {!isNarrow && statusLabel}
       </View>
       {isSignedOut && (
         <Button
