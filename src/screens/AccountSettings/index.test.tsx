@@ -5,8 +5,8 @@ import {
   createConnectedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
-import { pressControl } from '../../../dev/testing/screenSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/screenSteps';
 
 function renderWorkAccount(fixture: ConnectedPlanner, services = {}) {
   return renderApp(fixture, { route: `/settings/account/${fixture.work.id}`, services });

@@ -6,8 +6,8 @@ import {
   createConnectedPlanner,
 } from '../../../dev/testing/connectedPlanner';
 import { createImportEvents } from '../../../dev/testing/importEvents';
-import { pressControl } from '../../../dev/testing/screenSteps';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/screenSteps';
 
 const route = '/settings/import';
 
