@@ -22,12 +22,13 @@ const VERTICAL_PADDING = 4;
 const MAX_FONT_SCALE = 1.3;
 const WEEK_TEXT_STYLE = { fontSize: 11, letterSpacing: -0.2 };
 
-type EventBlockProps = { entry: TimedEntry; dayCount: DayCount };
+type EventBlockProps = { entry: TimedEntry; dayCount: DayCount; isHidden?: boolean };
 
 /** Fills the box that the grid gives an event, with as many lines as its duration has room for. */
 export const EventBlock = memo(function EventBlock({
   entry,
   dayCount,
+  isHidden = false,
 }: EventBlockProps): ReactElement {
   const { item: event, interval } = entry;
   const colors = useEventColors(event);
@@ -44,7 +45,11 @@ export const EventBlock = memo(function EventBlock({
   return (
     <View
       className={`flex-1 overflow-hidden rounded-md border-l-[3px] ${dayCount === 7 ? 'pl-0.5' : 'pl-1'} ${lineCount === 1 ? 'flex-row items-center gap-2' : 'pt-1'}`}
-      style={{ backgroundColor: colors.background, borderLeftColor: colors.stripe }}
+      style={{
+        backgroundColor: colors.background,
+        borderLeftColor: colors.stripe,
+        opacity: isHidden ? 0 : 1,
+      }}
     >
       <View className="max-w-full flex-row gap-1">
         {event.linkedTaskId !== null && dayCount < 7 && <TaskMark taskId={event.linkedTaskId} />}

@@ -74,12 +74,14 @@ export const GridBody = memo(function GridBody({ dayCount, ref }: GridBodyProps)
         : formatter.formatHour(hour),
     );
 
-    function renderEvent(event: SelectedEventType | undefined): ReactElement | null {
+    function renderLiftedEvent(event: SelectedEventType | undefined): ReactElement | null {
       return event ? <EventBlock entry={(event as GridEvent).entry} dayCount={dayCount} /> : null;
     }
 
     return {
-      renderEvent,
+      renderEvent: (event: SelectedEventType) => (
+        <RestingEvent event={event as GridEvent} dayCount={dayCount} />
+      ),
       renderHour: ({ minutes }: RenderHourProps) => <HourLabel text={hourLabels[minutes / 60]} />,
       renderDraggingHour: ({ minutes }: RenderHourProps) => (
         <DragLabel text={formatter.formatClockTime(toClockTimeOfMinutes(snapMinutes(minutes)))} />
@@ -88,7 +90,7 @@ export const GridBody = memo(function GridBody({ dayCount, ref }: GridBodyProps)
         Number.isInteger(index) ? <View className="h-px bg-border" /> : null,
       renderDraggingEvent: () => (
         <DraggingEvent
-          renderEvent={renderEvent}
+          renderEvent={renderLiftedEvent}
           containerStyle={LIFTED_STYLE}
           TopEdgeComponent={TOP_HANDLE}
           BottomEdgeComponent={BOTTOM_HANDLE}
@@ -97,7 +99,7 @@ export const GridBody = memo(function GridBody({ dayCount, ref }: GridBodyProps)
       renderDraggableEvent: (props: DraggableEventProps) => (
         <DraggableEvent
           {...props}
-          renderEvent={renderEvent}
+          renderEvent={renderLiftedEvent}
           containerStyle={LIFTED_STYLE}
           TopEdgeComponent={TOP_HANDLE}
           BottomEdgeComponent={BOTTOM_HANDLE}
@@ -110,6 +112,19 @@ export const GridBody = memo(function GridBody({ dayCount, ref }: GridBodyProps)
     <CalendarBody {...renderers} NowIndicatorComponent={NOW_LINE} showTimeColumnRightLine={false} />
   );
 });
+
+/** Leaves an outline while it is dragged. The block stays mounted, since it holds the touch. */
+function RestingEvent({ event, dayCount }: { event: GridEvent; dayCount: DayCount }): ReactElement {
+  const isDragged = useDragEvent().draggingId === event.id;
+  return (
+    <>
+      <EventBlock entry={event.entry} dayCount={dayCount} isHidden={isDragged} />
+      {isDragged && (
+        <View className="absolute inset-0 rounded-md border border-dashed border-foreground" />
+      )}
+    </>
+  );
+}
 
 function HourLabel({ text }: { text: string | undefined }): ReactElement {
   return (
