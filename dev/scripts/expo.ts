@@ -3,10 +3,14 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { waitForExit } from './childProcess';
 import { DEV_DIRECTORY } from './paths';
 
-/** Runs the Expo CLI on the dev project. It needs neither an Expo account nor Expo's servers. */
-export function spawnExpo(args: string[], environment: Record<string, string> = {}): ChildProcess {
+/** Runs the Expo CLI, on the dev project by default. It needs no Expo account or server. */
+export function spawnExpo(
+  args: string[],
+  environment: Record<string, string> = {},
+  projectDirectory = DEV_DIRECTORY,
+): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: DEV_DIRECTORY,
+    cwd: projectDirectory,
     stdio: 'inherit',
     env: {
       EXPO_OFFLINE: '1',

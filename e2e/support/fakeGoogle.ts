@@ -145,9 +145,9 @@ export class FakeGoogle {
     return user;
   }
 
-  async createLargeUser(size: DataSetSize): Promise<GoogleUser> {
+  async createLargeUser(size: DataSetSize, seed = 1): Promise<GoogleUser> {
     const user = this.reserveUser('large');
-    await user.control.post('/large', { ...size, seed: 1, today: TODAY, timeZone: TIMEZONE });
+    await user.control.post('/large', { ...size, seed, today: TODAY, timeZone: TIMEZONE });
     return user;
   }
 
