@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* Tailwind's reset gives this selector a pale grey in place of `placeholderTextColor`. */
+      #root ::placeholder {
+        color: var(--placeholderTextColor);
+      }
       /* On a phone, a multiline field grows with its text. */
       textarea {
         field-sizing: content;
