@@ -32,13 +32,14 @@ async function startReplica(
   sharedSettings: Record<string, string>,
 ): Promise<Replica> {
   const settings = { ...sharedSettings, API_PORT: String(await getPort()) };
-  let server = await startDevServer(binaryPath, settings);
+  const start = () => startDevServer(binaryPath, settings, { printsMail: false });
+  let server = await start();
   return {
     apiUrl: `http://${HOST}:${settings.API_PORT}`,
     async restart() {
       server.kill('SIGKILL');
       await waitForExit(server);
-      server = await startDevServer(binaryPath, settings);
+      server = await start();
     },
     stop: () => stopProcess(server),
   };

@@ -36,10 +36,12 @@ export class ServerExitError extends Error {}
 export async function startDevServer(
   binaryPath: string,
   settings: ServerSettings,
+  { printsMail = true } = {},
 ): Promise<ChildProcess> {
   const server = spawn(binaryPath, {
     env: { ...process.env, ...settings },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // The dev main prints mail to stdout and its log to stderr.
+    stdio: ['ignore', printsMail ? 'inherit' : 'ignore', 'inherit'],
   });
 
   const deadline = Date.now() + READY_TIMEOUT_MS;

@@ -27,6 +27,7 @@ import type {
   Task,
 } from '@/lib/model';
 
+import { selectInChunks } from './chunks';
 import type { Reader } from './database';
 import { itemStateColumns } from './itemRepository';
 import { groups, items, sources } from './schema';
@@ -108,10 +109,16 @@ async function countItems(reader: Reader, condition: SQL | undefined): Promise<n
   return row?.itemCount ?? 0;
 }
 
-/** Also finds a declined event and an item of a hidden source. */
+/** Also finds declined events and the items of hidden sources. */
+export function findItems(reader: Reader, ids: string[]): Promise<Item[]> {
+  return selectInChunks(ids, (chunk) =>
+    selectItems(reader, and(inArray(items.id, chunk), eq(items.isBeingDeleted, false))),
+  );
+}
+
 export async function findItem(reader: Reader, id: string): Promise<Item | null> {
-  const [item] = await selectItems(reader, eq(items.id, id));
-  return item && item.pendingOp !== 'delete' ? item : null;
+  const [item] = await findItems(reader, [id]);
+  return item ?? null;
 }
 
 /** An event without a duration touches the interval that holds its start. */
@@ -209,7 +216,7 @@ export function listGroupItems(reader: Reader, groupIds: string[]): Promise<Item
 
 /** Includes declined events and the items of hidden sources. */
 export function listAllGroupMembers(reader: Reader, groupId: string): Promise<Item[]> {
-  return selectItems(reader, eq(items.groupId, groupId));
+  return selectItems(reader, and(eq(items.groupId, groupId), eq(items.isBeingDeleted, false)));
 }
 
 export async function listOpenSubtasks(reader: Reader, parent: Task): Promise<Task[]> {

@@ -23,9 +23,9 @@ import {
 } from '@/lib/items/projection';
 import type { PlainDate } from '@/lib/model';
 
-import { splitIntoChunks } from './chunks';
+import { selectInChunks, splitIntoChunks } from './chunks';
 import type { Reader, Transaction } from './database';
-import { listPendingOperations } from './operationRepository';
+import { listItemOperations } from './operationRepository';
 import { items, type SourceRow } from './schema';
 
 export const itemStateColumns = {
@@ -56,17 +56,18 @@ export async function findItemState(reader: Reader, id: string): Promise<ItemSta
   return state;
 }
 
-export async function listItemStatesByRemoteId(
+export function listItemStates(reader: Reader, ids: string[]): Promise<ItemState[]> {
+  return selectInChunks(ids, (chunk) => selectItemStates(reader, inArray(items.id, chunk)));
+}
+
+export function listItemStatesByRemoteId(
   reader: Reader,
   sourceId: string,
   remoteIds: string[],
 ): Promise<ItemState[]> {
-  const states: ItemState[] = [];
-  for (const chunk of splitIntoChunks(remoteIds)) {
-    const condition = and(eq(items.sourceId, sourceId), inArray(items.remoteId, chunk));
-    states.push(...(await selectItemStates(reader, condition)));
-  }
-  return states;
+  return selectInChunks(remoteIds, (chunk) =>
+    selectItemStates(reader, and(eq(items.sourceId, sourceId), inArray(items.remoteId, chunk))),
+  );
 }
 
 function overlapsRange({ start, end }: Schemas['DateRange']): SQL | undefined {
@@ -117,13 +118,29 @@ export async function deleteItems(transaction: Transaction, ids: string[]): Prom
   }
 }
 
-/** Stores `state` with the item's current pending operations on top, or deletes what is gone. */
-export async function reprojectItem(transaction: Transaction, state: ItemState): Promise<void> {
-  const pending = combineOperations(await listPendingOperations(transaction, { itemId: state.id }));
-  if (pending === null && (state.remote === null || state.isDeletedRemotely)) {
-    await deleteItems(transaction, [state.id]);
-  } else {
-    await saveItemStates(transaction, [{ ...state, pending }]);
+function isGone({ pending, remote, isDeletedRemotely }: ItemState): boolean {
+  return pending === null && (remote === null || isDeletedRemotely);
+}
+
+/** Stores each state with its item's current pending operations on top, or deletes what is gone. */
+export async function reprojectItems(transaction: Transaction, states: ItemState[]): Promise<void> {
+  for (const chunk of splitIntoChunks(states)) {
+    const operations = await listItemOperations(
+      transaction,
+      chunk.map((state) => state.id),
+    );
+    const projected = chunk.map((state) => ({
+      ...state,
+      pending: combineOperations(operations.filter((operation) => operation.itemId === state.id)),
+    }));
+    await deleteItems(
+      transaction,
+      projected.filter(isGone).map((state) => state.id),
+    );
+    await saveItemStates(
+      transaction,
+      projected.filter((state) => !isGone(state)),
+    );
   }
 }
 

@@ -1,8 +1,20 @@
-import { and, count, eq, inArray, isNull, lt, notExists, notInArray, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  inArray,
+  isNull,
+  lt,
+  notExists,
+  notInArray,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { ActivityEntry } from '@/lib/items/types';
 
+import { selectInChunks, splitIntoChunks } from './chunks';
 import type { Reader, Transaction } from './database';
 import { groups, items, type OperationRow, operations } from './schema';
 
@@ -12,20 +24,24 @@ export function findOperation(reader: Reader, id: string): Promise<OperationRow 
   return reader.select().from(operations).where(eq(operations.id, id)).get();
 }
 
-/** Lists the pending operations of one item or one source, oldest first. */
-export function listPendingOperations(
-  reader: Reader,
-  owner: { itemId: string } | { sourceId: string },
-): Promise<OperationRow[]> {
-  const isOwned =
-    'itemId' in owner
-      ? eq(operations.itemId, owner.itemId)
-      : eq(operations.sourceId, owner.sourceId);
+function selectPendingOperations(reader: Reader, condition: SQL): Promise<OperationRow[]> {
   return reader
     .select()
     .from(operations)
-    .where(and(isPending, isOwned))
+    .where(and(isPending, condition))
     .orderBy(operations.sequence);
+}
+
+/** Lists the pending operations of the given items, each item's oldest first. */
+export function listItemOperations(reader: Reader, itemIds: string[]): Promise<OperationRow[]> {
+  return selectInChunks(itemIds, (chunk) =>
+    selectPendingOperations(reader, inArray(operations.itemId, chunk)),
+  );
+}
+
+/** Lists the pending operations of a source, oldest first. */
+export function listSourceOperations(reader: Reader, sourceId: string): Promise<OperationRow[]> {
+  return selectPendingOperations(reader, eq(operations.sourceId, sourceId));
 }
 
 /**
@@ -114,12 +130,14 @@ export async function listActivityEntries(
   });
 }
 
-export async function insertOperation(
+export async function insertOperations(
   transaction: Transaction,
-  operation: typeof operations.$inferInsert,
+  rows: (typeof operations.$inferInsert)[],
 ): Promise<void> {
-  await transaction.insert(operations).values(operation);
-  transaction.markChanged('operations');
+  for (const chunk of splitIntoChunks(rows)) {
+    await transaction.insert(operations).values(chunk);
+    transaction.markChanged('operations');
+  }
 }
 
 export async function updateOperation(

@@ -75,12 +75,11 @@ export function createGroupService(
 
   /** Ungroups the group's items, here and in Google, and deletes none of them. */
   async function deleteGroup(id: string): Promise<void> {
-    await commitEdit(async ({ transaction, updateItem }) => {
+    await commitEdit(async ({ transaction, updateItems }) => {
       const row = await findGroupRow(transaction, id);
       if (!row || row.deleted) return;
-      for (const item of await listAllGroupMembers(transaction, id)) {
-        if (item.pendingOp !== 'delete') await updateItem(item, { groupId: null });
-      }
+      const members = await listAllGroupMembers(transaction, id);
+      await updateItems(members.map((base) => ({ base, changes: { groupId: null } })));
       await saveChanges(transaction, row, { deleted: true });
     });
     void sync.syncGroups();

@@ -32,14 +32,14 @@ export function createActivityService(
 ) {
   /** Applies the edited fields to the current version, or repeats a delete. */
   function restore(id: string): Promise<void> {
-    return commitEdit(async ({ transaction, updateItem, deleteItem }) => {
+    return commitEdit(async ({ transaction, updateItems, deleteItem }) => {
       const operation = await takeFailedOperation(transaction, id);
       if (!operation) return;
       const item = await findItem(transaction, operation.itemId);
       if (operation.type === 'delete') {
         if (item) await deleteItem(item);
       } else if (item) {
-        await updateItem(item, operation.changes);
+        await updateItems([{ base: item, changes: operation.changes }]);
       } else {
         throw new ValidationError(
           'This item no longer exists. You can save your edit as a new one.',

@@ -1,10 +1,10 @@
 import type { Transaction } from '@/lib/database/database';
-import { findItem } from '@/lib/database/itemQueries';
-import { findItemState, reprojectItem } from '@/lib/database/itemRepository';
+import { findItems } from '@/lib/database/itemQueries';
+import { findItemState, listItemStates, reprojectItems } from '@/lib/database/itemRepository';
 import {
   deleteOperation,
-  insertOperation,
-  listPendingOperations,
+  insertOperations,
+  listItemOperations,
 } from '@/lib/database/operationRepository';
 import type { OperationRow } from '@/lib/database/schema';
 import { findSourceRow } from '@/lib/database/sourceRepository';
@@ -17,8 +17,12 @@ import { reportFailedEdits } from '@/lib/sync/failedEdits';
 import { selectEffectiveChanges } from './changes';
 import type { ItemChanges } from './types';
 
-type Edit = Pick<OperationRow, 'type' | 'changes'> & { prerequisiteTaskId?: string | null };
 type Target = Pick<Item, 'id' | 'sourceId' | 'kind'>;
+type Update = { changes: ItemChanges; prerequisiteTaskId?: string | null };
+type Edit = Update & { target: Target } & Pick<
+    OperationRow,
+    'type' | 'status' | 'accountId' | 'base'
+  >;
 
 export type Editor = ReturnType<typeof createEditor>;
 
@@ -27,15 +31,21 @@ function createEditor(context: PlannerContext, transaction: Transaction) {
   const editedAccountIds = new Set<string>();
   const failedOperationIds: string[] = [];
 
-  async function addOperation(
-    { id: itemId, sourceId, kind }: Target,
-    fields: Edit & Pick<OperationRow, 'accountId' | 'base' | 'status'>,
-  ): Promise<void> {
-    const id = context.createId();
+  async function addOperations(edits: Edit[]): Promise<void> {
     const createdAt = context.clock.getNow();
-    await insertOperation(transaction, { id, itemId, sourceId, kind, createdAt, ...fields });
-    if (fields.status === 'pending') editedAccountIds.add(fields.accountId);
-    else failedOperationIds.push(id);
+    const rows = edits.map(({ target: { id: itemId, sourceId, kind }, ...fields }) => ({
+      id: context.createId(),
+      itemId,
+      sourceId,
+      kind,
+      createdAt,
+      ...fields,
+    }));
+    await insertOperations(transaction, rows);
+    for (const row of rows) {
+      if (row.status === 'pending') editedAccountIds.add(row.accountId);
+      else failedOperationIds.push(row.id);
+    }
   }
 
   async function createItem(
@@ -49,71 +59,88 @@ function createEditor(context: PlannerContext, transaction: Transaction) {
         'That calendar or list is no longer available. Choose another one.',
       );
     }
-    await addOperation(target, {
-      type: 'create',
-      status: 'pending',
-      accountId: source.accountId,
-      base: null,
-      changes,
-      prerequisiteTaskId: linkedTaskId,
-    });
-    await reprojectItem(transaction, {
-      ...target,
-      // Google accepts a client's id for an event, which makes repeating the create safe.
-      remoteId: target.kind === 'event' ? target.id.replaceAll('-', '') : null,
-      focusDate: null,
-      listingNumber: source.listingNumber,
-      isDeletedRemotely: false,
-      pending: null,
-      remote: null,
-    });
+    await addOperations([
+      {
+        target,
+        type: 'create',
+        status: 'pending',
+        accountId: source.accountId,
+        base: null,
+        changes,
+        prerequisiteTaskId: linkedTaskId,
+      },
+    ]);
+    await reprojectItems(transaction, [
+      {
+        ...target,
+        // Google accepts a client's id for an event, which makes repeating the create safe.
+        remoteId: target.kind === 'event' ? target.id.replaceAll('-', '') : null,
+        focusDate: null,
+        listingNumber: source.listingNumber,
+        isDeletedRemotely: false,
+        pending: null,
+        remote: null,
+      },
+    ]);
   }
 
-  /** `base` is the version that the user saw. If the item is gone, the edit conflicts at once. */
-  async function updateItem(
-    base: Item,
-    requestedChanges: ItemChanges,
-    prerequisiteTaskId?: string,
-  ): Promise<void> {
-    const changes = selectEffectiveChanges(base, requestedChanges);
-    if (Object.keys(changes).length === 0) return;
+  /** `base` is the version that the user saw. An edit of an item that is gone conflicts at once. */
+  async function updateItems(updates: (Update & { base: Item })[]): Promise<void> {
+    const effective = updates
+      .map((update) => ({
+        ...update,
+        changes: selectEffectiveChanges(update.base, update.changes),
+      }))
+      .filter(({ changes }) => Object.keys(changes).length > 0);
+    const states = await listItemStates(
+      transaction,
+      effective.map(({ base }) => base.id),
+    );
+    const existing = states.filter((state) => state.pending?.type !== 'delete');
+    const existingIds = new Set(existing.map((state) => state.id));
 
-    const state = await findItemState(transaction, base.id);
-    const exists = state !== undefined && state.pending?.type !== 'delete';
-    await addOperation(base, {
-      type: 'update',
-      status: exists ? 'pending' : 'conflicted',
-      accountId: base.accountId,
-      base,
-      changes,
-      prerequisiteTaskId,
-    });
-    if (exists) await reprojectItem(transaction, state);
+    await addOperations(
+      effective.map((update) => ({
+        ...update,
+        target: update.base,
+        type: 'update',
+        status: existingIds.has(update.base.id) ? 'pending' : 'conflicted',
+        accountId: update.base.accountId,
+      })),
+    );
+    await reprojectItems(transaction, existing);
   }
 
-  /** Edits whichever version is stored now, and skips an item that is gone. */
-  async function updateCurrentItem(
-    id: string,
-    changes: ItemChanges,
-    prerequisiteTaskId?: string,
-  ): Promise<void> {
-    const item = await findItem(transaction, id);
-    if (item) await updateItem(item, changes, prerequisiteTaskId);
+  /** Edits whichever versions are stored now, and skips items that are gone. */
+  async function updateCurrentItems(updates: (Update & { id: string })[]): Promise<void> {
+    const items = await findItems(
+      transaction,
+      updates.map(({ id }) => id),
+    );
+    const itemsById = new Map(items.map((item) => [item.id, item]));
+    await updateItems(
+      updates.flatMap(({ id, ...update }) => {
+        const base = itemsById.get(id);
+        return base ? { ...update, base } : [];
+      }),
+    );
   }
 
   async function deleteItem(base: Item): Promise<void> {
     const state = await findItemState(transaction, base.id);
     if (!state || state.pending?.type === 'delete') return;
 
-    const queued = await listPendingOperations(transaction, { itemId: base.id });
+    const queued = await listItemOperations(transaction, [base.id]);
     const isUnknownToGoogle = queued[0]?.type === 'create' && queued[0].request === null;
     if (isUnknownToGoogle) {
       for (const operation of queued) await deleteOperation(transaction, operation.id);
     } else {
       const { accountId } = base;
-      await addOperation(base, { type: 'delete', status: 'pending', accountId, base, changes: {} });
+      await addOperations([
+        { target: base, type: 'delete', status: 'pending', accountId, base, changes: {} },
+      ]);
     }
-    await reprojectItem(transaction, state);
+    await reprojectItems(transaction, [state]);
   }
 
   return {
@@ -121,8 +148,8 @@ function createEditor(context: PlannerContext, transaction: Transaction) {
     editedAccountIds,
     failedOperationIds,
     createItem,
-    updateItem,
-    updateCurrentItem,
+    updateItems,
+    updateCurrentItems,
     deleteItem,
   };
 }

@@ -183,6 +183,21 @@ test('Undo of a bulk move restores each due date', async () => {
   ]);
 });
 
+test('moving 500 tasks takes a few statements for each 200, not for each task', async () => {
+  const { planner, driver } = await createConnectedPlanner((backend, work) => {
+    for (let index = 0; index < 500; index += 1)
+      backend.addTask(work.taskListId, { due: '2027-01-11' });
+  });
+  planner.sync.setConnected(false);
+  const tasks = await planner.items.listCarriedOver(TEST_DATE);
+  const execute = jest.spyOn(driver, 'execute');
+
+  await planner.items.moveTasks(tasks, TEST_DATE);
+
+  expect(execute.mock.calls.length).toBeLessThan(20);
+  expect(await planner.activity.countPending()).toBe(500);
+});
+
 test('Undo of a moved event restores its time', async () => {
   const time = createRemoteTime('14:00', '15:00');
   const { planner, backend, work, getEvent, waitUntilIdle } = await createConnectedPlanner(

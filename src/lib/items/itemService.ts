@@ -50,27 +50,26 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
   }
 
   async function updateWithUndo(bases: readonly Item[], changes: ItemChanges): Promise<Undo> {
-    await commitEdit(async ({ updateItem }) => {
-      for (const base of bases) await updateItem(base, changes);
-    });
-    return () =>
-      commitEdit(async ({ updateCurrentItem }) => {
-        for (const base of bases) await updateCurrentItem(base.id, invertChanges(base, changes));
-      });
+    await commitEdit(({ updateItems }) => updateItems(bases.map((base) => ({ base, changes }))));
+    const inverses = bases.map((base) => ({ id: base.id, changes: invertChanges(base, changes) }));
+    return () => commitEdit(({ updateCurrentItems }) => updateCurrentItems(inverses));
   }
 
   async function setCompleted(task: Task, completed: boolean): Promise<Undo> {
     if (task.completed === completed) return async () => undefined;
-    const tasks = await commitEdit(async (editor) => {
-      const affected = await listAffectedTasks(editor, task, completed);
-      for (const base of affected) await editor.updateItem(base, { completed }, affected[0]?.id);
-      return affected;
+    const inverses = await commitEdit(async (editor) => {
+      const tasks = await listAffectedTasks(editor, task, completed);
+      const prerequisiteTaskId = tasks[0]?.id;
+      await editor.updateItems(
+        tasks.map((base) => ({ base, changes: { completed }, prerequisiteTaskId })),
+      );
+      return tasks.map(({ id }) => ({
+        id,
+        changes: { completed: !completed },
+        prerequisiteTaskId,
+      }));
     });
-    return () =>
-      commitEdit(async ({ updateCurrentItem }) => {
-        for (const { id } of tasks)
-          await updateCurrentItem(id, { completed: !completed }, tasks[0]?.id);
-      });
+    return () => commitEdit(({ updateCurrentItems }) => updateCurrentItems(inverses));
   }
 
   async function createTimeBlocks(
@@ -98,10 +97,7 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
     });
     return () =>
       commitEdit(async ({ transaction, deleteItem }) => {
-        for (const id of blockIds) {
-          const block = await queries.findItem(transaction, id);
-          if (block) await deleteItem(block);
-        }
+        for (const block of await queries.findItems(transaction, blockIds)) await deleteItem(block);
       });
   }
 
@@ -109,7 +105,7 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
     create,
     /** `base` is the item as it was when its form opened. */
     update: (base: Item, changes: ItemChanges) =>
-      commitEdit(({ updateItem }) => updateItem(base, changes)),
+      commitEdit(({ updateItems }) => updateItems([{ base, changes }])),
     delete: (item: Item) => commitEdit(({ deleteItem }) => deleteItem(item)),
     setCompleted,
     setGroup: (items: readonly Item[], groupId: string | null) =>

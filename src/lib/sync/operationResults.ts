@@ -4,13 +4,13 @@ import {
   deleteItems,
   findItemState,
   listItemStatesByRemoteId,
-  reprojectItem,
+  reprojectItems,
   saveItemStates,
 } from '@/lib/database/itemRepository';
 import {
   deleteOperation,
   findOperation,
-  listPendingOperations,
+  listItemOperations,
   reassignOperations,
   updateOperation,
 } from '@/lib/database/operationRepository';
@@ -31,7 +31,7 @@ export async function failItemOperations(
   itemId: string,
   failure: Failure,
 ): Promise<string[]> {
-  const operations = await listPendingOperations(transaction, { itemId });
+  const operations = await listItemOperations(transaction, [itemId]);
   const combined = combineOperations(operations);
   const kept = combined?.type === 'delete' ? undefined : operations[0];
   for (const operation of operations) {
@@ -52,7 +52,7 @@ async function mergeDuplicateRow(
   const [duplicate] = await listItemStatesByRemoteId(transaction, state.sourceId, [remoteId]);
   if (!duplicate || duplicate.id === state.id) return;
 
-  const [firstOperation] = await listPendingOperations(transaction, { itemId: duplicate.id });
+  const [firstOperation] = await listItemOperations(transaction, [duplicate.id]);
   if (firstOperation?.type === 'create') {
     // That row is another new task with equal content, and waits for its own result.
     await saveItemStates(transaction, [{ ...duplicate, remote: null, remoteId: null }]);
@@ -85,7 +85,7 @@ async function settleOperation(
   if (!isApplied) await updateOperation(transaction, operation.id, failure);
   if (remote && operation.type === 'create')
     await mergeDuplicateRow(transaction, state, remote.remoteId);
-  await reprojectItem(transaction, remote ? attachRemoteVersion(state, source, remote) : state);
+  await reprojectItems(transaction, [remote ? attachRemoteVersion(state, source, remote) : state]);
   return isApplied ? [] : [operation.id];
 }
 

@@ -7,7 +7,7 @@ import {
   saveItemStates,
   setListingNumber,
 } from '@/lib/database/itemRepository';
-import { listPendingOperations } from '@/lib/database/operationRepository';
+import { listSourceOperations } from '@/lib/database/operationRepository';
 import type { OperationRow, SourceRow } from '@/lib/database/schema';
 import type { ItemState } from '@/lib/items/projection';
 
@@ -51,7 +51,7 @@ async function matchUnacknowledgedTasks(
   unknownTasks: Schemas['RemoteTask'][],
 ): Promise<Map<string, ItemState>> {
   const statesByRemoteId = new Map<string, ItemState>();
-  for (const operation of await listPendingOperations(transaction, { sourceId: source.id })) {
+  for (const operation of await listSourceOperations(transaction, source.id)) {
     if (operation.type !== 'create' || operation.request === null) continue;
     const task = unknownTasks.find(
       (candidate) => !statesByRemoteId.has(candidate.remoteId) && isResultOf(candidate, operation),

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/lib/api/types';
 import { findActiveAccount } from '@/lib/database/accountRepository';
 import type { Transaction } from '@/lib/database/database';
-import { listPendingOperations } from '@/lib/database/operationRepository';
+import { listSourceOperations } from '@/lib/database/operationRepository';
 import {
   deleteSourceWithItems,
   insertSource,
@@ -14,7 +14,7 @@ import { failItemOperations } from './operationResults';
 const LISTED_FIELDS = ['title', 'isWritable', 'isDefault', 'isOwned'] as const;
 
 async function removeSource(transaction: Transaction, sourceId: string): Promise<string[]> {
-  const operations = await listPendingOperations(transaction, { sourceId });
+  const operations = await listSourceOperations(transaction, sourceId);
   const failedIds: string[] = [];
   for (const itemId of new Set(operations.map((operation) => operation.itemId))) {
     const failure = { status: 'rejected', reason: 'source_not_found' } as const;
