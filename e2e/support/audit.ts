@@ -10,6 +10,12 @@ const KEYBOARD_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 const CONTROL_WITHOUT_ROLE =
   'div[tabindex="0"]:not([role], [aria-hidden="true"], [aria-hidden="true"] *):visible';
 
+/**
+ * axe does not judge contrast over a gradient. The color under the screens' gradient is its top end,
+ * on which text has the least contrast in both schemes.
+ */
+const HIDE_GRADIENTS = '[style*="linear-gradient"] { background-image: none !important; }';
+
 async function findLeakedValues(page: Page): Promise<string[]> {
   // The accessibility tree holds labels and field values as well as text.
   const lines = (await page.locator('body').ariaSnapshot()).split('\n');
@@ -24,12 +30,14 @@ async function findControlsWithoutRole(page: Page): Promise<string[]> {
 }
 
 async function findAxeViolations(page: Page): Promise<string[]> {
+  const gradientStyle = await page.addStyleTag({ content: HIDE_GRADIENTS });
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .disableRules(KEYBOARD_RULES)
     // Avoids opening a second page, which axe needs only for cross-origin frames.
     .setLegacyMode()
     .analyze();
+  await gradientStyle.evaluate((element: HTMLElement) => element.remove());
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
