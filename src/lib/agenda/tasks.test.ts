@@ -59,6 +59,11 @@ describe('sortByPriority', () => {
     expect(listIds(sortByPriority(tasks, TEST_DATE))).toEqual(['c', 'b', 'a']);
   });
 
+  test('equal tasks keep their order, whatever their ids', () => {
+    const tasks = [createTask('b'), createTask('a')];
+    expect(listIds(sortByPriority(tasks, TEST_DATE))).toEqual(['b', 'a']);
+  });
+
   test("only that day's focus breaks a tie", () => {
     const tasks = [
       createTask('a', { focusDate: '2027-01-11' }),

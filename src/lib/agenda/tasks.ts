@@ -15,14 +15,13 @@ function compareDueDates(a: PlainDate | null, b: PlainDate | null): number {
   return a < b ? -1 : 1;
 }
 
-/** Priority descending, then due date, then the focus of `date`. The id keeps ties stable. */
+/** Priority descending, then due date, then the focus of `date`. Ties keep their order. */
 export function sortByPriority(tasks: readonly Task[], date: PlainDate): Task[] {
   return [...tasks].sort(
     (a, b) =>
       b.priority - a.priority ||
       compareDueDates(a.due, b.due) ||
-      Number(b.focusDate === date) - Number(a.focusDate === date) ||
-      (a.id < b.id ? -1 : 1),
+      Number(b.focusDate === date) - Number(a.focusDate === date),
   );
 }
 

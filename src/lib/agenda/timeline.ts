@@ -9,7 +9,7 @@ export type EventPhase = 'upcoming' | 'imminent' | 'ongoing' | 'ended';
 
 export type TimelineRow =
   | { kind: 'allDayEvent'; key: string; entry: AllDayEntry }
-  | { kind: 'timedEvent'; key: string; entry: TimedEntry; phase: EventPhase }
+  | { kind: 'timedEvent'; key: string; entry: TimedEntry }
   | { kind: 'gap'; key: string; interval: Interval }
   | { kind: 'now'; key: string };
 
@@ -50,12 +50,7 @@ export function buildTimeline(agenda: DayAgenda, now: Instant): TimelineRow[] {
   // The sort is stable, so rows with one start keep this order: event, current time, gap.
   const timedRows: { start: Instant; row: TimelineRow }[] = timedEvents.map((entry) => ({
     start: entry.interval.start,
-    row: {
-      kind: 'timedEvent',
-      key: entry.item.id,
-      entry,
-      phase: getEventPhase(entry.item.time, now),
-    },
+    row: { kind: 'timedEvent', key: entry.item.id, entry },
   }));
   if (showsNow) timedRows.push({ start: now, row: { kind: 'now', key: 'now' } });
   for (const interval of listRemainingGaps(agenda, now)) {

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useSelectionStore } from '@/lib/selection';
 import { dismissToast } from '@/lib/toast';
 
+import { createNetworkError } from '../../../dev/fakeBackend';
 import {
   createConnectedPlanner,
   createPlannerWithTask,
@@ -11,7 +12,7 @@ import {
 import { createInstant, TEST_DATE } from '../../../dev/testing/itemFactories';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/screenSteps';
-import { createRemoteTime } from '../../../dev/testing/testPlanner';
+import { createRemoteTime, createTestPlanner } from '../../../dev/testing/testPlanner';
 
 beforeEach(() => {
   useSelectionStore.setState(useSelectionStore.getInitialState());
@@ -138,6 +139,70 @@ test('a day outside the downloaded range says so while the server is unreachable
 
   expect(screen.getByText('This day isn’t downloaded')).toBeOnTheScreen();
   expect(screen.queryByText('Nothing planned – add something?')).toBeNull();
+});
+
+describe('after a first sync that did not reach the server', () => {
+  async function createInterruptedPlanner() {
+    const fixture = await createTestPlanner();
+    const work = fixture.backend.addAccount('work@example.com');
+    fixture.backend.addTask(work.taskListId, { title: 'Send quote', due: TEST_DATE });
+    fixture.backend.overrideOnce('POST /sync', () => {
+      fixture.backend.switches.hasNetworkError = true;
+      throw createNetworkError();
+    });
+    await fixture.connect(work);
+    return fixture;
+  }
+
+  test('no day claims that nothing is planned', async () => {
+    await renderApp(await createInterruptedPlanner());
+
+    expect(screen.getByText('This day isn’t downloaded')).toBeOnTheScreen();
+    expect(screen.queryAllByText(/Nothing planned|No events/)).toEqual([]);
+  });
+
+  test('"Try again" finishes the sync', async () => {
+    const fixture = await createInterruptedPlanner();
+    await renderApp(fixture);
+    fixture.backend.switches.hasNetworkError = false;
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('Send quote')).toBeOnTheScreen();
+  });
+});
+
+test('tasks without a date are in priority order', async () => {
+  await renderApp(
+    await createConnectedPlanner((backend, work) => {
+      backend.addTask(work.taskListId, { title: 'Learn Go' });
+      backend.addTask(work.taskListId, { title: 'Learn SQL', priority: 3 });
+    }),
+  );
+
+  await pressControl('No date');
+
+  const actual = screen.getAllByText(/^Learn/).map((title) => title.props.children);
+  expect(actual).toEqual(['Learn SQL', 'Learn Go']);
+});
+
+test('"Coming up" of a past day calls today "Today"', async () => {
+  await renderApp(await createPlannerWithTask());
+
+  await pressControl('Previous day');
+
+  expect(screen.getByRole('button', { name: 'Today', expanded: false })).toHaveTextContent(
+    /1 task/,
+  );
+});
+
+test('a failed count of overdue tasks is reported instead of hiding them', async () => {
+  const fixture = await createPlannerWithTask();
+  jest.spyOn(fixture.planner.items, 'countBacklog').mockRejectedValue(new Error('disk I/O error'));
+
+  await renderApp(fixture);
+
+  expect(screen.getByText('Your day didn’t load')).toBeOnTheScreen();
 });
 
 test('a failed read can be tried again', async () => {

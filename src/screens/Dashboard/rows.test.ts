@@ -73,7 +73,7 @@ test('an expanded upcoming day lists its events and tasks', () => {
     createEvent('demo', createInterval('09:00', '10:00', date)),
   ];
   const agenda = buildDayAgenda(items, date, { timeZone: TEST_TIME_ZONE });
-  const content = createContent([], { upcoming: [{ agenda, isDownloaded: true }] });
+  const content = createContent([], { upcoming: [{ agenda, status: 'ready' }] });
 
   expect(listRowKeys(content, [date])).toEqual([
     'status',

@@ -7,8 +7,9 @@ export const OLDER_OVERDUE_KEY = 'olderOverdue';
 export const UNDATED_KEY = 'undated';
 const DONE_KEY = 'done';
 
-/** `syncing`: an account's first page has not arrived, so an empty day may not be empty. */
-export type DayStatus = 'ready' | 'syncing' | 'loading' | 'notDownloaded' | 'error';
+/** `syncing` and `syncInterrupted`: a first sync is unfinished, so an empty day may not be empty. */
+export type DayStatus =
+  'ready' | 'syncing' | 'syncInterrupted' | 'loading' | 'notDownloaded' | 'error';
 
 export type DashboardContent = {
   today: PlainDate;
@@ -19,7 +20,7 @@ export type DashboardContent = {
   /** `tasks` is loaded only while the section is expanded. */
   olderOverdue: { count: number; tasks: Task[] };
   undated: { count: number; tasks: Task[] };
-  upcoming: { agenda: DayAgenda; isDownloaded: boolean }[];
+  upcoming: { agenda: DayAgenda; status: DayStatus }[];
 };
 
 type CardRow = { key: string } & (
@@ -28,7 +29,7 @@ type CardRow = { key: string } & (
   | { type: 'gap'; date: PlainDate; interval: Interval }
   | { type: 'now' }
   | { type: 'section'; title: string; count: number; isExpanded: boolean }
-  | { type: 'day'; agenda: DayAgenda; isDownloaded: boolean; isExpanded: boolean }
+  | { type: 'day'; agenda: DayAgenda; status: DayStatus; isExpanded: boolean }
 );
 
 export type PositionedRow = CardRow & {
@@ -82,11 +83,11 @@ function createTimelineRows(agenda: DayAgenda, now: Instant): CardRow[] {
 }
 
 function createUpcomingRows(
-  { agenda, isDownloaded }: DashboardContent['upcoming'][number],
+  { agenda, status }: DashboardContent['upcoming'][number],
   expandedKeys: ReadonlySet<string>,
 ): CardRow[] {
   const isExpanded = expandedKeys.has(agenda.date);
-  const dayRow: CardRow = { type: 'day', key: agenda.date, agenda, isDownloaded, isExpanded };
+  const dayRow: CardRow = { type: 'day', key: agenda.date, agenda, status, isExpanded };
   if (!isExpanded) return [dayRow];
 
   const eventRows = [...agenda.allDayEvents, ...agenda.timedEvents].map((entry): CardRow => ({

@@ -25,12 +25,13 @@ export function DayStatusView({ status, onRetry }: DayStatusViewProps): ReactEle
         />
       );
     case 'notDownloaded':
+    case 'syncInterrupted':
       return (
         <EmptyState
           icon={CloudOff}
           tone="warning"
           title="This day isn’t downloaded"
-          message="Its events load once you’re back online."
+          message="It loads as soon as Google can be reached."
           action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
         />
       );

@@ -9,9 +9,11 @@ import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
 import type { DayAgenda } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
-import { addDays } from '@/lib/date';
+import { countDaysBetween } from '@/lib/date';
 import { useAccounts } from '@/lib/planner';
 import { formatItemCounts } from '@/lib/text';
+
+import type { DayStatus } from '../rows';
 
 type DisclosureRowProps = {
   title: string;
@@ -61,28 +63,48 @@ export function DisclosureRow({
   );
 }
 
+function describeDay(status: DayStatus, counts: string): string {
+  switch (status) {
+    case 'ready':
+      return counts || 'Nothing planned';
+    case 'syncing':
+      return counts || 'Syncing…';
+    case 'syncInterrupted':
+      return counts || 'Not downloaded';
+    case 'loading':
+      return 'Loading…';
+    default:
+      return 'Not downloaded';
+  }
+}
+
 type UpcomingDayRowProps = {
   agenda: DayAgenda;
-  isDownloaded: boolean;
+  status: DayStatus;
   isExpanded: boolean;
   onToggle: () => void;
 };
 
 export function UpcomingDayRow({
   agenda,
-  isDownloaded,
+  status,
   isExpanded,
   onToggle,
 }: UpcomingDayRowProps): ReactElement {
   const formatter = useDateFormatter();
-  const isTomorrow = agenda.date === addDays(useToday(), 1);
+  const today = useToday();
+  const isAdjacentToToday = Math.abs(countDaysBetween(today, agenda.date)) <= 1;
   const accounts = useAccounts().data?.filter(({ id }) => agenda.accountIds.includes(id)) ?? [];
   const counts = formatItemCounts(agenda.eventCount, agenda.openTasks.length);
 
   return (
     <DisclosureRow
-      title={isTomorrow ? 'Tomorrow' : formatter.formatWeekday(agenda.date)}
-      detail={isDownloaded ? counts || 'Nothing planned' : 'Not downloaded'}
+      title={
+        isAdjacentToToday
+          ? formatter.formatRelativeDate(agenda.date, today)
+          : formatter.formatWeekday(agenda.date)
+      }
+      detail={describeDay(status, counts)}
       isExpanded={isExpanded}
       onToggle={counts ? onToggle : undefined}
     >
@@ -91,8 +113,8 @@ export function UpcomingDayRow({
         aria-label={accounts.map(({ label }) => label).join(', ')}
         className="flex-row gap-[3px]"
       >
-        {accounts.map(({ id, color, status }) => (
-          <Dot key={id} color={status === 'active' ? color : undefined} />
+        {accounts.map((account) => (
+          <Dot key={account.id} color={account.status === 'active' ? account.color : undefined} />
         ))}
       </View>
     </DisclosureRow>

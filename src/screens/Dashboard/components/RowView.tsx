@@ -62,7 +62,7 @@ function CardRowView({ row, onToggle }: RowProps<PositionedRow>): ReactElement {
       return (
         <UpcomingDayRow
           agenda={row.agenda}
-          isDownloaded={row.isDownloaded}
+          status={row.status}
           isExpanded={row.isExpanded}
           onToggle={() => onToggle(row.key)}
         />

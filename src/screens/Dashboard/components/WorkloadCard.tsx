@@ -23,8 +23,10 @@ type WorkloadCardProps = { agenda: DayAgenda; status: DayStatus };
 export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElement | null {
   const { workload, openTasks } = agenda;
   const isNarrow = useIsNarrow();
+  const isEmpty = workload.totalHours === 0;
   if (status === 'error' || status === 'notDownloaded') return null;
-  if (status === 'loading' || (status === 'syncing' && workload.totalHours === 0)) {
+  if (status === 'syncInterrupted' && isEmpty) return null;
+  if (status === 'loading' || (status === 'syncing' && isEmpty)) {
     return (
       <Card className="gap-2.5 px-4 py-3.5">
         <Skeleton className="my-1 h-3 w-3/5" />

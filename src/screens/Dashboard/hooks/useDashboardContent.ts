@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import { useIsAwaitingFirstPage } from '@/components/useIsAwaitingFirstPage';
 import { useWeekStart } from '@/components/useWeekStart';
 import {
+  type Backlog,
   buildDayAgenda,
   buildDayAgendas,
   type DayAgenda,
@@ -20,7 +20,9 @@ import {
   useDownloadedRange,
   useItemsInRange,
   useOlderOverdueTasks,
+  usePlanner,
   useRangeDownload,
+  useSyncStatus,
   useUndatedTasks,
 } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
@@ -44,6 +46,7 @@ type Dashboard = {
 };
 
 export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<string>): Dashboard {
+  const planner = usePlanner();
   const queryClient = useQueryClient();
   const today = useToday();
   const timeZone = useTimezone();
@@ -53,17 +56,25 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
 
   const itemsQuery = useItemsInRange(range, timeZone);
   const carriedOverQuery = useCarriedOverTasks(today);
-  const download = useRangeDownload(range, timeZone);
-  const { data: downloadedRange } = useDownloadedRange();
-  const { data: counts } = useBacklogCounts(today, accountId);
+  const countsQuery = useBacklogCounts(today, accountId);
+  const downloadedRangeQuery = useDownloadedRange();
+  const { status: downloadStatus } = useRangeDownload(range, timeZone);
   const { data: olderTasks } = useOlderOverdueTasks(
     today,
     expandedKeys.has(OLDER_OVERDUE_KEY),
     accountId,
   );
   const { data: undatedTasks } = useUndatedTasks(expandedKeys.has(UNDATED_KEY), accountId);
-  const isAwaitingFirstPage = useIsAwaitingFirstPage();
+  const syncedStatus = useSyncStatus(({ firstSyncs, isSyncing }): DayStatus => {
+    if (Object.keys(firstSyncs).length === 0) return 'ready';
+    return isSyncing ? 'syncing' : 'syncInterrupted';
+  });
 
+  const hasReadError = [itemsQuery, carriedOverQuery, countsQuery, downloadedRangeQuery].some(
+    (query) => query.isError,
+  );
+  const counts = countsQuery.data;
+  const downloadedRange = downloadedRangeQuery.data;
   const loaded = itemsQuery.data;
   const items = useMemo(() => (loaded ? [...loaded.events, ...loaded.tasks] : []), [loaded]);
   const agendas = useMemo(
@@ -71,18 +82,26 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
     [loaded, items, timeZone, accountId],
   );
 
-  const isRangeDownloaded = download.status === 'downloaded';
-
-  function getStatus(): DayStatus {
-    if (itemsQuery.isError || carriedOverQuery.isError) return 'error';
-    if (!includesDate(loaded?.range, date) || !downloadedRange) return 'loading';
-    if (isRangeDownloaded || includesDate(downloadedRange, date))
-      return isAwaitingFirstPage ? 'syncing' : 'ready';
-    return download.status === 'loading' ? 'loading' : 'notDownloaded';
-  }
-  const status = getStatus();
+  // A collapsed section keeps its outdated data, so each section is taken from its own query.
+  const backlog = useMemo(
+    (): Backlog => ({
+      carriedOver: getBacklog(carriedOverQuery.data ?? [], today, accountId).carriedOver,
+      olderOverdue: getBacklog(olderTasks ?? [], today, accountId).olderOverdue,
+      undated: getBacklog(undatedTasks ?? [], today, accountId).undated,
+    }),
+    [accountId, carriedOverQuery.data, olderTasks, today, undatedTasks],
+  );
 
   const content = useMemo((): DashboardContent => {
+    function getStatus(day: PlainDate): DayStatus {
+      if (hasReadError) return 'error';
+      if (!includesDate(loaded?.range, day) || !downloadedRange) return 'loading';
+      if (downloadStatus === 'downloaded' || includesDate(downloadedRange, day))
+        return syncedStatus;
+      return downloadStatus === 'loading' ? 'loading' : 'notDownloaded';
+    }
+
+    const status = getStatus(date);
     const focus = findFocus(items, date);
     const laterAgendas = status === 'loading' ? [] : agendas.filter((agenda) => agenda.date > date);
     return {
@@ -91,35 +110,34 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
       agenda:
         agendas.find((agenda) => agenda.date === date) ?? buildDayAgenda([], date, { timeZone }),
       focus: filterByAccount(focus ? [focus] : [], accountId)[0] ?? null,
-      carriedOver: getBacklog(carriedOverQuery.data ?? [], today, accountId).carriedOver,
-      olderOverdue: { count: counts?.olderOverdueCount ?? 0, tasks: olderTasks ?? [] },
-      undated: { count: counts?.undatedCount ?? 0, tasks: undatedTasks ?? [] },
-      upcoming: laterAgendas.slice(0, UPCOMING_DAY_COUNT).map((agenda) => ({
-        agenda,
-        isDownloaded: isRangeDownloaded || includesDate(downloadedRange, agenda.date),
-      })),
+      carriedOver: backlog.carriedOver,
+      olderOverdue: { count: counts?.olderOverdueCount ?? 0, tasks: backlog.olderOverdue },
+      undated: { count: counts?.undatedCount ?? 0, tasks: backlog.undated },
+      upcoming: laterAgendas
+        .slice(0, UPCOMING_DAY_COUNT)
+        .map((agenda) => ({ agenda, status: getStatus(agenda.date) })),
     };
   }, [
     accountId,
     agendas,
-    carriedOverQuery.data,
+    backlog,
     counts,
     date,
     downloadedRange,
-    isRangeDownloaded,
+    downloadStatus,
+    hasReadError,
     items,
-    olderTasks,
-    status,
+    loaded,
+    syncedStatus,
     timeZone,
     today,
-    undatedTasks,
   ]);
 
-  // The range download is a query too, so this repeats it along with the reads.
-  const retry = useCallback(
-    () => void queryClient.refetchQueries({ type: 'active' }),
-    [queryClient],
-  );
+  const retry = useCallback(() => {
+    if (syncedStatus === 'syncInterrupted') void planner.sync.syncAll();
+    // The range download is a query too, so this repeats it along with the reads.
+    void queryClient.refetchQueries({ type: 'active' });
+  }, [planner, queryClient, syncedStatus]);
 
   return { content, week, agendas, retry };
 }
