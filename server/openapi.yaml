@@ -30,7 +30,12 @@ paths:
       summary: Redirects to Google's consent page.
       security: []
       parameters:
-        - { name: redirect_uri, in: query, required: true, schema: { type: string, maxLength: 512 } }
+        - {
+            name: redirect_uri,
+            in: query,
+            required: true,
+            schema: { type: string, maxLength: 512 },
+          }
         - { name: state, in: query, required: true, schema: { type: string, maxLength: 256 } }
         - name: code_challenge
           in: query
@@ -366,7 +371,8 @@ components:
         webUrl: { type: string }
         groupId: { type: string }
         priority: { $ref: '#/components/schemas/Priority' }
-        createOperationId: { type: string, description: The recent operation that created the task. }
+        createOperationId:
+          { type: string, description: The recent operation that created the task. }
         updatedAt: { type: string }
     SourceCursor:
       type: object
@@ -401,7 +407,16 @@ components:
       type: object
       description: With `error`, the page is empty and the phone keeps its previous token.
       required:
-        [sourceId, events, tasks, deletedRemoteIds, syncToken, hasMore, startsFullSync, endsFullSync]
+        [
+          sourceId,
+          events,
+          tasks,
+          deletedRemoteIds,
+          syncToken,
+          hasMore,
+          startsFullSync,
+          endsFullSync,
+        ]
       properties:
         sourceId: { $ref: '#/components/schemas/SourceId' }
         error: { $ref: '#/components/schemas/SourceError' }
@@ -585,13 +600,23 @@ components:
         location: { type: string }
         time: { $ref: '#/components/schemas/EventTime' }
         isFree: { type: boolean }
-        isPrivate: { type: boolean, description: Its details are hidden from people who share the calendar. }
-        recurrence: { type: array, description: 'RRULE, RDATE and EXDATE lines.', items: { type: string } }
+        isPrivate:
+          { type: boolean, description: Its details are hidden from people who share the calendar. }
+        recurrence:
+          { type: array, description: 'RRULE, RDATE and EXDATE lines.', items: { type: string } }
+    SkippedEvent:
+      type: object
+      description: An event of the file that cannot be imported.
+      required: [title, reason]
+      properties:
+        title: { type: string }
+        reason: { type: string, description: A sentence for the user. }
     ImportPreview:
       type: object
-      required: [events]
+      required: [events, skippedEvents]
       properties:
         events: { type: array, items: { $ref: '#/components/schemas/ImportEvent' } }
+        skippedEvents: { type: array, items: { $ref: '#/components/schemas/SkippedEvent' } }
     ImportRequest:
       type: object
       additionalProperties: false

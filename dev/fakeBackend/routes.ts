@@ -142,7 +142,7 @@ export function createRoutes(store: FakeStore, switches: Switches) {
     'POST /drafts': (request: Schemas['DraftRequest']): Schemas['Draft'] =>
       createFakeDraft(request),
 
-    'POST /imports/preview': (): Schemas['ImportPreview'] => ({ events: [] }),
+    'POST /imports/preview': (): Schemas['ImportPreview'] => ({ events: [], skippedEvents: [] }),
 
     'POST /imports': ({
       sourceId,

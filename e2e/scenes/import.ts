@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScene, expect } from '../support';
-import { buildLessonFile, SCHOOL_TERM_FILE } from '../support/calendarFiles';
+import { buildCalendarFile, buildLessonFile, SCHOOL_TERM_FILE } from '../support/calendarFiles';
 import type { GoogleUser } from '../support/fakeGoogle';
 import { getButton, getVisibleText } from '../support/itemSteps';
 import { chooseFile, getHeading, openImport } from '../support/settingsSteps';
@@ -56,6 +56,16 @@ defineScene('import-review', async (fixtures) => {
   await connectAndOpenImport(fixtures);
   await chooseFile(fixtures.page, SCHOOL_TERM_FILE);
   await fixtures.page.getByRole('checkbox', { name: /^Winter break/ }).click();
+});
+
+defineScene('import-skipped-event', async (fixtures) => {
+  await connectAndOpenImport(fixtures);
+  const file = buildCalendarFile('clubs.ics', [
+    ['UID:chess', 'SUMMARY:Chess club', 'DTSTART:20270114T160000'],
+    ['UID:trip', 'SUMMARY:School trip'],
+  ]);
+  await chooseFile(fixtures.page, file);
+  await expect(getVisibleText(fixtures.page, 'This event has no start date.')).toBeVisible();
 });
 
 defineScene('import-calendar-sheet', async (fixtures) => {

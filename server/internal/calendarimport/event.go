@@ -4,6 +4,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -33,26 +34,48 @@ type fileEvent struct {
 	isCancelled   bool
 }
 
-// readEvents returns the calendar's events that are not cancelled, each with its own uid.
-func readEvents(calendar *ics.Calendar, userLocation *time.Location) ([]*fileEvent, error) {
-	zones := newZoneResolver(calendar, userLocation)
-	var events []*fileEvent
-	for _, component := range calendar.Events() {
-		event, err := readEvent(component, zones)
-		if err != nil {
-			return nil, newEventError(component, err)
-		}
-		events = append(events, event)
-	}
-	detachOccurrences(events)
-	events = selectDistinctEvents(events)
-	if len(events) == 0 {
-		return nil, newFileError("Every event in this file is cancelled.")
-	}
-	return events, nil
+// invalidEvent is a VEVENT that cannot be imported.
+type invalidEvent struct {
+	title string
+	// cause completes a sentence for users whose subject is the event.
+	cause error
 }
 
-// readEvent's errors complete a sentence for users that starts with the event's title.
+// readEvents returns the calendar's events that are not cancelled, each with its own uid, and those
+// that cannot be imported.
+func readEvents(calendar *ics.Calendar, userLocation *time.Location) ([]*fileEvent, []invalidEvent) {
+	zones := newZoneResolver(calendar, userLocation)
+	var events []*fileEvent
+	var invalidEvents []invalidEvent
+	hasInvalidOccurrence := map[string]bool{}
+	for _, component := range calendar.Events() {
+		event, err := readEvent(component, zones)
+		if err == nil {
+			events = append(events, event)
+			continue
+		}
+		invalidEvents = append(invalidEvents, invalidEvent{getValue(component, ics.ComponentPropertySummary), err})
+		if component.HasProperty(ics.ComponentPropertyRecurrenceId) {
+			hasInvalidOccurrence[component.Id()] = true
+		}
+	}
+	detachOccurrences(events)
+
+	var validEvents []*fileEvent
+	for _, event := range events {
+		switch {
+		case event.isCancelled:
+		case len(event.recurrence) > 0 && hasInvalidOccurrence[event.uid]:
+			// The series would show the changed occurrences at their old times.
+			invalidEvents = append(invalidEvents, invalidEvent{event.title, errors.New("repeats with a change that can’t be imported")})
+		default:
+			validEvents = append(validEvents, event)
+		}
+	}
+	return selectDistinctEvents(validEvents), invalidEvents
+}
+
+// readEvent's errors are the cause of an invalidEvent.
 func readEvent(component *ics.VEvent, zones *zoneResolver) (*fileEvent, error) {
 	event := &fileEvent{
 		uid:         component.Id(),
@@ -60,9 +83,9 @@ func readEvent(component *ics.VEvent, zones *zoneResolver) (*fileEvent, error) {
 		title:       getValue(component, ics.ComponentPropertySummary),
 		notes:       readNotes(component),
 		location:    getValue(component, ics.ComponentPropertyLocation),
-		isFree:      getValue(component, ics.ComponentPropertyTransp) == "TRANSPARENT",
+		isFree:      strings.EqualFold(getValue(component, ics.ComponentPropertyTransp), "TRANSPARENT"),
 		isPrivate:   hasPrivateClass(component),
-		isCancelled: getValue(component, ics.ComponentPropertyStatus) == "CANCELLED",
+		isCancelled: strings.EqualFold(getValue(component, ics.ComponentPropertyStatus), "CANCELLED"),
 	}
 	if !utf8.ValidString(event.title + event.notes + event.location) {
 		return nil, errors.New("has letters that can’t be read. Save the file as UTF-8 and try again")
@@ -122,20 +145,21 @@ func hashContent(component *ics.VEvent) string {
 	return fmt.Sprintf("%x", hash[:16])
 }
 
-// selectDistinctEvents drops cancelled events and exact copies. Some generators give different
-// events one UID, and Google would keep only the last, so the later ones get a suffix.
+// selectDistinctEvents drops exact copies. Some generators give different events one UID, in every
+// file that they write. Google would keep only one, so each of those gets a suffix.
 func selectDistinctEvents(events []*fileEvent) []*fileEvent {
 	var distinctEvents []*fileEvent
-	contentHashByUID := map[string]string{}
+	contentHashesByUID := map[string][]string{}
 	for _, event := range events {
-		if hash, isTaken := contentHashByUID[event.uid]; isTaken && hash != event.contentHash {
+		if hashes := contentHashesByUID[event.uid]; !slices.Contains(hashes, event.contentHash) {
+			contentHashesByUID[event.uid] = append(hashes, event.contentHash)
+			distinctEvents = append(distinctEvents, event)
+		}
+	}
+	for _, event := range distinctEvents {
+		if len(contentHashesByUID[event.uid]) > 1 {
 			event.uid += "-" + event.contentHash
 		}
-		if _, isCopy := contentHashByUID[event.uid]; isCopy || event.isCancelled {
-			continue
-		}
-		contentHashByUID[event.uid] = event.contentHash
-		distinctEvents = append(distinctEvents, event)
 	}
 	return distinctEvents
 }
@@ -175,5 +199,5 @@ func getValue(component propertyGetter, name ics.ComponentProperty) string {
 	if property == nil {
 		return ""
 	}
-	return strings.TrimSpace(property.Value)
+	return property.Value
 }

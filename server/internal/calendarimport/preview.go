@@ -9,6 +9,7 @@ import (
 	"io"
 	"regexp"
 	"slices"
+	"strings"
 
 	ics "github.com/arran4/golang-ical"
 	"golang.org/x/text/encoding/unicode"
@@ -31,7 +32,7 @@ var ErrFileTooLarge = newFileError("This file is larger than 5 MB. Export a shor
 var unusedPropertyPattern = regexp.MustCompile(`^(?:X-|ATTENDEE|ORGANIZER)`)
 
 // Preview returns the events of an iCalendar file, sorted by start. Floating times are read in the
-// IANA zone zoneName. A file that cannot be read gives a file_invalid error for users.
+// IANA zone zoneName. A file without a usable event gives a file_invalid error for users.
 func Preview(file io.Reader, zoneName string) (openapi.ImportPreview, error) {
 	userLocation, err := timezone.LoadLocation(zoneName)
 	if err != nil {
@@ -48,17 +49,37 @@ func Preview(file io.Reader, zoneName string) (openapi.ImportPreview, error) {
 	if err != nil {
 		return openapi.ImportPreview{}, err
 	}
-	events, err := readEvents(calendar, userLocation)
-	if err != nil {
-		return openapi.ImportPreview{}, err
+	events, invalidEvents := readEvents(calendar, userLocation)
+	switch {
+	case len(events) == 0 && len(invalidEvents) > 0:
+		first := invalidEvents[0]
+		return openapi.ImportPreview{}, newFileError("“%.60s” %v.", cmp.Or(first.title, "(No title)"), first.cause)
+	case len(events) == 0 || isCancellation(calendar):
+		return openapi.ImportPreview{}, newFileError("Every event in this file is cancelled.")
 	}
+	return buildPreview(events, invalidEvents), nil
+}
 
+// isCancellation reports whether the file withdraws its events, which then need no STATUS.
+func isCancellation(calendar *ics.Calendar) bool {
+	return slices.ContainsFunc(calendar.CalendarProperties, func(property ics.CalendarProperty) bool {
+		return property.IANAToken == string(ics.PropertyMethod) && strings.EqualFold(property.Value, string(ics.MethodCancel))
+	})
+}
+
+func buildPreview(events []*fileEvent, invalidEvents []invalidEvent) openapi.ImportPreview {
 	slices.SortStableFunc(events, func(a, b *fileEvent) int { return a.start.Compare(b.start.Time) })
-	preview := openapi.ImportPreview{Events: make([]openapi.ImportEvent, len(events))}
+	preview := openapi.ImportPreview{
+		Events:        make([]openapi.ImportEvent, len(events)),
+		SkippedEvents: make([]openapi.SkippedEvent, len(invalidEvents)),
+	}
 	for index, event := range events {
 		preview.Events[index] = event.toImportEvent()
 	}
-	return preview, nil
+	for index, event := range invalidEvents {
+		preview.SkippedEvents[index] = openapi.SkippedEvent{Title: event.title, Reason: fmt.Sprintf("This event %v.", event.cause)}
+	}
+	return preview
 }
 
 func parseCalendar(content []byte) (*ics.Calendar, error) {
@@ -95,22 +116,32 @@ func parseCalendar(content []byte) (*ics.Calendar, error) {
 	return calendar, nil
 }
 
-// parseProperty tolerates a malformed line that the import does not use. Apple, for one, leaves the
-// quotes in a place name unescaped.
+// parseProperty trims a line's value and upper-cases its names, which the library compares exactly.
+// It skips an empty property, and a malformed one that the import does not use: Apple, for one,
+// leaves the quotes in a place name unescaped.
 func parseProperty(line ics.ContentLine) (*ics.BaseProperty, error) {
 	property, err := ics.ParseProperty(line)
 	if err != nil && unusedPropertyPattern.MatchString(string(line)) {
 		return nil, ics.ErrPropertySkipped
 	}
-	return property, err
+	if err != nil {
+		return nil, err
+	}
+	if property.Value = strings.TrimSpace(property.Value); property.Value == "" {
+		return nil, ics.ErrPropertySkipped
+	}
+	property.IANAToken = strings.ToUpper(property.IANAToken)
+	if property.IANAToken == "BEGIN" || property.IANAToken == "END" {
+		property.Value = strings.ToUpper(property.Value)
+	}
+	parameters := make(map[string][]string, len(property.ICalParameters))
+	for name, values := range property.ICalParameters {
+		parameters[strings.ToUpper(name)] = values
+	}
+	property.ICalParameters = parameters
+	return property, nil
 }
 
 func newFileError(format string, args ...any) *apierror.Error {
 	return apierror.New(openapi.ErrorCodeFileInvalid, format, args...)
-}
-
-// newEventError names the event that has the problem, which is the rest of a sentence for users.
-func newEventError(component *ics.VEvent, problem error) *apierror.Error {
-	title := cmp.Or(getValue(component, ics.ComponentPropertySummary), "(No title)")
-	return newFileError("“%.60s” %v.", title, problem)
 }

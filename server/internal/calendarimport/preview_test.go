@@ -17,11 +17,16 @@ import (
 
 const userZone = "America/Chicago"
 
-func previewText(t *testing.T, content string) []openapi.ImportEvent {
+func requirePreview(t *testing.T, content string) openapi.ImportPreview {
 	t.Helper()
 	preview, err := calendarimport.Preview(strings.NewReader(content), userZone)
 	require.NoError(t, err)
-	return preview.Events
+	return preview
+}
+
+func previewText(t *testing.T, content string) []openapi.ImportEvent {
+	t.Helper()
+	return requirePreview(t, content).Events
 }
 
 func previewFixture(t *testing.T, name string) []openapi.ImportEvent {
@@ -171,6 +176,8 @@ func TestInvalidFileGetsAMessageThatNamesTheCause(t *testing.T) {
 		{"more than one calendar", buildFile(start) + buildFile(start)},
 		{"This calendar file has no events.", buildCalendar()},
 		{"Every event in this file is cancelled.", buildFile(start, "STATUS:CANCELLED")},
+		{"Every event in this file is cancelled.", buildFile(start, "STATUS:Cancelled")},
+		{"Every event in this file is cancelled.", buildCalendar("METHOD:CANCEL\n", buildEvent(start))},
 		{"larger than 5 MB", buildFile(start, "DESCRIPTION:"+strings.Repeat("a", calendarimport.MaxFileBytes))},
 		{"more than 2,000 events", buildLargeFile(2001)},
 		{"“Concert” has no start date.", buildFile("UID:1")},

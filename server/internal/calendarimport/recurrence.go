@@ -10,8 +10,13 @@ import (
 	ics "github.com/arran4/golang-ical"
 )
 
-// occurrenceSeparator joins a series' uid and an original start into the uid of that occurrence.
-const occurrenceSeparator = "-occurrence-"
+const (
+	// occurrenceSeparator joins a series' uid and an original start into the uid of that occurrence.
+	occurrenceSeparator = "-occurrence-"
+	// maxInheritedTextLength is the length of Google's longest text field. Without a limit, copying a
+	// series' texts to its occurrences could turn a 5 MB file into a preview of gigabytes.
+	maxInheritedTextLength = 8192
+)
 
 // readRecurrence returns the event's repeat lines, with every zone renamed to the IANA zone of start.
 func readRecurrence(component *ics.VEvent, start dateTime, zones *zoneResolver) ([]string, error) {
@@ -19,7 +24,7 @@ func readRecurrence(component *ics.VEvent, start dateTime, zones *zoneResolver) 
 	for _, property := range component.Properties {
 		switch name := ics.ComponentProperty(property.IANAToken); name {
 		case ics.ComponentPropertyRrule, ics.ComponentPropertyExrule:
-			rule, err := normalizeRule(strings.TrimSpace(property.Value), start)
+			rule, err := normalizeRule(property.Value, start)
 			if err != nil {
 				return nil, err
 			}
@@ -103,12 +108,16 @@ func detachOccurrences(events []*fileEvent) {
 			event.isPrivate = event.isPrivate || series.isPrivate
 			// Outlook writes only the texts that differ from the series.
 			if event.title == "" {
-				event.title = series.title
-				event.notes = cmp.Or(event.notes, series.notes)
-				event.location = cmp.Or(event.location, series.location)
+				event.title = truncateInheritedText(series.title)
+				event.notes = cmp.Or(event.notes, truncateInheritedText(series.notes))
+				event.location = cmp.Or(event.location, truncateInheritedText(series.location))
 			}
 		}
 		event.uid += occurrenceSeparator + event.originalStart.UTC().Format(utcTimeLayout)
 		event.recurrence = nil
 	}
+}
+
+func truncateInheritedText(text string) string {
+	return fmt.Sprintf("%.*s", maxInheritedTextLength, text)
 }

@@ -50,8 +50,18 @@ func parseDateTime(value string, property *ics.IANAProperty, zones *zoneResolver
 	return dateTime{Time: combineDateAndClock(wallClock, wallClock, location)}, nil
 }
 
+// combineDateAndClock reads a clock time that DST skips with the offset before the change (RFC 5545,
+// 3.3.5), which time.Date does not guarantee.
 func combineDateAndClock(date, clock time.Time, location *time.Location) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), clock.Hour(), clock.Minute(), clock.Second(), 0, location)
+	combineIn := func(location *time.Location) time.Time {
+		return time.Date(date.Year(), date.Month(), date.Day(), clock.Hour(), clock.Minute(), clock.Second(), 0, location)
+	}
+	instant := combineIn(location)
+	if instant.Hour() == clock.Hour() {
+		return instant
+	}
+	_, previousOffset := instant.AddDate(0, 0, -1).Zone()
+	return combineIn(time.FixedZone("", previousOffset)).In(location)
 }
 
 func readStart(component *ics.VEvent, zones *zoneResolver) (dateTime, error) {
@@ -67,7 +77,7 @@ func readStart(component *ics.VEvent, zones *zoneResolver) (dateTime, error) {
 	return start, err
 }
 
-// readEnd gives an event without a length one hour, or one day when it is all-day.
+// readEnd gives an all-day event at least one day. A timed event may have no length, as a deadline has.
 func readEnd(component *ics.VEvent, start dateTime, zones *zoneResolver) (time.Time, error) {
 	end, err := readStatedEnd(component, start, zones)
 	if err != nil {
@@ -79,23 +89,21 @@ func readEnd(component *ics.VEvent, start dateTime, zones *zoneResolver) (time.T
 	switch {
 	case end.Before(start.Time):
 		return time.Time{}, errors.New("ends before it starts")
-	case end.After(start.Time):
-		return end.Time, nil
-	case start.isDate:
+	case start.isDate && end.Equal(start.Time):
 		return start.AddDate(0, 0, 1), nil
 	default:
-		return start.Add(defaultEventDuration), nil
+		return end.Time, nil
 	}
 }
 
-// readStatedEnd returns start when the event has neither DTEND nor DURATION.
+// readStatedEnd assumes defaultEventDuration when the event has neither DTEND nor DURATION.
 func readStatedEnd(component *ics.VEvent, start dateTime, zones *zoneResolver) (dateTime, error) {
 	if property := component.GetProperty(ics.ComponentPropertyDtEnd); property != nil {
 		return parseDateTime(property.Value, property, zones)
 	}
 	value := getValue(component, ics.ComponentPropertyDuration)
 	if value == "" {
-		return start, nil
+		return dateTime{Time: start.Add(defaultEventDuration)}, nil
 	}
 	length, err := duration.Parse(strings.TrimPrefix(value, "+"))
 	if err != nil || length.Negative {

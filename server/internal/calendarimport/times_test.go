@@ -30,6 +30,14 @@ func TestEventTimesAreResolved(t *testing.T) {
 			newTime("2027-01-15T19:00:00-06:00", "2027-01-15T20:00:00-06:00", userZone),
 		},
 		{
+			"a deadline keeps its zero length", "DTSTART:20270115T235900\nDTEND:20270115T235900",
+			newTime("2027-01-15T23:59:00-06:00", "2027-01-15T23:59:00-06:00", userZone),
+		},
+		{
+			"a time that DST skips moves forward", "DTSTART:20270314T023000",
+			newTime("2027-03-14T03:30:00-05:00", "2027-03-14T04:30:00-05:00", userZone),
+		},
+		{
 			"a duration in hours is exact", "DTSTART:20270115T190000\nDURATION:PT2H30M",
 			newTime("2027-01-15T19:00:00-06:00", "2027-01-15T21:30:00-06:00", userZone),
 		},
@@ -60,11 +68,23 @@ func TestRecurrenceLinesTakeTheTypeAndZoneOfTheStart(t *testing.T) {
 	}
 }
 
+func buildObservance(name, offsetFrom, offsetTo, rule string) string {
+	return "BEGIN:" + name + "\nDTSTART:16010101T020000\nTZOFFSETFROM:" + offsetFrom +
+		"\nTZOFFSETTO:" + offsetTo + "\n" + rule + "\nEND:" + name + "\n"
+}
+
+func TestAbbreviationFollowsTheFilesOwnDefinition(t *testing.T) {
+	actual := previewText(t, buildCalendar(
+		"BEGIN:VTIMEZONE\nTZID:EST\n",
+		buildObservance("STANDARD", "-0400", "-0500", "RRULE:FREQ=YEARLY;BYDAY=1SU;BYMONTH=11"),
+		buildObservance("DAYLIGHT", "-0500", "-0400", "RRULE:FREQ=YEARLY;BYDAY=2SU;BYMONTH=3"),
+		"END:VTIMEZONE\n",
+		buildEvent("DTSTART;TZID=EST:20270715T190000")))
+
+	assert.Equal(t, newTime("2027-07-15T19:00:00-04:00", "2027-07-15T20:00:00-04:00", "America/New_York"), actual[0].Time)
+}
+
 func TestCustomZoneMapsToAZoneWithTheSameRules(t *testing.T) {
-	buildObservance := func(name, offsetFrom, offsetTo, rule string) string {
-		return "BEGIN:" + name + "\nDTSTART:16010101T020000\nTZOFFSETFROM:" + offsetFrom +
-			"\nTZOFFSETTO:" + offsetTo + "\n" + rule + "\nEND:" + name + "\n"
-	}
 	testCases := map[string]string{
 		"Asia/Kolkata":    buildObservance("STANDARD", "+0530", "+0530", ""),
 		"America/Phoenix": buildObservance("STANDARD", "-0700", "-0700", ""),

@@ -3,6 +3,7 @@ package calendarimport
 import (
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 
 	ics "github.com/arran4/golang-ical"
@@ -36,7 +37,9 @@ type zoneResolver struct {
 func newZoneResolver(calendar *ics.Calendar, userLocation *time.Location) *zoneResolver {
 	definitionByID := map[string]*ics.VTimezone{}
 	for _, definition := range calendar.Timezones() {
-		definitionByID[getValue(definition, ics.ComponentPropertyTzid)] = definition
+		if len(definition.Components) > 0 {
+			definitionByID[getValue(definition, ics.ComponentPropertyTzid)] = definition
+		}
 	}
 	return &zoneResolver{
 		userLocation:   userLocation,
@@ -46,23 +49,34 @@ func newZoneResolver(calendar *ics.Calendar, userLocation *time.Location) *zoneR
 	}
 }
 
-// resolveLocation reads zoneID as an IANA name, a Windows name, or a VTIMEZONE's rules in year.
+// resolveLocation returns the IANA zone for zoneID. year is that of the first time that uses it.
 func (r *zoneResolver) resolveLocation(zoneID string, year int) (*time.Location, error) {
-	if location, ok := r.locationByID[zoneID]; ok {
-		return location, nil
-	}
-	location, err := timezone.LoadLocation(zoneID)
-	if err != nil {
-		location = ics.WindowsTimezoneToIANA(zoneID)
-	}
-	if definition, ok := r.definitionByID[zoneID]; ok && location == nil {
-		location = r.findEquivalentLocation(definition, year)
+	location, ok := r.locationByID[zoneID]
+	if !ok {
+		location = r.findLocation(zoneID, year)
+		r.locationByID[zoneID] = location
 	}
 	if location == nil {
 		return nil, fmt.Errorf("uses an unknown time zone (%.60s)", zoneID)
 	}
-	r.locationByID[zoneID] = location
 	return location, nil
+}
+
+// findLocation reads zoneID as an IANA name, a Windows name, or a VTIMEZONE's rules, or returns nil.
+func (r *zoneResolver) findLocation(zoneID string, year int) *time.Location {
+	definition, isDefined := r.definitionByID[zoneID]
+	// Files define "EST" or "GMT" with summer time, which IANA's zones of those names lack.
+	isAmbiguous := isDefined && zoneID != "UTC" && !strings.Contains(zoneID, "/")
+	if location, err := timezone.LoadLocation(zoneID); err == nil && !isAmbiguous {
+		return location
+	}
+	if location := ics.WindowsTimezoneToIANA(zoneID); location != nil {
+		return location
+	}
+	if !isDefined {
+		return nil
+	}
+	return r.findEquivalentLocation(definition, year)
 }
 
 // findEquivalentLocation returns a zone with the offsets of definition in year, or nil. It prefers
@@ -76,7 +90,9 @@ func (r *zoneResolver) findEquivalentLocation(definition *ics.VTimezone, year in
 	if err != nil {
 		return nil
 	}
-	preferredNames := []string{getValue(definition, "X-LIC-LOCATION"), r.userLocation.String()}
+	preferredNames := []string{
+		getValue(definition, "X-LIC-LOCATION"), getValue(definition, ics.ComponentPropertyTzid), r.userLocation.String(),
+	}
 	for _, name := range slices.Concat(preferredNames, candidateZoneNames) {
 		if location, err := timezone.LoadLocation(name); err == nil && hasOffsets(location, transitions, year) {
 			return location

@@ -6,6 +6,8 @@ import type { Schemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const DRAFT_TIMEOUT_MS = 15_000;
+/** As long as the server waits for a body: 5 MB take 40 s at 1 Mbit/s. */
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
@@ -69,6 +71,7 @@ export function createApiClient(apiUrl: string, session: Session, adapter?: Axio
     previewImport: (form: FormData) =>
       post<Schemas['ImportPreview']>('/imports/preview', form, {
         headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: UPLOAD_TIMEOUT_MS,
       }),
 
     importEvents: (request: Schemas['ImportRequest']) =>

@@ -2,11 +2,11 @@ import type { ApiClient } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
 import type { PickedFile } from '@/lib/services';
 
-import type { ImportEvent } from './types';
+import type { ImportEvent, SkippedEvent } from './types';
 
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
-export type ImportFile = { name: string; events: ImportEvent[] };
+export type ImportFile = { name: string; events: ImportEvent[]; skippedEvents: SkippedEvent[] };
 
 /** Has the server parse `file`. Times without a zone are read in `timezone`. */
 export async function previewFile(
@@ -21,6 +21,5 @@ export async function previewFile(
   const form = new FormData();
   form.append('timezone', timezone);
   form.append('file', file.formPart);
-  const { events } = await api.previewImport(form);
-  return { name: file.name, events };
+  return { name: file.name, ...(await api.previewImport(form)) };
 }

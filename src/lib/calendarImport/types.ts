@@ -2,6 +2,8 @@ import type { Schemas } from '@/lib/api/types';
 
 export type ImportEvent = Schemas['ImportEvent'];
 
+export type SkippedEvent = Schemas['SkippedEvent'];
+
 /** The final answer for one event. */
 export type ImportOutcome = Exclude<Schemas['ImportStatus'], 'retry'>;
 

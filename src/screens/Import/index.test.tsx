@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { SkippedEvent } from '@/lib/calendarImport/types';
+
 import { createNetworkError } from '../../../dev/fakeBackend';
 import {
   type ConnectedPlanner,
@@ -15,9 +17,14 @@ function createFilePicker(size: number) {
   return jest.fn().mockResolvedValue({ name: 'lessons.ics', size, formPart: new Blob() });
 }
 
-async function renderReview(fixture: ConnectedPlanner, eventCount: number) {
+async function renderReview(
+  fixture: ConnectedPlanner,
+  eventCount: number,
+  skippedEvents: SkippedEvent[] = [],
+) {
   fixture.backend.overrideOnce('POST /imports/preview', () => ({
     events: createImportEvents(eventCount),
+    skippedEvents,
   }));
   const app = await renderApp(fixture, { route, services: { pickFile: createFilePicker(1000) } });
   await pressControl('Choose a file');
@@ -58,6 +65,16 @@ test('a deselected event is not imported', async () => {
   await pressControl('Import 1 event');
 
   expect(await fixture.listTitles()).toEqual(['Lesson 2']);
+});
+
+test('an event that cannot be imported is listed with its reason beside the others', async () => {
+  const skippedEvent = { title: 'School trip', reason: 'This event has no start date.' };
+
+  await renderReview(await createConnectedPlanner(), 2, [skippedEvent]);
+
+  expect(screen.getByText(/^1 event can’t be imported/)).toBeOnTheScreen();
+  expect(screen.getByText('This event has no start date.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import 2 events' })).toBeEnabled();
 });
 
 test('a read-only calendar is not offered', async () => {

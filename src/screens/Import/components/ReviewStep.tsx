@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CardSegment, ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -17,6 +19,7 @@ import { type TargetCalendar, useTargetCalendars } from '../hooks/useTargetCalen
 import { CalendarRow } from './CalendarRow';
 import { ImportEventRow } from './ImportEventRow';
 import { OfflineNote } from './OfflineNote';
+import { SkippedEventRow } from './SkippedEventRow';
 
 type ReviewStepProps = {
   file: ImportFile;
@@ -25,7 +28,8 @@ type ReviewStepProps = {
 };
 
 export function ReviewStep({ file, onChangeFile, onImport }: ReviewStepProps): ReactElement {
-  const { name, events } = file;
+  const { name, events, skippedEvents } = file;
+  const rows = [...events, ...skippedEvents];
   const isOffline = useSyncStatus((status) => status.isOffline);
   const targets = useTargetCalendars();
   const [sourceId, setSourceId] = useState(useSettings().data?.lastCalendarId);
@@ -68,15 +72,19 @@ export function ReviewStep({ file, onChangeFile, onImport }: ReviewStepProps): R
       }
     >
       <FlashList
-        data={events}
-        keyExtractor={(event) => event.uid}
-        renderItem={({ item: event, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === events.length - 1}>
-            <ImportEventRow
-              event={event}
-              isSelected={!excludedUids.has(event.uid)}
-              onToggle={() => toggleEvent(event.uid)}
-            />
+        data={rows}
+        keyExtractor={(row, index) => ('uid' in row ? row.uid : `skipped:${index}`)}
+        renderItem={({ item: row, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+            {'uid' in row ? (
+              <ImportEventRow
+                event={row}
+                isSelected={!excludedUids.has(row.uid)}
+                onToggle={() => toggleEvent(row.uid)}
+              />
+            ) : (
+              <SkippedEventRow event={row} />
+            )}
           </CardSegment>
         )}
         ListHeaderComponent={
@@ -86,6 +94,14 @@ export function ReviewStep({ file, onChangeFile, onImport }: ReviewStepProps): R
               <ListRow icon={FileText} label="File" value={name} onPress={onChangeFile} />
               {targets && (
                 <CalendarRow targets={targets} selected={target} onChange={setSourceId} />
+              )}
+              {skippedEvents.length > 0 && (
+                <Banner
+                  isFlush
+                  icon={TriangleAlert}
+                  tone="warning"
+                  message={`${formatCount(skippedEvents.length, 'event')} can’t be imported. The end of the list says why.`}
+                />
               )}
             </ListCard>
             <SectionHeader title={formatCount(events.length, 'event')} action={selectionAction} />
