@@ -108,6 +108,36 @@ func TestSessionCannotChangeAGroupThatItCannotSee(t *testing.T) {
 	assert.Equal(t, []openapi.Group{newGroup("Launch", 0)}, f.listGroups(sessionID))
 }
 
+// createRevokedSession returns a session whose token for the work account Google has refused.
+func (f fixture) createRevokedSession() string {
+	sessionID := f.createSession("work")
+	row, err := f.database.GetSessionAccount(f.t.Context(), sessionID, "work")
+	require.NoError(f.t, err)
+	require.NoError(f.t, f.database.MarkNeedsReauth(f.t.Context(), row))
+	return sessionID
+}
+
+func TestRevokedSessionDoesNotSeeTheAccountsGroups(t *testing.T) {
+	f := newFixture(t)
+	lostPhone, newPhone := f.createRevokedSession(), f.createSession("work")
+
+	f.saveGroups(newPhone, newGroup("Launch", 0))
+	f.grantGroup(newPhone, "work")
+
+	assert.Empty(t, f.listGroups(lostPhone))
+}
+
+func TestRenameBeforeAReconnectIsKept(t *testing.T) {
+	f := newFixture(t)
+	creator := f.createSession("work")
+	f.saveGroups(creator, newGroup("Launch", 0))
+	f.grantGroup(creator, "work")
+
+	f.saveGroups(f.createRevokedSession(), newGroup("Relaunch", time.Minute))
+
+	assert.Equal(t, []openapi.Group{newGroup("Relaunch", time.Minute)}, f.listGroups(creator))
+}
+
 func TestGrantThatPrecedesTheBackupApplies(t *testing.T) {
 	f := newFixture(t)
 	sessionID := f.createSession("work")

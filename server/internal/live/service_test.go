@@ -158,6 +158,21 @@ func TestSocketGetsNothingForARevokedAccountThatAnotherPhoneReconnected(t *testi
 	assertNoMessage(t, api, socket)
 }
 
+func TestSocketGetsNothingForTheGroupsOfARevokedAccount(t *testing.T) {
+	t.Parallel()
+	api := testserver.Start(t)
+	client, accountID := api.SignIn(workEmail)
+	client.Connect(personalEmail)
+	socket := api.OpenSocket(client)
+	require.NoError(t, api.Google.RevokeAccess(workEmail))
+	client.Sync(accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
+	editor, _ := api.SignIn(workEmail)
+
+	editWorkAccount(api, editor, map[string]any{"title": "Pay rent", "groupId": groupID})
+
+	assertNoMessage(t, api, socket)
+}
+
 func TestGroupRenameReachesAPhoneThatSeesTheGroup(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)

@@ -15,7 +15,7 @@ func (s *Store) ListAccountRecipients(ctx context.Context, originSessionID, acco
 }
 
 // ListGroupRecipients returns the ids of the other sessions that can see one of groupIDs. It
-// ignores a group that originSessionID cannot see.
+// ignores a group that originSessionID cannot change.
 func (s *Store) ListGroupRecipients(ctx context.Context, originSessionID string, groupIDs []string, now time.Time) ([]string, error) {
 	// Comparing as text tolerates an operation's malformed group id.
 	return s.listOtherSessionIDs(ctx, originSessionID, now, gorm.Expr(`
@@ -24,7 +24,8 @@ func (s *Store) ListGroupRecipients(ctx context.Context, originSessionID string,
 		UNION
 		SELECT session_id FROM changed
 			JOIN group_grants ON group_id = changed.id
-			JOIN session_accounts USING (account_id)`, groupIDs, isVisibleTo(originSessionID)))
+			JOIN session_accounts USING (account_id)
+			WHERE status = ?`, groupIDs, isWritableBy(originSessionID), AccountActive))
 }
 
 func (s *Store) listOtherSessionIDs(ctx context.Context, originSessionID string, now time.Time, subquery any) ([]string, error) {
