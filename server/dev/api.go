@@ -39,7 +39,7 @@ func serveAPI(ctx context.Context, options options, googleURL *url.URL) (err err
 	if err := localdatabase.CreateIfMissing(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
-	if options.TemporaryDatabase {
+	if options.TemporaryDatabase || options.DropDatabase {
 		defer func() { err = errors.Join(err, localdatabase.Drop(context.WithoutCancel(ctx), settings.DatabaseURL)) }()
 	}
 	redis, err := localredis.Open(settings.DatabaseURL)

@@ -34,11 +34,9 @@ type options struct {
 	// PublicHost defaults to the host that each request came in on.
 	PublicHost string `env:"PUBLIC_HOST"`
 	// FakeGoogleURL names a fake Google in another process, which replicas share and restarts keep.
-	FakeGoogleURL *url.URL `env:"FAKE_GOOGLE_URL"`
-	// FakeGoogleOnly makes this process that fake Google, with no API and no database.
-	FakeGoogleOnly  bool `env:"FAKE_GOOGLE_ONLY"`
-	DemoData        bool `env:"DEMO_DATA" envDefault:"true"`
-	RelaxRateLimits bool `env:"RELAX_RATE_LIMITS"`
+	FakeGoogleURL   *url.URL `env:"FAKE_GOOGLE_URL"`
+	DemoData        bool     `env:"DEMO_DATA" envDefault:"true"`
+	RelaxRateLimits bool     `env:"RELAX_RATE_LIMITS"`
 	// PrintMail writes mail to the console when SMTP_HOST is unset.
 	PrintMail bool `env:"PRINT_MAIL" envDefault:"true"`
 	// TemporaryDatabase uses a new database on DATABASE_URL's server, and drops it on exit.
@@ -80,9 +78,7 @@ func run() error {
 		googleURL = &url.URL{Scheme: "http", Host: getDialAddress(listener)}
 		servers.Go(func() error { return serveFakeGoogle(ctx, listener, google) })
 	}
-	if !options.FakeGoogleOnly {
-		servers.Go(func() error { return serveAPI(ctx, options, googleURL) })
-	}
+	servers.Go(func() error { return serveAPI(ctx, options, googleURL) })
 	return servers.Wait()
 }
 

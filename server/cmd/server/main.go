@@ -11,7 +11,6 @@ import (
 	"strings"
 	"syscall"
 	"time"
-	_ "time/tzdata" // A container image may have no time zone database.
 
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/oauth2/google"
