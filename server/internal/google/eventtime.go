@@ -39,13 +39,18 @@ func ToEventDateTimes(eventTime openapi.EventTime) (start, end *calendar.EventDa
 		&calendar.EventDateTime{DateTime: eventTime.End, TimeZone: zone}, nil
 }
 
-// ToEventTime converts an event's start and end. A missing end equals the start.
+// ToEventTime converts an event's start and end. A missing end equals the start. An all-day event
+// lasts at least one day: imported ones can end on their start date, which would cover no day.
 func ToEventTime(start, end *calendar.EventDateTime) openapi.EventTime {
 	if end == nil {
 		end = start
 	}
 	if start.DateTime == "" {
-		return openapi.EventTime{AllDay: true, Start: start.Date, End: end.Date}
+		endDate := end.Date
+		if startDate, err := time.Parse(time.DateOnly, start.Date); err == nil && endDate <= start.Date {
+			endDate = startDate.AddDate(0, 0, 1).Format(time.DateOnly)
+		}
+		return openapi.EventTime{AllDay: true, Start: start.Date, End: endDate}
 	}
 	return openapi.EventTime{Start: start.DateTime, End: end.DateTime, Timezone: filterZone(start.TimeZone)}
 }

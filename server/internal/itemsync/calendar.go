@@ -128,8 +128,9 @@ func (r *accountReader) pollCalendar(ctx context.Context, request pageRequest) (
 	return r.startCalendarListing(ctx, request, true)
 }
 
-// hasSeriesChange reports whether an increment holds several occurrences of one series. Google
-// does not report every occurrence that such a change removes, so the window must be listed again.
+// hasSeriesChange reports whether an increment holds several occurrences of one series, or a
+// cancelled one, which can be the only sign of a deleted series. Google does not report every
+// occurrence that such a change removes, so the window must be listed again.
 func hasSeriesChange(events []*calendar.Event) bool {
 	seenSeriesIDs := map[string]bool{}
 	for _, event := range events {
@@ -137,7 +138,7 @@ func hasSeriesChange(events []*calendar.Event) bool {
 		if seriesID == "" || remoteitem.IsWorkingLocation(event) {
 			continue
 		}
-		if seenSeriesIDs[seriesID] {
+		if seenSeriesIDs[seriesID] || remoteitem.IsCancelled(event) {
 			return true
 		}
 		seenSeriesIDs[seriesID] = true

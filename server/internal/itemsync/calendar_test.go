@@ -79,6 +79,16 @@ func TestAnAllDayEventKeepsItsPlainDates(t *testing.T) {
 	assert.Equal(t, openapi.EventTime{AllDay: true, Start: "2027-02-06", End: "2027-02-07"}, actual)
 }
 
+func TestAnAllDayEventThatEndsOnItsStartDateLastsOneDay(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, &calendar.Event{
+		Id: "event1", Start: &calendar.EventDateTime{Date: "2027-02-06"}, End: &calendar.EventDateTime{Date: "2027-02-06"},
+	})
+
+	actual := account.PullSource(primary, "").Events["event1"].Time
+
+	assert.Equal(t, openapi.EventTime{AllDay: true, Start: "2027-02-06", End: "2027-02-07"}, actual)
+}
+
 func TestAWorkingLocationIsDropped(t *testing.T) {
 	entry := testaccount.BuildEvent("event1", "Annex", "2027-02-08")
 	entry.EventType = "workingLocation"
@@ -108,6 +118,17 @@ func TestAnIncrementReturnsAnEventThatMovedOutOfTheWindow(t *testing.T) {
 	assert.Equal(t, []string{"event1"}, listIDs(account.PullSource(primary, token).Events))
 }
 
+func TestDeletingASingleEventIsAnIncrement(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, testaccount.BuildEvent("event1", "Standup", "2027-02-08"))
+	token := account.PullSource(primary, "").Token
+	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "event1").Do())
+
+	pull := account.PullSource(primary, token)
+
+	assert.False(t, pull.IsFull)
+	assert.Equal(t, []string{"event1"}, pull.DeletedRemoteIDs)
+}
+
 func TestMovingOneOccurrenceIsAnIncrement(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
 	token := account.PullSource(primary, "").Token
@@ -119,15 +140,31 @@ func TestMovingOneOccurrenceIsAnIncrement(t *testing.T) {
 	assert.Equal(t, []string{"series1_20270208T100000Z"}, listIDs(pull.Events))
 }
 
-func TestDeletingOneOccurrenceIsAnIncrement(t *testing.T) {
+func TestDeletingOneOccurrenceKeepsTheOthers(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
 	token := account.PullSource(primary, "").Token
 	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "series1_20270208T100000Z").Do())
 
 	pull := account.PullSource(primary, token)
 
-	assert.False(t, pull.IsFull)
-	assert.Equal(t, []string{"series1_20270208T100000Z"}, pull.DeletedRemoteIDs)
+	assert.True(t, pull.IsFull)
+	assert.Equal(t, []string{"series1_20270215T100000Z", "series1_20270222T100000Z"}, listIDs(pull.Events))
+}
+
+func TestDeletingASeriesRemovesTheOccurrencesThatGoogleDoesNotReport(t *testing.T) {
+	// The fake reports deleted occurrences up to six months after its own clock.
+	today := time.Now().Format(time.DateOnly)
+	series := testaccount.BuildEvent("series1", "Check-up", today)
+	series.Recurrence = []string{"RRULE:FREQ=DAILY;INTERVAL=300;COUNT=2"}
+	account := testaccount.CreateWithEvents(t, series)
+	account.Today = today
+	token := account.PullSource(primary, "").Token
+	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "series1").Do())
+
+	pull := account.PullSource(primary, token)
+
+	assert.True(t, pull.IsFull)
+	assert.Empty(t, pull.Events)
 }
 
 func TestDeletingASeriesListsTheWindowAgain(t *testing.T) {
