@@ -320,6 +320,39 @@ describe('time blocks', () => {
     ]);
   });
 
+  test('a block stays private when its unsent task is deleted first', async () => {
+    const { planner, backend, work, getTask } = await createConnectedPlanner();
+    planner.sync.setConnected(false);
+    await planner.items.create({
+      kind: 'task',
+      sourceId: work.taskListId,
+      title: 'Pack',
+      due: null,
+    });
+    const task = await getTask('Pack');
+    await planner.items.createTimeBlocks([{ task, time: MORNING }]);
+    await planner.items.delete(task);
+
+    await planner.sync.syncAll();
+
+    expect(backend.listItems(work.calendarId)).toMatchObject([{ linkedTaskRemoteId: task.id }]);
+  });
+
+  test('a plan whose move fails leaves no block behind', async () => {
+    const { planner, getTask, listTitles } = await createPlannerWithTask();
+    const task = await getTask('Send quote');
+    const unstorableTask = { ...task, accountId: null } as never;
+
+    const saving = planner.items.savePlan(
+      [{ task, time: MORNING }],
+      [unstorableTask],
+      '2027-01-13',
+    );
+
+    await expect(saving).rejects.toThrow();
+    expect(await listTitles()).toEqual(['Send quote']);
+  });
+
   test('one Undo deletes every block', async () => {
     const { planner, backend, work, getTask, waitUntilIdle } = await createPlannerWithTask();
     const block = { task: await getTask('Send quote'), time: MORNING };

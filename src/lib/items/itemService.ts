@@ -20,6 +20,9 @@ import type { CommitEdit, Editor } from './editor';
 import { selectTimeBlockCalendar } from './targetSources';
 import type { ItemChanges, NewItem, Undo } from './types';
 
+type TimeBlock = { task: Task; time: TimedEventTime };
+type InverseEdit = (editor: Editor) => Promise<void>;
+
 /**
  * Google completes a parent's subtasks with it and ignores reopening one while the parent is
  * completed. Returns the tasks whose completion changes with `task`, the parent first.
@@ -28,6 +31,43 @@ async function listAffectedTasks(editor: Editor, task: Task, completed: boolean)
   if (completed) return [task, ...(await queries.listOpenSubtasks(editor.transaction, task))];
   const parent = await queries.findParentTask(editor.transaction, task);
   return parent?.completed ? [parent, task] : [task];
+}
+
+async function applyChanges(
+  editor: Editor,
+  bases: readonly Item[],
+  changes: ItemChanges,
+): Promise<InverseEdit> {
+  await editor.updateItems(bases.map((base) => ({ base, changes })));
+  const inverses = bases.map((base) => ({ id: base.id, changes: invertChanges(base, changes) }));
+  return ({ updateCurrentItems }) => updateCurrentItems(inverses);
+}
+
+async function addTimeBlocks(
+  editor: Editor,
+  blocks: readonly TimeBlock[],
+  createId: () => string,
+): Promise<InverseEdit> {
+  const sources = await listSources(editor.transaction);
+  const blockIds: string[] = [];
+  for (const { task, time } of blocks) {
+    const calendar = selectTimeBlockCalendar(sources, task.accountId);
+    if (!calendar) {
+      throw new ValidationError(
+        `The account of “${task.title}” has no visible calendar. Turn one on in Settings.`,
+      );
+    }
+    const id = createId();
+    await editor.createItem(
+      { id, sourceId: calendar.id, kind: 'event' },
+      { title: task.title, time },
+      task.id,
+    );
+    blockIds.push(id);
+  }
+  return async ({ transaction, deleteItem }) => {
+    for (const block of await queries.findItems(transaction, blockIds)) await deleteItem(block);
+  };
 }
 
 export function createItemService(context: PlannerContext, commitEdit: CommitEdit) {
@@ -49,10 +89,13 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
     });
   }
 
-  async function updateWithUndo(bases: readonly Item[], changes: ItemChanges): Promise<Undo> {
-    await commitEdit(({ updateItems }) => updateItems(bases.map((base) => ({ base, changes }))));
-    const inverses = bases.map((base) => ({ id: base.id, changes: invertChanges(base, changes) }));
-    return () => commitEdit(({ updateCurrentItems }) => updateCurrentItems(inverses));
+  async function commitWithUndo(edit: (editor: Editor) => Promise<InverseEdit>): Promise<Undo> {
+    const inverseEdit = await commitEdit(edit);
+    return () => commitEdit(inverseEdit);
+  }
+
+  function updateWithUndo(bases: readonly Item[], changes: ItemChanges): Promise<Undo> {
+    return commitWithUndo((editor) => applyChanges(editor, bases, changes));
   }
 
   async function setCompleted(task: Task, completed: boolean): Promise<Undo> {
@@ -72,33 +115,20 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
     return () => commitEdit(({ updateCurrentItems }) => updateCurrentItems(inverses));
   }
 
-  async function createTimeBlocks(
-    blocks: readonly { task: Task; time: TimedEventTime }[],
+  /** Adds `blocks` and moves `movedTasks` to `due` in one transaction, as does its Undo. */
+  function savePlan(
+    blocks: readonly TimeBlock[],
+    movedTasks: readonly Task[],
+    due: PlainDate,
   ): Promise<Undo> {
-    const blockIds = await commitEdit(async ({ transaction, createItem }) => {
-      const sources = await listSources(transaction);
-      const ids: string[] = [];
-      for (const { task, time } of blocks) {
-        const calendar = selectTimeBlockCalendar(sources, task.accountId);
-        if (!calendar) {
-          throw new ValidationError(
-            `The account of “${task.title}” has no visible calendar. Turn one on in Settings.`,
-          );
-        }
-        const id = createId();
-        await createItem(
-          { id, sourceId: calendar.id, kind: 'event' },
-          { title: task.title, time },
-          task.id,
-        );
-        ids.push(id);
-      }
-      return ids;
+    return commitWithUndo(async (editor) => {
+      const removeBlocks = await addTimeBlocks(editor, blocks, createId);
+      const restoreDueDates = await applyChanges(editor, movedTasks, { due });
+      return async (undoEditor) => {
+        await removeBlocks(undoEditor);
+        await restoreDueDates(undoEditor);
+      };
     });
-    return () =>
-      commitEdit(async ({ transaction, deleteItem }) => {
-        for (const block of await queries.findItems(transaction, blockIds)) await deleteItem(block);
-      });
   }
 
   return {
@@ -114,7 +144,9 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
     moveEvent: (event: CalendarEvent, time: EventTime) => updateWithUndo([event], { time }),
     setFocus: (itemId: string | null, date: PlainDate) =>
       database.write((transaction) => setFocus(transaction, itemId, date)),
-    createTimeBlocks,
+    createTimeBlocks: (blocks: readonly TimeBlock[]) =>
+      commitWithUndo((editor) => addTimeBlocks(editor, blocks, createId)),
+    savePlan,
 
     get: (id: string) => database.read((reader) => queries.findItem(reader, id)),
     listInRange: (range: DateRange, timeZone: string) =>

@@ -28,9 +28,10 @@ async function buildRequest(
   operation: OperationRow,
 ): Promise<Schemas['Operation']> {
   const { id, type, kind, sourceId, itemId, base, prerequisiteTaskId } = operation;
+  // The link is what makes a time block private, so it is sent even when the task is gone.
   const linkedTaskRemoteId =
     kind === 'event' && prerequisiteTaskId
-      ? await findRemoteId(transaction, prerequisiteTaskId)
+      ? ((await findRemoteId(transaction, prerequisiteTaskId)) ?? prerequisiteTaskId)
       : undefined;
   return {
     id,

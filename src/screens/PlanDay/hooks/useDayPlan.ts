@@ -6,7 +6,7 @@ import { useNow, useTimezone, useToday } from '@/lib/clock';
 import { addDays } from '@/lib/date';
 import type { Item } from '@/lib/model';
 import { goBack } from '@/lib/navigation';
-import { type Undo, usePlanner } from '@/lib/planner';
+import { usePlanner } from '@/lib/planner';
 import { formatCount } from '@/lib/text';
 import { offerUndo } from '@/lib/toast';
 
@@ -48,16 +48,15 @@ export function useSavePlan(plan: DayPlan, movesUnscheduled: boolean): ReturnTyp
   const movedTasks = movesUnscheduled ? plan.unscheduled.map(({ task }) => task) : [];
 
   return useSave(async () => {
-    const undoBlocks = await planner.items.createTimeBlocks(blocks);
-    const undoMoves = await planner.items.moveTasks(movedTasks, tomorrow);
-    const undoPlan: Undo = () => undoBlocks().then(undoMoves);
+    const undo = await planner.items.savePlan(blocks, movedTasks, tomorrow);
 
     const results = [];
     if (blocks.length > 0) results.push(`${formatCount(blocks.length, 'block')} added`);
-    if (movedTasks.length > 0)
+    if (movedTasks.length > 0) {
       results.push(`${formatCount(movedTasks.length, 'task')} moved to tomorrow`);
+    }
 
     goBack();
-    await offerUndo(results.join(', '), Promise.resolve(undoPlan));
+    await offerUndo(results.join(', '), Promise.resolve(undo));
   });
 }
