@@ -50,6 +50,13 @@ test('a task with a block today is not proposed again', () => {
   ]);
 });
 
+test('a task whose block was moved to tomorrow is not proposed again', () => {
+  const block = createEvent('block', createInterval('14:00', '14:30', '2027-01-13'), {
+    linkedTaskId: 'a',
+  });
+  expect(listPlannedIds(planDay([block, createTask('a')], options))).toEqual([]);
+});
+
 test("yesterday's block does not exclude a carried-over task", () => {
   const block = createEvent('block', createInterval('14:00', '14:30', '2027-01-11'), {
     linkedTaskId: 'a',

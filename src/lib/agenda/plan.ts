@@ -2,7 +2,7 @@ import { ceilToQuarterHour, MINUTE_MS, toPlainDate } from '@/lib/date';
 import type { Instant, Interval, Item, Task } from '@/lib/model';
 
 import { buildDayAgenda, type DayAgenda } from './dayAgenda';
-import { isTask } from './entries';
+import { isTask, isTimedEvent } from './entries';
 import { findFocus, getBacklog, sortByPriority } from './tasks';
 
 export const DEFAULT_BLOCK_MINUTES = 30;
@@ -23,17 +23,18 @@ type PlanOptions = {
   removedTaskIds?: readonly string[];
 };
 
-/** The focus, then carried-over and today's tasks in priority order, without those blocked today. */
+/** The focus, then carried-over and today's tasks by priority, unless blocked today or later. */
 function listCandidateTasks(
   items: readonly Item[],
-  { date, openTasks, timedEvents }: DayAgenda,
+  { date, openTasks, bounds }: DayAgenda,
 ): Task[] {
   const tasks = sortByPriority([...getBacklog(items, date).carriedOver, ...openTasks], date);
   const focus = findFocus(items, date)?.item;
   const ordered =
     focus && isTask(focus) ? [focus, ...tasks.filter(({ id }) => id !== focus.id)] : tasks;
 
-  const blockedTaskIds = new Set(timedEvents.map(({ item }) => item.linkedTaskId));
+  const remainingEvents = items.filter(isTimedEvent).filter(({ time }) => time.end > bounds.start);
+  const blockedTaskIds = new Set(remainingEvents.map((event) => event.linkedTaskId));
   return ordered.filter(({ id }) => !blockedTaskIds.has(id));
 }
 

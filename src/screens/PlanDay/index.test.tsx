@@ -4,7 +4,7 @@ import {
   createConnectedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
-import { createInterval, TEST_DATE } from '../../../dev/testing/itemFactories';
+import { createInterval, TEST_DATE, TEST_TIME_ZONE } from '../../../dev/testing/itemFactories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/screenSteps';
 import { createRemoteTime } from '../../../dev/testing/testPlanner';
@@ -66,4 +66,17 @@ test('a task whose account has no visible calendar keeps the sheet open with the
   await pressControl(CONFIRM_LABEL);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/has no visible calendar/);
+});
+
+test('a task that has a block on a later day is not proposed', async () => {
+  const fixture = await createPlannerWithTask();
+  const interval = createInterval('10:00', '10:30', '2027-01-14');
+  const time = { allDay: false, timezone: TEST_TIME_ZONE, ...interval } as const;
+  await fixture.planner.items.createTimeBlocks([
+    { task: await fixture.getTask('Send quote'), time },
+  ]);
+
+  await renderApp(fixture, OPTIONS);
+
+  expect(screen.getByText('Nothing left to plan')).toBeOnTheScreen();
 });
