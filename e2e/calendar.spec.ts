@@ -128,7 +128,7 @@ test('calendar tab: an all-day event opens from its bar', async ({ page, app, go
   );
   await openCalendar(page);
 
-  await page.getByRole('button', { name: 'Offsite, all day' }).click();
+  await page.getByRole('button', { name: 'Offsite, all day on Wednesday' }).click();
 
   await expect(page.getByRole('heading', { name: 'Offsite' })).toBeVisible();
 });
@@ -281,4 +281,23 @@ test('account filter: the Calendar shows one account until the filter is cleared
 
   await filter.click();
   await expect(getGridEvent(page, 'Review')).toBeInViewport();
+});
+
+test('calendar tab: a late event on the 25-hour day stays on that day', async ({
+  page,
+  app,
+  device,
+  google,
+}) => {
+  const events = [buildEvent('Night train', '23:15', '23:45', '2027-11-07')];
+  await app.connect(await google.createUser({ events }));
+  await openCalendar(page);
+
+  await goToDate(page, device, '2027-11-07');
+
+  const nextDay = page.getByRole('button', { name: /^Monday, November 8/ });
+  const nextDayLeft = (await nextDay.boundingBox())!.x;
+  await expect
+    .poll(async () => (await getGridEvent(page, 'Night train').boundingBox())?.x)
+    .toBeLessThan(nextDayLeft);
 });

@@ -10,7 +10,7 @@ import { GroupChip } from './GroupChip';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function useAccount(accountId: string): Account | undefined {
+export function useAccount(accountId: string | null): Account | undefined {
   return useAccounts().data?.find(({ id }) => id === accountId);
 }
 

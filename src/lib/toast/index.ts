@@ -1,5 +1,9 @@
 import { create } from 'zustand';
 
+import { ValidationError } from '@/lib/planner/ValidationError';
+
+import { ValidationError } from '@/lib/planner/ValidationError';
+
 export type Toast = {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -21,8 +25,11 @@ export function dismissToast(): void {
 export async function reportFailure(command: Promise<unknown>): Promise<void> {
   try {
     await command;
-  } catch {
-    showToast({ message: 'That change wasn’t saved. Try again.' });
+  } catch (error) {
+    showToast({
+      message:
+        error instanceof ValidationError ? error.message : 'That change wasn’t saved. Try again.',
+    });
   }
 }
 

@@ -13,10 +13,15 @@ type AllDayLayout = {
   hiddenCounts: number[];
 };
 
+/** The day's all-day events, and the timed ones that fill it. */
+export function listAllDayEvents({ allDayEvents, timedEvents }: DayAgenda): CalendarEvent[] {
+  return [...allDayEvents, ...timedEvents.filter(fillsDay)].map(({ item }) => item);
+}
+
 function listBars(agendas: readonly DayAgenda[]): AllDayBar[] {
   const barsById = new Map<string, AllDayBar>();
-  agendas.forEach(({ allDayEvents, timedEvents }, columnIndex) => {
-    for (const { item: event } of [...allDayEvents, ...timedEvents.filter(fillsDay)]) {
+  agendas.forEach((agenda, columnIndex) => {
+    for (const event of listAllDayEvents(agenda)) {
       const bar = barsById.get(event.id);
       if (bar) bar.columnCount += 1;
       else barsById.set(event.id, { event, columnIndex, columnCount: 1 });

@@ -9,15 +9,21 @@ import {
   TEST_TIME_ZONE,
 } from '../../../dev/testing/itemFactories';
 import { type Drop, getDroppedTime } from './drag';
+import { getMidnightOffset, toGridEvents } from './gridEvents';
 
-/** Drops the part of an event that lies on `TEST_DATE`. The event's own zone is Berlin. */
-function dropEvent(interval: Interval, drop: Partial<Drop>): TimedEventTime | null {
+/** Drops the part of an event that lies on `date`. The event's own zone is Berlin. */
+function dropEvent(
+  interval: Interval,
+  drop: Partial<Drop>,
+  date = TEST_DATE,
+): TimedEventTime | null {
   const time = { ...interval, allDay: false, timezone: 'Europe/Berlin' } as const;
-  const [entry] = buildDayAgenda([createEvent('event', interval, { time })], TEST_DATE, {
+  const agenda = buildDayAgenda([createEvent('event', interval, { time })], date, {
     timeZone: TEST_TIME_ZONE,
-  }).timedEvents;
-  const defaults = { edge: null, date: TEST_DATE, startMinutes: 540, durationMinutes: 60 };
-  return getDroppedTime(entry!, { ...defaults, ...drop }, TEST_TIME_ZONE);
+  });
+  const [gridEvent] = toGridEvents([agenda], getMidnightOffset(date, TEST_TIME_ZONE));
+  const defaults = { edge: null, date, startMinutes: 540, durationMinutes: 60 };
+  return getDroppedTime(gridEvent!, { ...defaults, ...drop }, TEST_TIME_ZONE);
 }
 
 const NINE_TO_TEN = createInterval('09:00', '10:00');
@@ -75,4 +81,25 @@ test('a resized event lasts at least 15 minutes', () => {
   const actual = dropEvent(NINE_TO_TEN, { edge: 'bottom', durationMinutes: 5 });
 
   expect(actual).toMatchObject(createInterval('09:00', '09:15'));
+});
+
+test('touching the handle of an event without a duration changes nothing', () => {
+  const actual = dropEvent(createInterval('09:00', '09:00'), {
+    edge: 'bottom',
+    durationMinutes: 15,
+  });
+
+  expect(actual).toBeNull();
+});
+
+test('an event that is drawn early on a 25-hour day keeps its time when released in place', () => {
+  const date = '2027-11-07';
+
+  const actual = dropEvent(
+    createInterval('23:30', '23:45', date),
+    { startMinutes: 22 * 60 + 55 },
+    date,
+  );
+
+  expect(actual).toBeNull();
 });

@@ -1,8 +1,9 @@
 import { minutesInDay } from 'date-fns/constants';
 
-import type { TimedEntry } from '@/lib/agenda';
 import { addDays, MINUTE_MS, toClockTime, toInstant } from '@/lib/date';
 import type { ClockTime, Instant, PlainDate, TimedEventTime } from '@/lib/model';
+
+import type { GridEvent } from './gridEvents';
 
 const SNAP_MINUTES = 15;
 const SNAP_MS = SNAP_MINUTES * MINUTE_MS;
@@ -34,24 +35,26 @@ function snapInstant(dropped: Instant, original: Instant): Instant | null {
 
 /** The event's new time, in its own zone, or null when `drop` leaves it where it was. */
 export function getDroppedTime(
-  { item: { time }, interval }: TimedEntry,
+  { entry, drawnInterval }: GridEvent,
   { edge, date, startMinutes, durationMinutes }: Drop,
   timeZone: string,
 ): TimedEventTime | null {
+  const { interval } = entry;
+  const { time } = entry.item;
   const durationMs = durationMinutes * MINUTE_MS;
 
   if (edge === 'bottom') {
-    const end = snapInstant(interval.start + durationMs, interval.end);
+    const end = snapInstant(drawnInterval.start + durationMs, drawnInterval.end);
     return end === null ? null : { ...time, end: Math.max(end, interval.start + SNAP_MS) };
   }
   if (edge === 'top') {
-    const start = snapInstant(interval.end - durationMs, interval.start);
+    const start = snapInstant(drawnInterval.end - durationMs, drawnInterval.start);
     return start === null ? null : { ...time, start: Math.min(start, interval.end - SNAP_MS) };
   }
 
   const startDate = addDays(date, Math.floor(startMinutes / minutesInDay));
   const droppedStart = toInstant(startDate, toClockTimeOfMinutes(startMinutes), timeZone);
-  const start = snapInstant(droppedStart, interval.start);
+  const start = snapInstant(droppedStart, drawnInterval.start);
   if (start === null) return null;
   const offset = start - interval.start;
   return { ...time, start: time.start + offset, end: time.end + offset };

@@ -9,13 +9,15 @@ import {
   TEST_DATE,
   TEST_TIME_ZONE,
 } from '../../../dev/testing/itemFactories';
-import { toGridEvents } from './gridEvents';
+import { getMidnightOffset, toGridEvents } from './gridEvents';
 
-function listDrawnTimes(interval: Interval): string[][] {
-  const agendas = buildDayAgendas([createEvent('event', interval)], createDateRange(TEST_DATE, 3), {
+function listDrawnTimes(interval: Interval, pageStart = TEST_DATE): string[][] {
+  const agendas = buildDayAgendas([createEvent('event', interval)], createDateRange(pageStart, 3), {
     timeZone: TEST_TIME_ZONE,
   });
-  return toGridEvents(agendas).map(({ start, end }) => [start.dateTime, end.dateTime]);
+  return toGridEvents(agendas, getMidnightOffset(pageStart, TEST_TIME_ZONE)).map(
+    ({ start, end }) => [start.dateTime, end.dateTime],
+  );
 }
 
 test('an event is drawn from its start to its end', () => {
@@ -49,4 +51,16 @@ test('an event over three days is drawn on its first and last day only', () => {
     ['2027-01-13T04:00:00.000Z', '2027-01-13T05:59:59.999Z'],
     ['2027-01-14T06:00:00.000Z', '2027-01-14T08:00:00.000Z'],
   ]);
+});
+
+test('after DST starts, an event just past midnight is drawn no earlier than its column', () => {
+  const actual = listDrawnTimes(createInterval('00:30', '02:00', '2027-03-15'), '2027-03-14');
+
+  expect(actual).toEqual([['2027-03-15T06:00:00.000Z', '2027-03-15T07:00:00.000Z']]);
+});
+
+test('after DST ends, an event just before midnight is drawn no later than its column', () => {
+  const actual = listDrawnTimes(createInterval('23:15', '23:45', '2027-11-08'), '2027-11-07');
+
+  expect(actual).toEqual([['2027-11-09T04:59:00.000Z', '2027-11-09T05:45:00.000Z']]);
 });

@@ -25,7 +25,7 @@ async function renderCalendar() {
   });
   backend.addTask(account.taskListId, { title: 'Pay rent', due: TEST_DATE });
   await fixture.connect(account);
-  return { ...fixture, app: await renderApp(fixture, { route: '/calendar' }) };
+  return { ...fixture, account, app: await renderApp(fixture, { route: '/calendar' }) };
 }
 
 async function press(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
@@ -108,6 +108,42 @@ test('a time block is suggested at the first free time', async () => {
   expect(app.services.dateTimePicker.pickTime).toHaveBeenCalledWith(
     expect.objectContaining({ value: '10:00' }),
   );
+});
+
+test('a time block that has no visible calendar says why', async () => {
+  const { planner, account, app } = await renderCalendar();
+  await act(() => planner.accounts.setSourceVisible(account.calendarId, false));
+  jest.mocked(app.services.dateTimePicker.pickTime).mockResolvedValueOnce('13:00');
+  await press('button', /^Tuesday/);
+
+  await press('button', 'Block time for Pay rent');
+
+  expect(screen.getByText(/has no visible calendar/)).toBeOnTheScreen();
+});
+
+test('a past day offers no time block', async () => {
+  const { planner, getTask } = await renderCalendar();
+  await act(async () => planner.items.moveTasks([await getTask('Pay rent')], '2027-01-11'));
+  await press('button', 'Previous 3 days');
+
+  await press('button', /^Monday/);
+
+  expect(screen.getByRole('checkbox', { name: 'Complete Pay rent' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Block time for Pay rent' })).toBeNull();
+});
+
+test('a day with several all-day events lists them', async () => {
+  const { planner, backend, account } = await renderCalendar();
+  backend.addEvent(account.calendarId, {
+    title: 'Birthday',
+    time: createRemoteDates('2027-01-14', '2027-01-15'),
+  });
+  await act(() => planner.sync.syncAll());
+  await flushUpdates();
+
+  await press('button', /^2 all-day events on Thursday/);
+
+  expect(screen.getByRole('button', { name: /Birthday/ })).toBeOnTheScreen();
 });
 
 test('a failed read is shown', async () => {

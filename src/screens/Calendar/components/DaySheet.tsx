@@ -9,8 +9,9 @@ import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { EventRow } from '@/components/EventRow';
+import { type EventEntry, EventRow } from '@/components/EventRow';
 import { IconButton } from '@/components/IconButton';
+import { useAccount } from '@/components/ItemMeta';
 import { Sheet } from '@/components/Sheet';
 import { TaskRow } from '@/components/TaskRow';
 import { Text } from '@/components/Text';
@@ -18,6 +19,7 @@ import { useDateFormatter } from '@/components/useDateFormatter';
 import { type DayAgenda, getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import type { Instant, Task } from '@/lib/model';
+import { useAccountFilter } from '@/lib/selection';
 import { formatItemCounts } from '@/lib/text';
 
 import { useBlockTime } from '../hooks/useBlockTime';
@@ -48,6 +50,7 @@ export function DaySheet({
   const formatter = useDateFormatter();
   const today = useToday();
   const blockTime = useBlockTime();
+  const filteredAccount = useAccount(useAccountFilter());
   const tasks = [...openTasks, ...completedTasks];
 
   function addItem(): void {
@@ -63,11 +66,15 @@ export function DaySheet({
   function renderBlockAccessory(task: Task): ReactElement | null {
     if (task.completed) return null;
     const block = timedEvents.find(({ item }) => item.linkedTaskId === task.id);
-    return block ? (
-      <View className="pl-2 pr-3.5">
-        <Chip label={formatter.formatTime(block.interval.start)} tone="primary" />
-      </View>
-    ) : (
+    if (block) {
+      return (
+        <View className="pl-2 pr-3.5">
+          <Chip label={formatter.formatTime(block.interval.start)} tone="primary" />
+        </View>
+      );
+    }
+    if (date < today) return null;
+    return (
       <View className="pr-1">
         <IconButton
           variant="plain"
@@ -92,22 +99,26 @@ export function DaySheet({
     >
       <PageStatusBanner status={status} dayCount={1} onRetry={onRetry} />
       {status === 'ready' && eventCount + tasks.length === 0 && (
-        <EmptyState icon={Coffee} title="Nothing planned – add something?" />
+        <EmptyState
+          icon={Coffee}
+          title="Nothing planned – add something?"
+          message={filteredAccount && `Only ${filteredAccount.label} is shown.`}
+        />
       )}
+      <RowSection title="All day" rows={allDayEvents.map(renderEvent)} />
       <RowSection
         title="Tasks"
         rows={tasks.map((task) => (
           <TaskRow key={task.id} task={task} accessory={renderBlockAccessory(task)} />
         ))}
       />
-      <RowSection
-        title="Events"
-        rows={[...allDayEvents, ...timedEvents].map((entry) => (
-          <EventRow key={entry.item.id} entry={entry} />
-        ))}
-      />
+      <RowSection title="Events" rows={timedEvents.map(renderEvent)} />
     </Sheet>
   );
+}
+
+function renderEvent(entry: EventEntry): ReactElement {
+  return <EventRow key={entry.item.id} entry={entry} />;
 }
 
 function RowSection({ title, rows }: { title: string; rows: ReactElement[] }): ReactElement | null {

@@ -114,11 +114,11 @@ export function TimeGrid({
   }
 
   async function handleDrop(event: SelectedEventType): Promise<void> {
-    const { id, entry } = event as GridEvent;
+    const gridEvent = event as GridEvent;
     const drop = bodyRef.current?.readDrop();
-    const time = drop && getDroppedTime(entry, drop, clock.getTimezone());
-    if (time) await rescheduleEvent(entry.item, time);
-    setSelectedId(time ? null : id);
+    const time = drop && getDroppedTime(gridEvent, drop, clock.getTimezone());
+    if (time) await rescheduleEvent(gridEvent.entry.item, time);
+    setSelectedId(time ? null : gridEvent.id);
   }
 
   return (

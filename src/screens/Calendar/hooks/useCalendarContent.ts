@@ -8,7 +8,7 @@ import type { DateRange } from '@/lib/model';
 import { useItemsInRange, useRangeDownload } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
 
-import { type GridEvent, toGridEvents } from '../gridEvents';
+import { getMidnightOffset, type GridEvent, toGridEvents } from '../gridEvents';
 import { containsRange, type DayCount, getPreloadedRange } from '../pages';
 
 export type PageStatus = 'ready' | 'reading' | 'downloading' | 'notDownloaded' | 'error';
@@ -37,7 +37,11 @@ export function useCalendarContent(page: DateRange, dayCount: DayCount): Calenda
         : [],
     [data, timeZone, accountId],
   );
-  const gridEvents = useMemo(() => toGridEvents(loadedAgendas), [loadedAgendas]);
+  const midnightOffset = getMidnightOffset(page.startDate, timeZone);
+  const gridEvents = useMemo(
+    () => toGridEvents(loadedAgendas, midnightOffset),
+    [loadedAgendas, midnightOffset],
+  );
   const agendas = useMemo(
     () =>
       listDates(page).map(
