@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { setHours } from 'date-fns/setHours';
 import { setMinutes } from 'date-fns/setMinutes';
@@ -13,7 +14,12 @@ const COLUMN_COUNT = 6;
 const HOURS = Array.from({ length: 24 }, (_, index) => index);
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
-export function TimeGrid({ value, onChange }: PickerInputProps): ReactElement {
+export function TimeGrid({
+  value: instant,
+  timeZoneName,
+  onChange,
+}: PickerInputProps): ReactElement {
+  const value = new TZDate(instant, timeZoneName);
   const { uses24HourClock } = useLocale();
   return (
     <View className="w-full max-w-96 gap-2 px-2">

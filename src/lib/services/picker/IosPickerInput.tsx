@@ -5,12 +5,18 @@ import { useTheme } from '@/lib/theme';
 
 import type { PickerInputProps } from './PickerSheet';
 
-export function IosPickerInput({ mode, value, onChange }: PickerInputProps): ReactElement {
+export function IosPickerInput({
+  mode,
+  value,
+  timeZoneName,
+  onChange,
+}: PickerInputProps): ReactElement {
   const { scheme, colors } = useTheme();
   return (
     <NativePicker
       mode={mode}
       value={value}
+      timeZoneName={timeZoneName}
       display={mode === 'date' ? 'inline' : 'spinner'}
       themeVariant={scheme}
       accentColor={colors.primary}

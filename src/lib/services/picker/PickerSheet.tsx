@@ -13,6 +13,8 @@ type PickerSheetProps = DialogProps<PickerRequest, Date> & {
 };
 
 const TRANSITION_MS = 200;
+/** Keeps Cancel, the title and Done on one row. */
+const MAX_FONT_SCALE = 1.3;
 const BUTTON_CLASS = 'min-h-11 min-w-20 items-center justify-center px-3 active:opacity-60';
 
 /** iOS has no picker dialog, only an inline control, so this sheet presents it. */
@@ -43,16 +45,24 @@ export function PickerSheet({ request, onClose, Input }: PickerSheetProps): Reac
         <View className="rounded-t-sheet bg-sheet" style={{ paddingBottom: insets.bottom + 16 }}>
           <View className="flex-row items-center px-1 pt-3">
             <Pressable role="button" onPress={() => onClose(null)} className={BUTTON_CLASS}>
-              <Text className="text-lead text-muted">Cancel</Text>
+              <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-lead text-muted">
+                Cancel
+              </Text>
             </Pressable>
             <Text
               role="heading"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="flex-1 text-center font-display text-section text-foreground"
             >
               {request.title}
             </Text>
             <Pressable role="button" onPress={() => onClose(value)} className={BUTTON_CLASS}>
-              <Text className="text-lead font-semibold text-primary">Done</Text>
+              <Text
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                className="text-lead font-semibold text-primary"
+              >
+                Done
+              </Text>
             </Pressable>
           </View>
           <View className="items-center">

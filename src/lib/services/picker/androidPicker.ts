@@ -3,11 +3,13 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getDeviceLocale } from '../locale';
 import type { PickerRequest } from './dateTimePicker';
 
-export function openAndroidPicker({ mode, value, weekStart }: PickerRequest): Promise<Date | null> {
+export function openAndroidPicker(request: PickerRequest): Promise<Date | null> {
+  const { mode, value, timeZoneName, weekStart } = request;
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
+      timeZoneName,
       firstDayOfWeek: weekStart,
       is24Hour: getDeviceLocale().uses24HourClock,
       onValueChange: (_event, date) => resolve(date),

@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { toClockTime } from '@/lib/date';
 import type { Weekday } from '@/lib/model';
 
 import type { DateTimePicker } from '../types';
@@ -9,16 +9,14 @@ import type { DateTimePicker } from '../types';
 export type PickerRequest = {
   mode: 'date' | 'time';
   title: string;
-  /** In the device's zone, as the native pickers expect. */
   value: Date;
+  /** The zone in which the picker shows `value`. Defaults to the device's. */
+  timeZoneName?: 'UTC';
   weekStart?: Weekday;
 };
 
 /** Resolves to null when the user cancels. */
 export type OpenPicker = (request: PickerRequest) => Promise<Date | null>;
-
-/** No zone changes its offset on this date, so every wall-clock time exists on it. */
-const TIME_PICKER_DATE = '2001-01-01';
 
 export function createDateTimePicker(openPicker: OpenPicker): DateTimePicker {
   return {
@@ -31,12 +29,14 @@ export function createDateTimePicker(openPicker: OpenPicker): DateTimePicker {
       return date && formatISO(date, { representation: 'date' });
     },
     async pickTime({ title, value }) {
+      // UTC, because Hermes and the native picker can disagree on the device's offset at a date.
       const date = await openPicker({
         title,
         mode: 'time',
-        value: parseISO(`${TIME_PICKER_DATE}T${value}`),
+        value: new Date(`2001-01-01T${value}:00Z`),
+        timeZoneName: 'UTC',
       });
-      return date && lightFormat(date, 'HH:mm');
+      return date && toClockTime(date.getTime(), 'UTC');
     },
   };
 }
