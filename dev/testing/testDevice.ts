@@ -26,6 +26,7 @@ export function createTestDevice(
 
   const services: Services = {
     openPlanner: async () => planner,
+    deleteDatabase: jest.fn().mockResolvedValue(undefined),
     openSocket: jest.fn(createFakeSocket),
     clock,
     getLocale: () => ({ languageTag: 'en-US', uses24HourClock: true, weekStart: 1 }),

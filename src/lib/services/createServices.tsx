@@ -1,6 +1,11 @@
 import Constants from 'expo-constants';
 import { openSettings, openURL } from 'expo-linking';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 import { Platform, RefreshControl } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -30,7 +35,9 @@ function readApiUrl(): string {
 
 const deviceSecureStorage: SecureStorage = {
   getItem: getItemAsync,
-  setItem: setItemAsync,
+  // A sync can finish after the iPhone has locked, and a backup must not copy the session.
+  setItem: (key, value) =>
+    setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
   deleteItem: deleteItemAsync,
 };
 
@@ -42,6 +49,7 @@ export function createServices({
   secureStorage = deviceSecureStorage,
 }: ServicesOptions = {}): Services {
   const clock = { getNow: () => Date.now(), getTimezone: getDeviceTimezone };
+  const foreground = createForegroundState();
   const iosPicker = createDialog<PickerRequest, Date>((props) => (
     <FullWindowOverlay>
       <PickerSheet {...props} Input={IosPickerInput} />
@@ -49,12 +57,12 @@ export function createServices({
   ));
 
   return {
-    openPlanner: createPlannerOpener({ apiUrl, secureStorage, clock }),
+    ...createPlannerOpener({ apiUrl, secureStorage, clock }),
     openSocket: (url) => new WebSocket(url),
     clock,
     getLocale: getDeviceLocale,
-    foreground: createForegroundState(),
-    connectivity: createConnectivityState(),
+    foreground,
+    connectivity: createConnectivityState(foreground),
     requestGoogleConsent: (options) => requestGoogleConsent(apiUrl, options?.loginHint),
     confirm: showConfirmAlert,
     dateTimePicker: createDateTimePicker(

@@ -16,7 +16,7 @@ export function createForegroundState(): DeviceState {
   return toDeviceState(store);
 }
 
-export function createConnectivityState(): DeviceState {
+export function createConnectivityState(foreground: DeviceState): DeviceState {
   const store = createStore<boolean>(() => true);
 
   // `isInternetReachable` is not used: a server on the local network works without the internet.
@@ -26,5 +26,9 @@ export function createConnectivityState(): DeviceState {
 
   addNetworkStateListener(updateState);
   void getNetworkStateAsync().then(updateState);
+  // A suspended app can miss the event for a connection that came back.
+  foreground.subscribe((isForeground) => {
+    if (isForeground) void getNetworkStateAsync().then(updateState);
+  });
   return toDeviceState(store);
 }

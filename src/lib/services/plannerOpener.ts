@@ -1,22 +1,30 @@
 import { randomUUID } from 'expo-crypto';
 
-import { openExpoSqliteDriver } from '@/lib/database/expoSqliteDriver';
+import { deleteExpoSqliteDatabase, openExpoSqliteDriver } from '@/lib/database/expoSqliteDriver';
 import { createPlanner, type Planner, type PlannerOptions } from '@/lib/planner/createPlanner';
 
-/** The returned function opens the planner once, and tries again only after a failure. */
+import type { Services } from './types';
+
+/** Opens the planner once, and again only after a failure or a deletion. */
 export function createPlannerOpener(
   options: Pick<PlannerOptions, 'apiUrl' | 'secureStorage' | 'clock'>,
-): () => Promise<Planner> {
+): Pick<Services, 'openPlanner' | 'deleteDatabase'> {
   let planner: Promise<Planner> | undefined;
 
-  return function openPlanner() {
-    planner ??= openExpoSqliteDriver().then(
-      (driver) => createPlanner({ ...options, driver, createId: randomUUID }),
-      (error: unknown) => {
-        planner = undefined;
-        throw error;
-      },
-    );
-    return planner;
+  return {
+    openPlanner() {
+      planner ??= openExpoSqliteDriver().then(
+        (driver) => createPlanner({ ...options, driver, createId: randomUUID }),
+        (error: unknown) => {
+          planner = undefined;
+          throw error;
+        },
+      );
+      return planner;
+    },
+    deleteDatabase() {
+      planner = undefined;
+      return deleteExpoSqliteDatabase();
+    },
   };
 }

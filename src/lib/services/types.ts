@@ -85,6 +85,8 @@ export type PickedFile = {
 export type Services = {
   /** Opens the local database and the API client. Rejects when the database fails to open. */
   openPlanner(): Promise<Planner>;
+  /** Closes and deletes the local database. The next `openPlanner` starts with an empty one. */
+  deleteDatabase(): Promise<void>;
   openSocket: OpenSocket;
   clock: Clock;
   getLocale(): Locale;

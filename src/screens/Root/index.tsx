@@ -12,16 +12,22 @@ import { usePlannerLoader } from './hooks/usePlannerLoader';
 /** The splash screen covers the time in which this renders nothing. */
 export function RootLayout(): ReactElement | null {
   const isFontReady = useDisplayFont();
-  const { planner, hasFailed, retry } = usePlannerLoader();
+  const { planner, failure, retry, reset } = usePlannerLoader();
 
   if (!isFontReady) return null;
-  if (!planner) return hasFailed ? <DatabaseErrorScreen onRetry={retry} /> : null;
+  if (!planner) {
+    return (
+      failure && (
+        <DatabaseErrorScreen onRetry={retry} onReset={reset} hasResetFailed={failure === 'reset'} />
+      )
+    );
+  }
 
   return (
     <GestureHandlerRootView>
       <ClockProvider>
         <PlannerProvider planner={planner}>
-          <AppFrame />
+          <AppFrame onResetDatabase={reset} />
         </PlannerProvider>
       </ClockProvider>
     </GestureHandlerRootView>

@@ -13,22 +13,28 @@ import { HideSplashScreen } from './HideSplashScreen';
 import { RootNavigator } from './RootNavigator';
 
 /** The navigator, with the theme around it and the overlays above it. */
-export function AppFrame(): ReactElement | null {
+export function AppFrame({
+  onResetDatabase,
+}: {
+  onResetDatabase: () => void;
+}): ReactElement | null {
   const { DialogHost } = useServices();
   const settings = useSettings();
   const accounts = useAccounts();
 
   if (!settings.data || !accounts.data) {
     const failedQuery = [settings, accounts].find((query) => query.isError);
-    return failedQuery ? <DatabaseErrorScreen onRetry={() => void failedQuery.refetch()} /> : null;
+    return failedQuery ? (
+      <DatabaseErrorScreen onRetry={() => void failedQuery.refetch()} onReset={onResetDatabase} />
+    ) : null;
   }
 
   return (
     <ThemeProvider appearance={settings.data.appearance}>
       <BottomSheetModalProvider>
         <RootNavigator hasAccounts={accounts.data.length > 0} />
-        <ToastHost />
       </BottomSheetModalProvider>
+      <ToastHost />
       <DialogHost />
       <SyncToasts />
       <BackgroundTasks />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ErrorState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -6,15 +6,23 @@ import { ThemeProvider } from '@/lib/theme';
 
 import { HideSplashScreen } from './HideSplashScreen';
 
-type FailureScreenProps = { title: string; message: string; onRetry: () => void };
+type FailureScreenProps = {
+  title: string;
+  message: string;
+  onRetry: () => void;
+  footer?: ReactNode;
+  /** Drawn above the screen. */
+  overlay?: ReactNode;
+};
 
 /** Replaces the whole app, so it brings its own theme and reads nothing from the database. */
-export function FailureScreen(props: FailureScreenProps): ReactElement {
+export function FailureScreen({ footer, overlay, ...props }: FailureScreenProps): ReactElement {
   return (
     <ThemeProvider appearance="system">
-      <Screen contentClassName="justify-center">
+      <Screen footer={footer} contentClassName="justify-center">
         <ErrorState {...props} />
       </Screen>
+      {overlay}
       <HideSplashScreen />
     </ThemeProvider>
   );
