@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   neutral: { background: 'bg-fill', color: 'foreground' },
@@ -31,6 +32,7 @@ export function Banner({
   isFlush = false,
 }: BannerProps): ReactElement {
   const { background, color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       className={`min-h-11 flex-row items-center gap-2.5 px-3.5 ${background} ${isFlush ? '' : 'rounded-xl'}`}

@@ -1,11 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/lib/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { useBottomInset } from './useBottomInset';
+
+const FOOTER_KEYBOARD_GAP = 8;
 
 type ScreenProps = {
   /** Pinned above the content. */
@@ -33,6 +36,8 @@ export function Screen({
     // Android draws edge to edge and does not resize for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so a footer needs no inset above it.
+      keyboardVerticalOffset={footer ? FOOTER_KEYBOARD_GAP - bottomInset : 0}
       style={{
         flex: 1,
         paddingTop: Math.max(insets.top, 8),
@@ -46,14 +51,12 @@ export function Screen({
       />
       {header}
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-          <View
-            className={`grow px-4 ${contentClassName}`}
-            style={{ paddingBottom: footer ? 16 : bottomInset + 16 }}
-          >
-            {children}
-          </View>
-        </ScrollView>
+        <FormScrollView
+          className={`grow px-4 ${contentClassName}`}
+          style={{ paddingBottom: footer ? 16 : bottomInset + 16 }}
+        >
+          {children}
+        </FormScrollView>
       ) : (
         <View className={`flex-1 ${contentClassName}`}>{children}</View>
       )}

@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
+import { dismissToast } from '@/lib/toast';
 
 import { IsInSheetContext } from './Input';
 import { Text } from './Text';
@@ -84,6 +85,9 @@ function useSheetProps(
 ): { sheetProps: Partial<BottomSheetProps>; requestClose: () => void } {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+
+  // An earlier toast would cover the sheet, and its action would open a screen beneath it.
+  useLayoutEffect(dismissToast, []);
 
   // Cleared on unmount: the end of the closing animation must not close a sheet opened since.
   const onCloseRef = useRef<(() => void) | null>(null);

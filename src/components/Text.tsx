@@ -71,6 +71,8 @@ export function Text({
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${WEIGHT_CLASSES[weight]} ${className}`}
       style={isTabular ? [TABULAR_STYLE, style] : style}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      // React Native maps `aria-live` on a View only.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
     />
   );

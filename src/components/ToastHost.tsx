@@ -7,16 +7,17 @@ import { dismissToast, useToastStore } from '@/lib/toast';
 
 import { Text } from './Text';
 import { useTabBarInset } from './useBottomInset';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { WindowOverlay } from './WindowOverlay';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 const ENTERING = FadeInDown.duration(180);
 
-/** Shows the current toast above the tab bar or a pinned footer. */
+/** Shows the current toast above the tab bar, a pinned footer or the keyboard. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
-  const bottom = useTabBarInset();
+  const bottom = useTabBarInset() + useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -31,6 +32,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <WindowOverlay isModal={false}>
       <Animated.View
+        testID="toast"
         entering={ENTERING}
         style={{ position: 'absolute', left: 16, right: 16, bottom }}
       >

@@ -4,7 +4,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
@@ -14,7 +14,6 @@ import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { getLengthError } from '@/lib/itemForm';
 import { useGroups, useOpenDraft, useSyncStatus } from '@/lib/planner';
 import { useServices } from '@/lib/services';
-import { dismissToast } from '@/lib/toast';
 
 import { Examples, isTypedText } from './components/Examples';
 import { MAX_SENTENCE_LENGTH, SentenceField } from './components/SentenceField';
@@ -31,9 +30,6 @@ export function QuickAddScreen(): ReactElement {
 
   const hasUnsavedInput = isTypedText(text);
   const leave = useDiscardGuard({ hasUnsavedInput, title: 'Discard what you typed?' });
-
-  // An earlier toast would cover the sheet, and its action would open a screen beneath it.
-  useEffect(dismissToast, []);
 
   const sentence = text.trim();
   const lengthError = getLengthError(text, MAX_SENTENCE_LENGTH);
