@@ -39,6 +39,18 @@ describe('events', () => {
     },
   );
 
+  test('an event from Sydney counts on the day that it falls on in the phone’s zone', () => {
+    const start = Date.parse('2027-02-10T09:00:00+11:00');
+    const end = Date.parse('2027-02-10T10:00:00+11:00');
+    const time = { allDay: false, timezone: 'Australia/Sydney', start, end } as const;
+    const agendas = buildDayAgendas(
+      [createEvent('Supplier call', time, { time })],
+      { startDate: '2027-02-09', endDate: '2027-02-11' },
+      { timeZone: 'America/Chicago' },
+    );
+    expect(agendas.map(({ workload }) => workload.totalHours)).toEqual([1, 0]);
+  });
+
   test('a multi-day all-day event is numbered on each day before its end date', () => {
     const event = createAllDayEvent('Porto offsite', '2027-02-15', '2027-02-18');
     const agendas = buildDayAgendas(

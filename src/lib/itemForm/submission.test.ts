@@ -34,6 +34,14 @@ test('a moved event keeps its own zone', () => {
   expect(actual).toEqual({ time: { allDay: false, timezone: 'Australia/Sydney', ...NOON } });
 });
 
+test('changing the end keeps a start in the hour that DST repeats', () => {
+  const start = Date.parse('2027-11-07T01:30:00-06:00');
+  const base = createEvent('call', { start, end: Date.parse('2027-11-07T02:30:00-06:00') });
+  const expected = { start, end: Date.parse('2027-11-07T03:00:00-06:00') };
+  const actual = getChanges(base, { schedule: createTimedSchedule(expected, TEST_TIME_ZONE) });
+  expect(actual.time).toMatchObject(expected);
+});
+
 test('an all-day event that gets a time takes the phone’s zone', () => {
   const base = createAllDayEvent('fair', '2027-01-12', '2027-01-13');
   const actual = getChanges(base, { schedule: createTimedSchedule(NOON, TEST_TIME_ZONE) });

@@ -1,7 +1,7 @@
 import type { ItemChanges, NewItem } from '@/lib/items/types';
-import type { Item } from '@/lib/model';
+import type { Instant, Item, TimedEventTime } from '@/lib/model';
 
-import { toEventTime } from './schedule';
+import { fromLocalDateTime, toEventTime, toLocalDateTime } from './schedule';
 import { hasFieldChanged, type ItemFormValues } from './schema';
 import { createValuesFromItem } from './values';
 
@@ -25,6 +25,19 @@ export function toNewItem(values: ItemFormValues, timeZone: string): NewItem {
 }
 
 /**
+ * Keeps the zone of `base`, and its exact start or end where the form still shows it: a wall-clock
+ * time has no seconds, and occurs twice on the night that DST ends.
+ */
+function mergeTime(base: TimedEventTime, edited: TimedEventTime, timeZone: string): TimedEventTime {
+  function selectInstant(field: 'start' | 'end'): Instant {
+    const shownInstant = fromLocalDateTime(toLocalDateTime(base[field], timeZone), timeZone);
+    return edited[field] === shownInstant ? base[field] : edited[field];
+  }
+  const merged = { ...base, start: selectInstant('start'), end: selectInstant('end') };
+  return merged.end > merged.start ? merged : { ...edited, timezone: base.timezone };
+}
+
+/**
  * Returns only the fields that the user changed. The form shows HTML notes as text and times to
  * the minute, so sending an untouched field back would alter it in Google.
  */
@@ -42,8 +55,7 @@ export function toItemChanges(base: Item, values: ItemFormValues, timeZone: stri
 
   const time = hasChanged('schedule') ? toEventTime(values.schedule, timeZone) : null;
   if (time && base.kind === 'event') {
-    changes.time =
-      time.allDay || base.time.allDay ? time : { ...time, timezone: base.time.timezone };
+    changes.time = time.allDay || base.time.allDay ? time : mergeTime(base.time, time, timeZone);
   }
   return changes;
 }

@@ -36,20 +36,43 @@ describe('createValuesFromParams', () => {
   });
 });
 
+test('the form holds the markup in a task’s notes as typed', () => {
+  const task = createTask('template', { notes: 'Wrap it in <div></div>' });
+  expect(createValuesFromItem(task, TEST_TIME_ZONE).notes).toBe('Wrap it in <div></div>');
+});
+
 describe('switchKind', () => {
+  test('an event moves to the due date that was chosen for the task', () => {
+    const values = { ...createValuesFromParams({ kind: 'task' }, CONTEXT), due: '2027-02-01' };
+    expect(switchKind(values, 'event', TEST_TIME_ZONE).schedule).toEqual({
+      allDay: false,
+      start: { date: '2027-02-01', time: '10:30' },
+      end: { date: '2027-02-01', time: '11:30' },
+    });
+  });
+
+  test('a due date from an earlier switch gives way to the event’s date', () => {
+    const values = {
+      ...createValuesFromParams({ date: '2027-01-20' }, CONTEXT),
+      due: '2027-01-12',
+    };
+    expect(switchKind(values, 'task', TEST_TIME_ZONE).due).toBe('2027-01-20');
+  });
+
   test('a task is due on the event’s date', () => {
     const values = createValuesFromParams({ date: '2027-01-20' }, CONTEXT);
-    expect(switchKind(values, 'task').due).toBe('2027-01-20');
+    expect(switchKind(values, 'task', TEST_TIME_ZONE).due).toBe('2027-01-20');
   });
 
   test('an event keeps its times after being a task', () => {
     const values = createValuesFromParams({}, CONTEXT);
-    expect(switchKind(switchKind(values, 'task'), 'event').schedule).toEqual(values.schedule);
+    const task = switchKind(values, 'task', TEST_TIME_ZONE);
+    expect(switchKind(task, 'event', TEST_TIME_ZONE).schedule).toEqual(values.schedule);
   });
 
   test('a task’s due date becomes an all-day event', () => {
     const values = createValuesFromItem(createTask('rent', { due: '2027-02-01' }), TEST_TIME_ZONE);
-    expect(switchKind(values, 'event').schedule).toMatchObject({
+    expect(switchKind(values, 'event', TEST_TIME_ZONE).schedule).toMatchObject({
       allDay: true,
       start: { date: '2027-02-01' },
       end: { date: '2027-02-01' },

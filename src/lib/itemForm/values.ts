@@ -7,6 +7,7 @@ import {
   createTimedSchedule,
   DEFAULT_DURATION_MS,
   DEFAULT_START_TIME,
+  moveStart,
   toSchedule,
 } from './schedule';
 import type { ItemFormValues } from './schema';
@@ -26,7 +27,7 @@ export function createValuesFromItem(item: Item, timeZone: string): ItemFormValu
     schedule: isEvent ? toSchedule(item.time, timeZone) : { allDay: false, start: null, end: null },
     due: isEvent ? null : item.due,
     location: isEvent ? item.location : '',
-    notes: toNoteText(item.notes),
+    notes: toNoteText(item.notes, item.kind),
     sourceIds: { event: null, task: null, [item.kind]: item.sourceId },
     groupId: item.groupId,
     priority: item.priority,
@@ -64,14 +65,21 @@ export function createValuesFromParams(
   };
 }
 
-/** Carries the date over to the other kind, unless that kind already has one. */
-export function switchKind(values: ItemFormValues, kind: Item['kind']): ItemFormValues {
+/** Carries the date over to the other kind. An event keeps its clock times and its length. */
+export function switchKind(
+  values: ItemFormValues,
+  kind: Item['kind'],
+  timeZone: string,
+): ItemFormValues {
   const { schedule, due } = values;
   if (kind === values.kind) return values;
-  if (kind === 'task') return { ...values, kind, due: due ?? schedule.start?.date ?? null };
+  if (kind === 'task') return { ...values, kind, due: schedule.start?.date ?? due };
+  if (due === null || due === schedule.start?.date) return { ...values, kind };
   return {
     ...values,
     kind,
-    schedule: due && !schedule.start ? createAllDaySchedule(due) : schedule,
+    schedule: schedule.start
+      ? moveStart(schedule, { ...schedule.start, date: due }, timeZone)
+      : createAllDaySchedule(due),
   };
 }

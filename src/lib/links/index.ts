@@ -24,14 +24,19 @@ export function isSupportedLink(text: string): boolean {
   return parseUrl(text, LINK_PROTOCOLS) !== null;
 }
 
-/** A Meet link opens as `accountEmail`. Other providers are not given the address. */
+/** A Meet `link` opens as `accountEmail`. Other providers are not given the address. */
+export function selectMeetAccount(link: string, accountEmail: string): string {
+  const url = parseUrl(link, WEB_PROTOCOLS);
+  return url?.hostname === 'meet.google.com' ? selectGoogleAccount(url, accountEmail) : link;
+}
+
+/** Null unless the event has a call with a web address. */
 export function getJoinUrl(
   { conferenceUrl }: Pick<CalendarEvent, 'conferenceUrl'>,
   accountEmail: string,
 ): string | null {
   const url = parseUrl(conferenceUrl, WEB_PROTOCOLS);
-  if (!url) return null;
-  return url.hostname === 'meet.google.com' ? selectGoogleAccount(url, accountEmail) : url.href;
+  return url && selectMeetAccount(url.href, accountEmail);
 }
 
 /** Null until the item exists in Google. */

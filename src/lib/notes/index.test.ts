@@ -40,6 +40,12 @@ describe('toNoteText', () => {
 });
 
 describe('toNoteSegments', () => {
+  test('markup in a task’s notes is shown as typed', () => {
+    expect(toNoteSegments('Replace <br> with <p></p>', 'task')).toEqual([
+      { text: 'Replace <br> with <p></p>', url: null },
+    ]);
+  });
+
   test('empty notes have no segments', () => {
     expect(toNoteSegments('')).toEqual([]);
   });

@@ -1,10 +1,16 @@
 import { tokenize } from 'linkifyjs';
 
 import { isSupportedLink } from '@/lib/links';
+import type { Item } from '@/lib/model';
 
 import { isHtml, type NoteSegment, parseHtml } from './html';
 
 export type { NoteSegment };
+
+/** Only an event's notes can be HTML. Markup in a task's notes is text that the user typed. */
+export function hasHtmlNotes(notes: string, kind: Item['kind']): boolean {
+  return kind === 'event' && isHtml(notes);
+}
 
 function detectLinks(text: string): NoteSegment[] {
   const segments: NoteSegment[] = [];
@@ -19,8 +25,8 @@ function detectLinks(text: string): NoteSegment[] {
 }
 
 /** Splits HTML or plain `notes` into text and links, including addresses written as text. */
-export function toNoteSegments(notes: string): NoteSegment[] {
-  if (!isHtml(notes)) return detectLinks(notes);
+export function toNoteSegments(notes: string, kind: Item['kind'] = 'event'): NoteSegment[] {
+  if (!hasHtmlNotes(notes, kind)) return detectLinks(notes);
   return parseHtml(notes).flatMap((segment) =>
     segment.url === null ? detectLinks(segment.text) : segment,
   );
@@ -36,6 +42,6 @@ function formatSegment({ text, url }: NoteSegment): string {
  * Plain `notes` unchanged, or HTML `notes` as text. A link's address follows its label, so that
  * saving the text from the form loses no link.
  */
-export function toNoteText(notes: string): string {
-  return isHtml(notes) ? parseHtml(notes).map(formatSegment).join('') : notes;
+export function toNoteText(notes: string, kind: Item['kind'] = 'event'): string {
+  return hasHtmlNotes(notes, kind) ? parseHtml(notes).map(formatSegment).join('') : notes;
 }

@@ -50,6 +50,39 @@ test('a link to a deleted item says so and leads to today', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
+test('a skeleton shows while the item is read', async () => {
+  const fixture = await createConnectedPlanner();
+  jest.spyOn(fixture.planner.items, 'get').mockReturnValue(new Promise(() => undefined));
+
+  await renderApp(fixture, { route: '/item/review' });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('a failed read shows the item after "Try again"', async () => {
+  const fixture = await createPlannerWithTask();
+  const { id } = await fixture.getTask('Send quote');
+  jest.spyOn(fixture.planner.items, 'get').mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderApp(fixture, { route: `/item/${id}` });
+
+  await pressControl('Try again');
+
+  expect(screen.getByRole('heading', { name: 'Send quote' })).toBeOnTheScreen();
+});
+
+test.each(['notes', 'location'])(
+  'a Meet link in the %s opens as the invited account',
+  async (field) => {
+    const { services } = await renderEvent({ [field]: 'https://meet.google.com/abc' });
+
+    await pressControl('https://meet.google.com/abc', 'link');
+
+    expect(services.openUrl).toHaveBeenCalledWith(
+      'https://meet.google.com/abc?authuser=work%40example.com',
+    );
+  },
+);
+
 test('a read-only event says why and offers neither Edit nor Delete', async () => {
   await renderEvent({ readOnlyReason: 'read_only_calendar' });
 

@@ -51,7 +51,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
       <ItemHeading item={item} />
       {item.kind === 'event' ? <EventSections event={item} /> : <TaskSections task={item} />}
       <PlanningCard item={item} />
-      <NotesCard notes={item.notes} />
+      <NotesCard item={item} />
       <ItemActions item={item} />
     </Screen>
   );

@@ -3,7 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '@/lib/api/types';
 import { dismissToast } from '@/lib/toast';
 
-import { createConnectedPlanner } from '../../../dev/testing/connectedPlanner';
+import {
+  createConnectedPlanner,
+  createPlannerWithTask,
+} from '../../../dev/testing/connectedPlanner';
 import { navigateBack, pushRoute, typeText } from '../../../dev/testing/formSteps';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/screenSteps';
@@ -26,6 +29,32 @@ async function renderForm(fields: Partial<Schemas['RemoteEvent']> = {}) {
 }
 
 beforeEach(dismissToast);
+
+test('a skeleton shows while the item is read', async () => {
+  const fixture = await createConnectedPlanner();
+  jest.spyOn(fixture.planner.items, 'get').mockReturnValue(new Promise(() => undefined));
+
+  await renderApp(fixture, { route: '/item/review/edit' });
+
+  expect(screen.getAllByRole('progressbar', { name: 'Loading' })).toHaveLength(2);
+});
+
+test('a failed read shows the form after "Try again"', async () => {
+  const fixture = await createPlannerWithTask();
+  const { id } = await fixture.getTask('Send quote');
+  jest.spyOn(fixture.planner.items, 'get').mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderApp(fixture, { route: `/item/${id}/edit` });
+
+  await pressControl('Try again');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Send quote');
+});
+
+test('HTML notes say that a change removes their formatting', async () => {
+  await renderForm({ notes: '<b>Agenda</b>' });
+
+  expect(screen.getByText('Changing these notes removes their formatting.')).toBeOnTheScreen();
+});
 
 test('clearing the title shows its error and disables Save', async () => {
   await renderForm();

@@ -4,12 +4,15 @@ import type { ActivityEntry } from '@/lib/planner';
 import { listChangeLines } from './entryText';
 
 function listLines(entry: Pick<ActivityEntry, 'type' | 'changes'>): string[] {
-  const lines = listChangeLines(entry, {
-    formatter: createDateFormatter({ locale: 'en-US', timeZone: 'UTC', uses24HourClock: true }),
-    today: '2027-01-12',
-    groups: [{ id: 'launch', name: 'Launch' }],
-    priorityLabels: { 0: 'None', 1: 'Low', 2: 'Medium', 3: 'High' },
-  });
+  const lines = listChangeLines(
+    { kind: 'task', ...entry },
+    {
+      formatter: createDateFormatter({ locale: 'en-US', timeZone: 'UTC', uses24HourClock: true }),
+      today: '2027-01-12',
+      groups: [{ id: 'launch', name: 'Launch' }],
+      priorityLabels: { 0: 'None', 1: 'Low', 2: 'Medium', 3: 'High' },
+    },
+  );
   return lines.map(({ label, value }) => `${label}: ${value}`);
 }
 

@@ -18,7 +18,7 @@ const REJECTION_TEXTS: Record<NonNullable<ActivityEntry['reason']>, string> = {
   ignored: 'Google kept its own version and left this change out.',
 };
 
-type Edit = Pick<ActivityEntry, 'type' | 'changes'>;
+type Edit = Pick<ActivityEntry, 'type' | 'kind' | 'changes'>;
 
 type ChangeLine = { label: string; value: string };
 
@@ -77,7 +77,7 @@ export function listChangeLines(
   if (due !== undefined) addLine('Due', due && formatter.formatShortDate(due, today));
   if (completed !== undefined) addLine('Status', completed ? 'Done' : 'Not done');
   if (location !== undefined) addLine('Location', location);
-  if (notes !== undefined) addLine('Notes', toNoteText(notes));
+  if (notes !== undefined) addLine('Notes', toNoteText(notes, entry.kind));
   if (reply !== undefined) addLine('Going', REPLY_LABELS[reply]);
   if (groupId !== undefined) addLine('Group', formatGroup(groupId, groups));
   if (priority !== undefined) addLine('Priority', priorityLabels[priority]);

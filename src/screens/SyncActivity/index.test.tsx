@@ -42,6 +42,30 @@ test('"Restore my edit" writes the conflicted title to Google', async () => {
   expect(fixture.backend.findItem('quote')?.title).toBe('Send revised quote');
 });
 
+test('"View" opens Google’s version of a conflicted item', async () => {
+  await renderApp(await createPlannerWithConflicts('Send revised quote'), { route });
+
+  await pressControl('View: Send revised quote');
+
+  expect(screen.getByRole('heading', { name: 'Send quote' })).toBeOnTheScreen();
+});
+
+test('an edit that has no list to be saved to says so and stays listed', async () => {
+  const fixture = await createPlannerWithTask();
+  const { planner, backend, work } = fixture;
+  const task = await fixture.getTask('Send quote');
+  backend.deleteItem('quote');
+  await planner.items.update(task, { title: 'Send invoice' });
+  await fixture.waitUntilIdle();
+  await planner.accounts.setSourceVisible(work.taskListId, false);
+  await renderApp(fixture, { route });
+
+  await pressControl('Save as new: Send invoice');
+
+  expect(screen.getByText('This account has no calendar or list to save it to.')).toBeOnTheScreen();
+  expect(await planner.activity.list()).toHaveLength(1);
+});
+
 test('"Delete anyway" repeats a conflicted delete', async () => {
   const fixture = await createPlannerWithTask();
   fixture.backend.switches.forcesConflict = true;

@@ -23,6 +23,7 @@ import type { CalendarEvent } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
 import { useItem, useItemsInRange } from '@/lib/planner';
 
+import { useOpenItemLink } from '../hooks/useOpenItemLink';
 import { GuestsRow } from './GuestsRow';
 import { ReplyCard } from './ReplyCard';
 
@@ -89,7 +90,7 @@ function LinkedTaskCard({ taskId }: { taskId: string }): ReactElement | null {
 }
 
 function EventFacts({ event }: EventProps): ReactElement | null {
-  const openUrl = useOpenUrl();
+  const openLink = useOpenItemLink(event);
   const { location, guests, seriesId, readOnlyReason } = event;
   if (location === '' && guests.length === 0 && seriesId === null && readOnlyReason === null) {
     return null;
@@ -103,7 +104,7 @@ function EventFacts({ event }: EventProps): ReactElement | null {
           label={location}
           role="link"
           trailingIcon={ArrowUpRight}
-          onPress={() => openUrl(getLocationUrl(location))}
+          onPress={() => openLink(getLocationUrl(location))}
         />
       )}
       {guests.length > 0 && <GuestsRow guests={guests} />}

@@ -2,12 +2,14 @@ import { type ReactElement, useMemo } from 'react';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { useOpenUrl } from '@/components/useOpenUrl';
+import type { Item } from '@/lib/model';
 import { toNoteSegments } from '@/lib/notes';
 
-export function NotesCard({ notes }: { notes: string }): ReactElement | null {
-  const openUrl = useOpenUrl();
-  const segments = useMemo(() => toNoteSegments(notes), [notes]);
+import { useOpenItemLink } from '../hooks/useOpenItemLink';
+
+export function NotesCard({ item }: { item: Item }): ReactElement | null {
+  const openLink = useOpenItemLink(item);
+  const segments = useMemo(() => toNoteSegments(item.notes, item.kind), [item.notes, item.kind]);
   if (segments.every(({ text }) => text.trim() === '')) return null;
 
   return (
@@ -23,7 +25,7 @@ export function NotesCard({ notes }: { notes: string }): ReactElement | null {
               role="link"
               color="primary"
               className="underline"
-              onPress={() => openUrl(url)}
+              onPress={() => openLink(url)}
             >
               {text}
             </Text>

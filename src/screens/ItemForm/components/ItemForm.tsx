@@ -19,6 +19,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useSave } from '@/components/useSave';
 import { type ItemFormValues, switchKind } from '@/lib/itemForm';
 import type { Item } from '@/lib/model';
+import { hasHtmlNotes } from '@/lib/notes';
 import type { Draft } from '@/lib/planner';
 
 import { DueCard } from './DueCard';
@@ -67,7 +68,7 @@ export function ItemForm({
   const { save, isSaving, errorMessage } = useSave(() => onSave(getValues()));
 
   function changeKind(nextKind: Item['kind']): void {
-    const { schedule, due } = switchKind(getValues(), nextKind);
+    const { schedule, due } = switchKind(getValues(), nextKind, timeZone);
     setValue('schedule', schedule);
     setValue('due', due);
     setValue('kind', nextKind);
@@ -133,7 +134,10 @@ export function ItemForm({
           />
         </ListCard>
         {!(base?.kind === 'task' && base.isAssigned) && (
-          <NotesField isFlagged={missingFields.includes('notes')} />
+          <NotesField
+            isFlagged={missingFields.includes('notes')}
+            hasFormatting={base !== undefined && hasHtmlNotes(base.notes, base.kind)}
+          />
         )}
         {kind === 'event' && <LocationField />}
       </Screen>

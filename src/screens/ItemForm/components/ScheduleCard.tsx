@@ -8,6 +8,7 @@ import { ListCard } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
 import { ListRow } from '@/components/ListRow';
 import { Switch } from '@/components/Switch';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import {
   createTimedSchedule,
   DEFAULT_END_TIME,
@@ -95,8 +96,10 @@ function DateTimeRow({
   isAllDay,
   onChange,
 }: DateTimeRowProps): ReactElement {
+  // "Starts" and "Ends" differ in width, so wrapping alone would stack only one of the two rows.
+  const isStacked = useIsNarrow() && !isAllDay;
   return (
-    <PickerRow icon={Clock} label={`${name}s`}>
+    <PickerRow icon={Clock} label={`${name}s`} isStacked={isStacked}>
       {value === null && <MissingChip />}
       <DateButton
         label={`${name} date`}

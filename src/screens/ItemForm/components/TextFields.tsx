@@ -3,6 +3,7 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ComponentProps, ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import type { ItemFormValues } from '@/lib/itemForm';
 
@@ -55,7 +56,12 @@ export function TitleField({
   );
 }
 
-export function NotesField({ isFlagged }: FlagProps): ReactElement {
+type NotesFieldProps = FlagProps & {
+  /** Whether the saved notes are HTML, which the field shows and saves as text. */
+  hasFormatting: boolean;
+};
+
+export function NotesField({ isFlagged, hasFormatting }: NotesFieldProps): ReactElement {
   return (
     <FormTextField
       name="notes"
@@ -64,6 +70,13 @@ export function NotesField({ isFlagged }: FlagProps): ReactElement {
       icon={TextAlignStart}
       isLabelHidden
       isFlagged={isFlagged}
+      footer={
+        hasFormatting && (
+          <Text variant="detail" color="muted" className="pl-8">
+            Changing these notes removes their formatting.
+          </Text>
+        )
+      }
     />
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAccountSyncText } from '@/components/useAccountSyncText';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import type { Account } from '@/lib/model';
 import { useSyncStatus } from '@/lib/planner';
 
@@ -19,9 +20,20 @@ export function AccountRow({ account, onReconnect }: AccountRowProps): ReactElem
   const hasFailed = useSyncStatus((status) => !status.isOffline && account.id in status.failures);
   const isSignedOut = account.status === 'needs_reauth';
   const statusText = hasFailed ? 'Didn’t sync' : syncText;
+  const isNarrow = useIsNarrow();
+
+  const reconnectButton = (
+    <Button
+      variant="warning"
+      size="small"
+      label="Reconnect"
+      aria-label={`Reconnect ${account.label}`}
+      onPress={onReconnect}
+    />
+  );
 
   return (
-    <View className="min-h-[62px] flex-row items-center gap-1.5 px-3.5 py-2">
+    <View className="min-h-[62px] flex-row flex-wrap content-center items-center gap-x-1.5 px-3.5 py-2">
       <Pressable
         role="button"
         aria-label={`${account.label}, ${account.email}, ${isSignedOut ? 'Signed out' : statusText}`}
@@ -47,18 +59,13 @@ export function AccountRow({ account, onReconnect }: AccountRowProps): ReactElem
           </Text>
         </View>
       </View>
-      {isSignedOut && (
-        <Button
-          variant="warning"
-          size="small"
-          label="Reconnect"
-          aria-label={`Reconnect ${account.label}`}
-          onPress={onReconnect}
-        />
-      )}
+      {isSignedOut && !isNarrow && reconnectButton}
       <View className="pointer-events-none">
         <Icon icon={ChevronRight} size={18} color="muted" />
       </View>
+      {isSignedOut && isNarrow && (
+        <View className="w-full items-start pl-13">{reconnectButton}</View>
+      )}
     </View>
   );
 }

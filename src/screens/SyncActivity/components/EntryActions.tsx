@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatTitle } from '@/lib/agenda';
+import { openItem } from '@/lib/navigation';
 import type { ActivityEntry } from '@/lib/planner';
 
 import { describeFailure } from '../entryText';
@@ -43,6 +44,15 @@ export function EntryActions({ entry }: { entry: ActivityEntry }): ReactElement 
             label={recoveryLabel}
             aria-label={`${recoveryLabel}: ${title}`}
             onPress={() => void recoverEdit(entry)}
+          />
+        )}
+        {!entry.isItemGone && (
+          <Button
+            variant="neutral"
+            size="small"
+            label="View"
+            aria-label={`View: ${title}`}
+            onPress={() => openItem(entry.itemId)}
           />
         )}
         <Button
