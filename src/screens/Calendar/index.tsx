@@ -66,7 +66,7 @@ export function CalendarScreen(): ReactElement {
           events={gridEvents}
           onSwipe={selectPage}
         />
-        <View className="absolute inset-x-4 top-2">
+        <View className="absolute inset-x-2 top-1">
           <PageStatusBanner status={status} dayCount={dayCount} onRetry={retry} />
         </View>
       </View>

@@ -32,7 +32,7 @@ export const DayHeaders = memo(function DayHeaders({
 
   return (
     <View className="flex-row pt-1">
-      <View className="items-center" style={{ width: HOUR_COLUMN_WIDTH }}>
+      <View className="-mt-[5px] items-center" style={{ width: HOUR_COLUMN_WIDTH }}>
         {isNarrow && <TodayButton />}
       </View>
       {agendas.map(({ date, eventCount, openTasks }, columnIndex) => (
