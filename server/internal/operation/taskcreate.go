@@ -51,12 +51,25 @@ func (c *taskCollection) insertOnce(ctx context.Context, operation openapi.Opera
 		if !errors.Is(err, errNoInsertedTask) {
 			return task, err
 		}
+		return c.insertAndClaim(ctx, operation.ID, body)
 	default:
-		if err := c.saveRecord(ctx, operation, openapi.OperationResult{}); err != nil {
+		return c.insertFirstTime(ctx, operation, body)
+	}
+}
+
+// insertFirstTime deletes its record when Google refuses the insert. No task was created then, and
+// the next try's search could only claim an equal task that the user has completed or deleted.
+func (c *taskCollection) insertFirstTime(ctx context.Context, operation openapi.Operation, body *tasks.Task) (*tasks.Task, error) {
+	if err := c.saveRecord(ctx, operation, openapi.OperationResult{}); err != nil {
+		return nil, err
+	}
+	task, insertError := c.insertAndClaim(ctx, operation.ID, body)
+	if kind := google.Classify(insertError); kind == google.ErrorRateLimited || kind == google.ErrorReauth {
+		if err := c.store.DeleteOperationRecord(ctx, c.source.AccountID, operation.ID); err != nil {
 			return nil, err
 		}
 	}
-	return c.insertAndClaim(ctx, operation.ID, body)
+	return task, insertError
 }
 
 func (c *taskCollection) insertAndClaim(ctx context.Context, operationID string, body *tasks.Task) (*tasks.Task, error) {

@@ -8,6 +8,7 @@ import (
 	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"google.golang.org/api/tasks/v1"
 
 	"daybraid/server/dev/fakegoogle"
 	"daybraid/server/dev/testaccount"
@@ -100,4 +101,15 @@ func TestAFailedCreateDoesNotClaimAnEqualTaskOfAnotherCreate(t *testing.T) {
 	account.Apply(buildTaskCreate())
 
 	assert.Len(t, account.PullSource(inbox, "").Tasks, 2)
+}
+
+func TestARateLimitedCreateDoesNotClaimAnEqualTaskThatTheUserCompleted(t *testing.T) {
+	account := testaccount.CreateWithTasks(t)
+	completed := &tasks.Task{Title: "Order toner", Notes: "Black", Due: due, Status: "completed"}
+	_, err := account.Remote.Tasks.Tasks.Insert(testaccount.TaskListID, completed).Do()
+	require.NoError(t, err)
+	account.AddFault(fakegoogle.Fault{Method: http.MethodPost, Status: 429})
+	require.Equal(t, openapi.OperationStatusRetry, account.Apply(buildTaskCreate()).Status)
+
+	assert.False(t, account.Apply(buildTaskCreate()).Task.Completed)
 }

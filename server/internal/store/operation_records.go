@@ -63,6 +63,17 @@ func (s *Store) SaveOperationRecord(ctx context.Context, record OperationRecord)
 	return nil
 }
 
+// DeleteOperationRecord deletes the record of the operation, if there is one.
+func (s *Store) DeleteOperationRecord(ctx context.Context, accountID, operationID string) error {
+	err := s.db.WithContext(ctx).
+		Where("account_id = ? AND operation_id = ?", accountID, operationID).
+		Delete(&OperationRecord{}).Error
+	if err != nil {
+		return fmt.Errorf("delete operation record: %w", err)
+	}
+	return nil
+}
+
 // ClaimCreatedTask records taskID as the task that the operation created.
 func (s *Store) ClaimCreatedTask(ctx context.Context, accountID, operationID, taskID string) error {
 	err := s.db.WithContext(ctx).Model(&OperationRecord{}).
