@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { usePlanner } from '@/lib/planner';
-import { reportFailure, showToast } from '@/lib/toast';
+import { showToast } from '@/lib/toast';
+
+import { getRecoveryAction } from './editRecovery';
 
 /** Shows a toast for each edit that Google overwrote or rejected. */
 export function SyncToasts(): null {
@@ -10,8 +12,8 @@ export function SyncToasts(): null {
 
   useEffect(
     () =>
-      planner.sync.subscribeToFailedEdits(({ id, status, isItemGone }) => {
-        if (status === 'rejected') {
+      planner.sync.subscribeToFailedEdits((entry) => {
+        if (entry.status === 'rejected') {
           showToast({
             message: 'Google didn’t accept your change',
             action: { label: 'See why', onPress: () => router.push('/settings/sync-activity') },
@@ -20,15 +22,7 @@ export function SyncToasts(): null {
         }
         showToast({
           message: 'Your edit was overwritten by a newer change',
-          action: isItemGone
-            ? {
-                label: 'Save as new',
-                onPress: () => void reportFailure(planner.activity.saveAsNew(id)),
-              }
-            : {
-                label: 'Restore my edit',
-                onPress: () => void reportFailure(planner.activity.restore(id)),
-              },
+          action: getRecoveryAction(planner, entry),
         });
       }),
     [planner],

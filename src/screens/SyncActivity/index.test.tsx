@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   type ConnectedPlanner,
   createConnectedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/screenSteps';
 
 const route = '/settings/sync-activity';
@@ -77,6 +77,18 @@ test('"Delete anyway" repeats a conflicted delete', async () => {
   await pressControl('Delete anyway: Send quote');
 
   expect(fixture.backend.findItem('quote')).toBeUndefined();
+});
+
+test('the toast of a conflicted delete offers "Delete anyway", not to restore', async () => {
+  const fixture = await createPlannerWithTask();
+  const task = await fixture.getTask('Send quote');
+  fixture.backend.switches.forcesConflict = true;
+  await renderApp(fixture, { route });
+
+  await act(() => fixture.planner.items.delete(task));
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: 'Delete anyway' })).toBeOnTheScreen();
 });
 
 test('a cancelled dismissal keeps the edit', async () => {

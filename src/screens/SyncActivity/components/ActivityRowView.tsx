@@ -4,7 +4,7 @@ import { CardSegment } from '@/components/Card';
 import { SectionHeader } from '@/components/SectionHeader';
 import { type ActivityEntry, usePlanner, useSyncStatus } from '@/lib/planner';
 
-import { useActivityActions } from '../hooks/useActivityActions';
+import { useDismissEdits } from '../hooks/useDismissEdits';
 import type { ActivityRow } from '../rows';
 import { EntryActions } from './EntryActions';
 import { EntrySummary } from './EntrySummary';
@@ -26,8 +26,8 @@ export function ActivityRowView({ row }: { row: ActivityRow }): ReactElement {
 }
 
 function FailedHeader({ entries }: { entries: ActivityEntry[] }): ReactElement {
-  const { dismissEdits } = useActivityActions();
-  const action = { label: 'Dismiss all', onPress: () => void dismissEdits(entries) };
+  const dismissEdits = useDismissEdits();
+  const action = { label: 'Dismiss all', onPress: () => dismissEdits(entries) };
   return (
     <SectionHeader
       title={`To review · ${entries.length}`}

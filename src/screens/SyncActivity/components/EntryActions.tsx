@@ -3,27 +3,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { getRecoveryAction } from '@/components/editRecovery';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatTitle } from '@/lib/agenda';
 import { openItem } from '@/lib/navigation';
-import type { ActivityEntry } from '@/lib/planner';
+import { type ActivityEntry, usePlanner } from '@/lib/planner';
 
 import { describeFailure } from '../entryText';
-import { useActivityActions } from '../hooks/useActivityActions';
-
-/** Null for the delete of an item that is gone anyway. */
-function getRecoveryLabel({ status, type, isItemGone }: ActivityEntry): string | null {
-  if (isItemGone) return type === 'delete' ? null : 'Save as new';
-  if (status === 'rejected') return 'Try again';
-  return type === 'delete' ? 'Delete anyway' : 'Restore my edit';
-}
+import { useDismissEdits } from '../hooks/useDismissEdits';
 
 /** Why a conflicted or rejected edit is not in Google, and what can be done about it. */
 export function EntryActions({ entry }: { entry: ActivityEntry }): ReactElement {
-  const { recoverEdit, dismissEdits } = useActivityActions();
+  const planner = usePlanner();
+  const dismissEdits = useDismissEdits();
   const title = formatTitle(entry.title);
-  const recoveryLabel = getRecoveryLabel(entry);
+  const recovery = getRecoveryAction(planner, entry);
   const color = entry.status === 'rejected' ? 'danger' : 'warning';
 
   return (
@@ -37,13 +32,13 @@ export function EntryActions({ entry }: { entry: ActivityEntry }): ReactElement 
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-x-2">
-        {recoveryLabel !== null && (
+        {recovery && (
           <Button
             variant={entry.type === 'delete' ? 'danger' : 'tinted'}
             size="small"
-            label={recoveryLabel}
-            aria-label={`${recoveryLabel}: ${title}`}
-            onPress={() => void recoverEdit(entry)}
+            label={recovery.label}
+            aria-label={`${recovery.label}: ${title}`}
+            onPress={recovery.onPress}
           />
         )}
         {!entry.isItemGone && (
@@ -60,7 +55,7 @@ export function EntryActions({ entry }: { entry: ActivityEntry }): ReactElement 
           size="small"
           label="Dismiss"
           aria-label={`Dismiss: ${title}`}
-          onPress={() => void dismissEdits([entry])}
+          onPress={() => dismissEdits([entry])}
         />
       </View>
     </View>
