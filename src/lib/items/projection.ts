@@ -138,7 +138,9 @@ function buildEventColumns(event: ItemContent<CalendarEvent>, state: ItemState) 
     completedAt: null,
     relatedTaskRemoteId:
       (state.remote as Schemas['RemoteEvent'] | null)?.linkedTaskRemoteId ?? null,
-    searchText: foldSearchText(`${event.title}\n${event.location}\n${toNoteText(event.notes)}`),
+    searchText: foldSearchText(
+      `${event.title}\n${event.location}\n${toNoteText(event.notes, 'event')}`,
+    ),
   };
 }
 

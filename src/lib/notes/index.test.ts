@@ -8,7 +8,7 @@ describe('toNoteText', () => {
     'Use the <b> tag',
     '  one\n\n\n\ntwo  ',
   ])('plain text %j stays intact', (notes) => {
-    expect(toNoteText(notes)).toBe(notes);
+    expect(toNoteText(notes, 'event')).toBe(notes);
   });
 
   test.each([
@@ -35,7 +35,7 @@ describe('toNoteText', () => {
       'example.com',
     ],
   ])('HTML conversion %s', (_, notes, expected) => {
-    expect(toNoteText(notes)).toBe(expected);
+    expect(toNoteText(notes, 'event')).toBe(expected);
   });
 });
 
@@ -47,11 +47,13 @@ describe('toNoteSegments', () => {
   });
 
   test('empty notes have no segments', () => {
-    expect(toNoteSegments('')).toEqual([]);
+    expect(toNoteSegments('', 'event')).toEqual([]);
   });
 
   test('addresses in plain text become links without the punctuation after them', () => {
-    expect(toNoteSegments('See https://example.com/?a=1&b=2.\nAsk <sam@example.com>')).toEqual([
+    expect(
+      toNoteSegments('See https://example.com/?a=1&b=2.\nAsk <sam@example.com>', 'event'),
+    ).toEqual([
       { text: 'See ', url: null },
       { text: 'https://example.com/?a=1&b=2', url: 'https://example.com/?a=1&b=2' },
       { text: '.\nAsk <', url: null },
@@ -61,7 +63,7 @@ describe('toNoteSegments', () => {
   });
 
   test('an address written as text in HTML becomes a link', () => {
-    expect(toNoteSegments('<b>example.com</b>')).toEqual([
+    expect(toNoteSegments('<b>example.com</b>', 'event')).toEqual([
       { text: 'example.com', url: 'https://example.com' },
     ]);
   });
@@ -72,7 +74,7 @@ describe('toNoteSegments', () => {
     'mailto:sam@example.com',
     'tel:+15550100',
   ])('an anchor to %s is a link', (url) => {
-    expect(toNoteSegments(`<a href="${url}">Open <b>this</b></a>`)).toEqual([
+    expect(toNoteSegments(`<a href="${url}">Open <b>this</b></a>`, 'event')).toEqual([
       { text: 'Open this', url },
     ]);
   });
@@ -80,12 +82,14 @@ describe('toNoteSegments', () => {
   test.each(['javascript:void(0)', 'daybraid://settings', 'file:///notes.txt', '/relative'])(
     'an anchor to %s is only text',
     (url) => {
-      expect(toNoteSegments(`<a href="${url}">Open</a>`)).toEqual([{ text: 'Open', url: null }]);
+      expect(toNoteSegments(`<a href="${url}">Open</a>`, 'event')).toEqual([
+        { text: 'Open', url: null },
+      ]);
     },
   );
 
   test('an ftp address in plain text is only text', () => {
-    expect(toNoteSegments('ftp://example.com/a')).toEqual([
+    expect(toNoteSegments('ftp://example.com/a', 'event')).toEqual([
       { text: 'ftp://example.com/a', url: null },
     ]);
   });

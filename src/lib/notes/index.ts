@@ -25,7 +25,7 @@ function detectLinks(text: string): NoteSegment[] {
 }
 
 /** Splits HTML or plain `notes` into text and links, including addresses written as text. */
-export function toNoteSegments(notes: string, kind: Item['kind'] = 'event'): NoteSegment[] {
+export function toNoteSegments(notes: string, kind: Item['kind']): NoteSegment[] {
   if (!hasHtmlNotes(notes, kind)) return detectLinks(notes);
   return parseHtml(notes).flatMap((segment) =>
     segment.url === null ? detectLinks(segment.text) : segment,
@@ -42,6 +42,6 @@ function formatSegment({ text, url }: NoteSegment): string {
  * Plain `notes` unchanged, or HTML `notes` as text. A link's address follows its label, so that
  * saving the text from the form loses no link.
  */
-export function toNoteText(notes: string, kind: Item['kind'] = 'event'): string {
+export function toNoteText(notes: string, kind: Item['kind']): string {
   return hasHtmlNotes(notes, kind) ? parseHtml(notes).map(formatSegment).join('') : notes;
 }
