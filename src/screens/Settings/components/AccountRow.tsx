@@ -12,6 +12,9 @@ import { useIsNarrow } from '@/components/useIsNarrow';
 import type { Account } from '@/lib/model';
 import { useSyncStatus } from '@/lib/planner';
 
+/** Reconnect goes under a longer address, which the user must read to pick the account in Google. */
+const MAX_INLINE_EMAIL_LENGTH = 20;
+
 type AccountRowProps = { account: Account; onReconnect: () => void };
 
 /** The pressable area lies behind the content, so that Reconnect is not nested inside it. */
@@ -20,7 +23,7 @@ export function AccountRow({ account, onReconnect }: AccountRowProps): ReactElem
   const hasFailed = useSyncStatus((status) => !status.isOffline && account.id in status.failures);
   const isSignedOut = account.status === 'needs_reauth';
   const statusText = hasFailed ? 'Didn’t sync' : syncText;
-  const isNarrow = useIsNarrow();
+  const isStacked = useIsNarrow() || account.email.length > MAX_INLINE_EMAIL_LENGTH;
 
   const reconnectButton = (
     <Button
@@ -59,11 +62,11 @@ export function AccountRow({ account, onReconnect }: AccountRowProps): ReactElem
           </Text>
         </View>
       </View>
-      {isSignedOut && !isNarrow && reconnectButton}
+      {isSignedOut && !isStacked && reconnectButton}
       <View className="pointer-events-none">
         <Icon icon={ChevronRight} size={18} color="muted" />
       </View>
-      {isSignedOut && isNarrow && (
+      {isSignedOut && isStacked && (
         <View className="w-full items-start pl-13">{reconnectButton}</View>
       )}
     </View>

@@ -17,7 +17,7 @@ export function PermissionBanner(): ReactElement | null {
       <Banner
         icon={BellOff}
         tone="warning"
-        message="Notifications are off, so the Brief and reminders can’t alert you."
+        message="Notifications are off for Daybraid"
         action={
           permission === 'denied'
             ? { label: 'Open settings', onPress: () => void services.openSystemSettings() }
