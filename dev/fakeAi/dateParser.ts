@@ -12,6 +12,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
 
 const FRIDAY = 5;
+/** Part of the title, not a date: "Movie night", "Monday's meeting", "the Friday show". */
+const TITLE_WORD =
+  /(?<!(?:day|tomorrow|at) )\bnight\b|\b\w+(?=['’]s\b)|(?<=\bthe )\w+day(?= [a-z]{4})/gi;
 
 /** Returns the dates and times that `text` mentions: chrono's, plus a few phrases that it lacks. */
 export function findDateMentions(text: string, now: Date): ParsedResult[] {
@@ -34,16 +37,15 @@ export function findDateMentions(text: string, now: Date): ParsedResult[] {
       extract: (context) => toComponents(context, addDays(now, (FRIDAY - now.getDay() + 7) % 7)),
     },
     {
-      // "the 1st" is a date at the end or before a time, but not in "the 1st floor".
-      pattern: () => /\bthe (\d{1,2})(?:st|nd|rd|th)(?=\W*$| at | from | \d)/i,
+      // "the 1st" is a date at the end or before a time or preposition, but not in "the 1st floor".
+      pattern: () => /\bthe (\d{1,2})(?:st|nd|rd|th)(?=\W*$|,| (?:at|for|from|in|with) | \d)/i,
       extract: (context, match) => {
         const day = Number(match[1]);
         return toComponents(context, setDate(addMonths(now, day < now.getDate() ? 1 : 0), day));
       },
     },
   );
-  // In "Movie night Saturday", chrono would take "night" for a time.
-  const searchedText = text.replace(/(?<!(?:day|tomorrow|at) )\bnight\b/gi, '_');
+  const searchedText = text.replace(TITLE_WORD, '_');
   // chrono mixes the machine's zone into ranges when given another, so it gets the user's wall clock.
   const reference = parseISO(format(now, "yyyy-MM-dd'T'HH:mm"));
   return parser.parse(searchedText, reference, { forwardDate: true }).filter(isDateMention);

@@ -7,6 +7,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { findDateMentions } from './dateParser';
 import { extractDuration } from './duration';
+import { normalizeWording } from './wording';
 
 export type Schedule = {
   /** The sentence without its date and time words. */
@@ -15,27 +16,26 @@ export type Schedule = {
   end?: TZDate;
   durationMinutes?: number;
   hasTime: boolean;
-  /** "Tomorrow afternoon": `start` holds a typical time for it. */
-  hasPartOfDay: boolean;
+  /** The typical hour of a part of the day, as in "tomorrow afternoon". */
+  partOfDayHour?: number;
   isAllDay: boolean;
   isDeadline: boolean;
 };
 
-/** "2-4" after a day is a time range, which chrono reads only after "from" or with minutes. */
-const BARE_HOUR_RANGE = /(?<=(?:day|tomorrow|tonight),? )(?=\d{1,2} ?[-–] ?\d{1,2}(?: |$))/i;
-const PART_OF_DAY = /\b(?:morning|afternoon|evening|night|tonight)\b/i;
+const HOURS_BY_PART_OF_DAY = { morning: 9, afternoon: 14, evening: 18, night: 20 };
 const HALF_DAY_MINUTES = 12 * 60;
 const ALL_DAY = /\ball[- ]day\b/i;
-const EVENING = /\b(?:dinner|drinks|evening|movie|night|party|tonight)\b/i;
+const EVENING = /\b(?:concert|dinner|drinks|evening|movie|night|party|tonight)\b/i;
 /** Marks where a date was cut out, so that the prepositions before it can go too. */
 const MARKER = '\uFFFC';
-const DATE_PHRASE = /(?:[\s,]*(?:\b(?:at|before|by|due|for|from|on|the|until)\b|@))*[\s,]*\uFFFC/gi;
+const DATE_PHRASE =
+  /(?:[\s,]*(?:\b(?:at|before|by|due|every|first thing|for|from|is|on|sometime|starting|starts|the|until)\b|@))*[\s,]*\uFFFC/gi;
 const DEADLINE = /\b(?:before|by|due)(?: on| the)?\s*\uFFFC/i;
 
 /** Separates a sentence into its timing and the rest. Dates are in the zone of `now`. */
 export function parseSchedule(text: string, now: TZDate): Schedule {
-  const { durationMinutes, remainingText } = extractDuration(text);
-  const sentence = remainingText.replace(ALL_DAY, '').replace(BARE_HOUR_RANGE, 'from ');
+  const { durationMinutes, remainingText } = extractDuration(normalizeWording(text));
+  const sentence = remainingText.replace(ALL_DAY, '');
   const mentions = findDateMentions(sentence, now);
   const timeMention = mentions.find(({ start }) => start.isCertain('hour'));
   const dayMention = mentions.find(({ start }) => hasDay(start)) ?? timeMention ?? mentions[0];
@@ -47,9 +47,12 @@ export function parseSchedule(text: string, now: TZDate): Schedule {
     remainingText: markedText
       .replace(DATE_PHRASE, ' ')
       .replace(/\s+/g, ' ')
-      .replace(/^[\s,:-]+|[\s,.:-]+$/g, ''),
+      .replace(' ,', ',')
+      .replace(/^[\s,:-]+|[\s,.:!-]+$/g, ''),
     durationMinutes,
-    hasPartOfDay: PART_OF_DAY.test(dayMention?.text ?? ''),
+    partOfDayHour: Object.entries(HOURS_BY_PART_OF_DAY).find(([part]) =>
+      dayMention?.text.toLowerCase().includes(part),
+    )?.[1],
     hasTime: timeMention !== undefined,
     isAllDay: ALL_DAY.test(text),
     isDeadline: DEADLINE.test(markedText),
@@ -70,10 +73,11 @@ export function parseSchedule(text: string, now: TZDate): Schedule {
 
   if (!timeMention.end) return { ...schedule, start };
 
-  const rangeMinutes = differenceInMinutes(
+  const statedMinutes = differenceInMinutes(
     toDate(timeMention.end, timeMention.end, now),
     toDate(timeMention.start, timeMention.start, now),
   );
+  const rangeMinutes = statedMinutes < 0 ? statedMinutes + 2 * HALF_DAY_MINUTES : statedMinutes;
   // Without AM or PM, "11-1" lasts 2 hours, not 14.
   const isClockWrapped =
     !timeMention.end.isCertain('meridiem') &&
