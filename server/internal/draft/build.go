@@ -4,7 +4,6 @@ import (
 	"slices"
 	"strings"
 	"time"
-	"unicode/utf16"
 	"unicode/utf8"
 
 	"github.com/oapi-codegen/nullable"
@@ -74,17 +73,11 @@ func listEmptyFields(draft openapi.Draft, fields ...openapi.DraftField) []openap
 	return slices.DeleteFunc(fields, func(field openapi.DraftField) bool { return hasValue[field] })
 }
 
-// splitTitle puts text on one line and cuts it at maxTitleLength UTF-16 units, as the app counts.
+// splitTitle puts text on one line and cuts it at maxTitleLength code points, as the app counts.
 func splitTitle(text string) (title, overflow string) {
-	line := strings.Join(strings.Fields(text), " ")
-	length := 0
-	for index, character := range line {
-		length += utf16.RuneLen(character)
-		if length > maxTitleLength {
-			return strings.TrimSpace(line[:index]), strings.TrimSpace(line[index:])
-		}
-	}
-	return line, ""
+	line := []rune(strings.Join(strings.Fields(text), " "))
+	length := min(len(line), maxTitleLength)
+	return strings.TrimSpace(string(line[:length])), strings.TrimSpace(string(line[length:]))
 }
 
 func joinNotes(parts ...string) string {

@@ -106,6 +106,14 @@ func TestOverlongNotesAreLeftEmpty(t *testing.T) {
 	assert.Empty(t, actual.Notes)
 }
 
+func TestTimesWithSecondsAreAccepted(t *testing.T) {
+	actual := createDraft(t, "Dentist",
+		`{"type":"event","title":"Dentist","date":"2027-01-15","time":"15:00:00","endTime":"15:30:00"}`)
+
+	assert.Equal(t, "2027-01-15T15:00:00-05:00", actual.Start.MustGet())
+	assert.Equal(t, "2027-01-15T15:30:00-05:00", actual.End.MustGet())
+}
+
 func TestJSONInACodeFenceIsParsed(t *testing.T) {
 	actual := createDraft(t, "Remind me to buy milk", "```json\n{\"type\":\"task\",\"title\":\"Buy milk\"}\n```")
 
@@ -133,6 +141,6 @@ func TestUnparseableOutputGivesTheRawTextTask(t *testing.T) {
 func TestRawTextPast200CharactersContinuesInTheNotes(t *testing.T) {
 	actual := createDraft(t, strings.Repeat("é", 199)+"🎂 and candles", "prose")
 
-	assert.Equal(t, strings.Repeat("é", 199), actual.Title)
-	assert.Equal(t, "🎂 and candles", actual.Notes)
+	assert.Equal(t, strings.Repeat("é", 199)+"🎂", actual.Title)
+	assert.Equal(t, "and candles", actual.Notes)
 }

@@ -86,5 +86,14 @@ func parseAnswer(output string) (answer, bool) {
 	}
 	var parsed answer
 	err := json.NewDecoder(strings.NewReader(output[objectIndex:])).Decode(&parsed)
+	parsed.Time, parsed.EndTime = trimSeconds(parsed.Time), trimSeconds(parsed.EndTime)
 	return parsed, err == nil && parsed.Type.Valid()
+}
+
+// trimSeconds turns HH:MM:SS, which the schema cannot rule out, into HH:MM.
+func trimSeconds(clock string) string {
+	if parsed, err := time.Parse(time.TimeOnly, clock); err == nil {
+		return parsed.Format(clockLayout)
+	}
+	return clock
 }
