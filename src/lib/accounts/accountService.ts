@@ -8,7 +8,7 @@ import {
 } from '@/lib/database/accountRepository';
 import type { Transaction } from '@/lib/database/database';
 import { deleteAllData } from '@/lib/database/deleteAllData';
-import { listGroupRows } from '@/lib/database/groupRepository';
+import { listGroupRows, markAllGroupsForBackup } from '@/lib/database/groupRepository';
 import { deleteAccountOperations } from '@/lib/database/operationRepository';
 import {
   deleteSourceWithItems,
@@ -33,7 +33,11 @@ export function createAccountService(context: PlannerContext, sync: SyncEngine) 
     connection: Schemas['ConnectResponse'],
   ): Promise<Account> {
     const { accountId: id, email } = connection;
-    if (connection.isNewSession) await markAllAccountsForReauth(transaction);
+    if (connection.isNewSession) {
+      await markAllAccountsForReauth(transaction);
+      // The backup of a group that no item has used belongs to the expired session alone.
+      await markAllGroupsForBackup(transaction);
+    }
 
     const accounts = await listAccounts(transaction);
     const existing = accounts.find((account) => account.id === id);

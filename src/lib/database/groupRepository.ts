@@ -29,3 +29,8 @@ export async function saveGroupRow(transaction: Transaction, row: GroupRow): Pro
   // The items of a deleted group read as ungrouped.
   if (row.deleted) transaction.markChanged('items');
 }
+
+/** Makes the next exchange send every group. */
+export async function markAllGroupsForBackup(transaction: Transaction): Promise<void> {
+  await transaction.update(groups).set({ backedUpAt: null });
+}

@@ -130,3 +130,15 @@ test('a restored group whose name is taken gets a number', async () => {
     'Launch',
   ]);
 });
+
+test('a new session backs up the groups of the expired one again', async () => {
+  const { planner, backend, work, connect, waitUntilIdle } = await createConnectedPlanner();
+  const group = await planner.groups.create({ name: 'Launch' });
+  await waitUntilIdle();
+  backend.switches.isSessionInvalid = true;
+  backend.groups.clear();
+
+  await connect(work);
+
+  expect(backend.groups.get(group.id)?.name).toBe('Launch');
+});
