@@ -22,6 +22,12 @@ test('the editable one of two own copies is preferred', () => {
   expect(toEntries([invitation, organizerCopy])[0]?.item).toBe(organizerCopy);
 });
 
+test('the grouped one of two equal copies is preferred', () => {
+  const ungrouped = createEvent('a', interval, meeting);
+  const grouped = createEvent('b', interval, { ...meeting, groupId: 'launch' });
+  expect(toEntries([ungrouped, grouped])[0]?.item).toBe(grouped);
+});
+
 test("a colleague's copy does not bring back a declined meeting", () => {
   const ownCopy = createEvent('a', interval, { ...meeting, reply: 'declined' });
   const colleagueCopy = createEvent('b', interval, { ...meeting, isOwnCopy: false });

@@ -48,14 +48,25 @@ function rankCopy(item: Item): number {
   return item.isWithheld ? 3 : 2;
 }
 
+function hasLocalFields({ groupId, priority }: Item): boolean {
+  return groupId !== null || priority > 0;
+}
+
+/** Among equal copies, the one with a group or priority is kept when another account brings more. */
+function compareCopies(a: Item, b: Item): number {
+  return (
+    rankCopy(a) - rankCopy(b) ||
+    Number(hasLocalFields(b)) - Number(hasLocalFields(a)) ||
+    (a.id < b.id ? -1 : 1)
+  );
+}
+
 function mergeCopies<T extends Item>(copies: T[]): Entry<T> | null {
   // A colleague's copy must not bring back a meeting that the user declined or deleted.
   const ownCopies = copies.filter(isOwnCopy);
   if (ownCopies.length > 0 && !ownCopies.some(isShown)) return null;
 
-  const shownCopies = copies
-    .filter(isShown)
-    .sort((a, b) => rankCopy(a) - rankCopy(b) || (a.id < b.id ? -1 : 1));
+  const shownCopies = copies.filter(isShown).sort(compareCopies);
   const [item] = shownCopies;
   if (!item) return null;
   return { item, accountIds: [...new Set(shownCopies.map((copy) => copy.accountId))] };
