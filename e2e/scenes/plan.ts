@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildEvent, buildTask, defineScene, expect } from '../support';
 import { getButton, getVisibleText } from '../support/itemSteps';
+import { openAccount, returnToDashboard } from '../support/settingsSteps';
 import type { Fixtures } from '../support/test';
 
 const LONG_TITLE = 'Prepare the figures for the quarterly review with the board 📈 '.repeat(3);
@@ -44,6 +45,19 @@ defineScene('plan-nothing-fits-200-items', async ({ page, app, google }) => {
   );
   await getButton(page, 'Plan my day').click();
   await expect(getButton(page, 'Move 200 tasks to tomorrow')).toBeVisible();
+});
+
+defineScene('plan-save-refused', async ({ page, app, google }) => {
+  await app.connect(await google.createUser({ tasks: [buildTask('Call the bank')] }));
+  await openAccount(page, 'Personal');
+  await page
+    .getByRole('switch', { name: /^Show / })
+    .first()
+    .click();
+  await returnToDashboard(page);
+  await getButton(page, 'Plan my day').click();
+  await getButton(page, 'Add 1 block to my calendar').click();
+  await expect(page.getByText(/has no visible calendar/)).toBeVisible();
 });
 
 defineScene('plan-empty', async ({ page, app, device, google }) => {

@@ -60,7 +60,7 @@ export function PlanEditor({ items }: { items: Item[] }): ReactElement {
       <EmptyState
         icon={CalendarCheck}
         title="Nothing left to plan"
-        message="None of today’s tasks is waiting for a time block."
+        message="No task needs a time block today."
         action={{ label: 'Done', onPress: goBack }}
       />
     );

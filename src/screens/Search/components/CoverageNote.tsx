@@ -17,10 +17,10 @@ export function CoverageNote({ className }: { className: string }): ReactElement
 
   const firstDate = formatter.formatRelativeDate(range.startDate, today);
   const lastDate = formatter.formatRelativeDate(addDays(range.endDate, -1), today);
-  const dates = `${firstDate} – ${lastDate}`.replace(/ /g, NO_BREAK_SPACE);
+  const dates = [`${firstDate} –`, lastDate].map((text) => text.replace(/ /g, NO_BREAK_SPACE));
   return (
     <Text variant="detail" color="muted" className={className}>
-      {`Covers tasks, and events ${dates}`}
+      {`Covers tasks, and events ${dates.join(' ')}`}
     </Text>
   );
 }
