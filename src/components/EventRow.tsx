@@ -40,10 +40,10 @@ type EventRowProps = {
 };
 
 function getTimeTexts(
-  { item: { time }, interval, dayNumber = 1, dayCount = 1 }: EventEntry,
+  { item: { time }, interval, coversDay, dayNumber = 1, dayCount = 1 }: EventEntry,
   formatter: DateFormatter,
 ): { startText: string; endText?: string } {
-  if (time.allDay || (dayNumber > 1 && dayNumber < dayCount)) return { startText: 'All day' };
+  if (time.allDay || coversDay) return { startText: 'All day' };
   const { start, end } = interval ?? time;
   const hasEnd = dayNumber === dayCount && end > start;
   return {
@@ -53,16 +53,16 @@ function getTimeTexts(
 }
 
 function getTimeNote(
-  { item: { time }, dayNumber = 1, dayCount = 1 }: EventEntry,
+  { item: { time }, coversDay, dayNumber = 1, dayCount = 1 }: EventEntry,
   now: Instant,
   formatter: DateFormatter,
 ): string | null {
   if (dayCount > 1) {
-    return !time.allDay && dayNumber === dayCount
+    return !time.allDay && !coversDay && dayNumber === dayCount
       ? `until ${formatter.formatTime(time.end)}`
       : `Day ${dayNumber} of ${dayCount}`;
   }
-  if (time.allDay) return null;
+  if (time.allDay || coversDay) return null;
   const phase = getEventPhase(time, now);
   if (phase === 'imminent') return formatTimeUntil(time.start, now);
   return phase === 'ongoing' ? 'now' : null;

@@ -119,3 +119,15 @@ test('an event of several days says which day this is', async () => {
 
   expect(screen.getByText('Day 2 of 3')).toBeOnTheScreen();
 });
+
+test('a timed event from midnight to midnight reads "All day"', async () => {
+  const { start } = createRemoteTime('00:00', '01:00');
+  const time = { ...createRemoteTime('00:00', '00:00', '2027-01-13'), start };
+  await renderApp(
+    await createConnectedPlanner((backend, work) =>
+      backend.addEvent(work.calendarId, { title: 'Out of office', time }),
+    ),
+  );
+
+  expect(screen.getByRole('button', { name: 'Out of office' })).toHaveTextContent(/^All day/);
+});

@@ -34,6 +34,7 @@ export function TimeColumn({ startText, endText, accentColor }: TimeColumnProps)
           weight="semibold"
           isTabular
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {startText}
@@ -44,6 +45,7 @@ export function TimeColumn({ startText, endText, accentColor }: TimeColumnProps)
             color="muted"
             isTabular
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {endText}

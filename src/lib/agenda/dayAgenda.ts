@@ -17,6 +17,8 @@ export type TimedEntry = Entry<TimedEvent> &
   DaySpan & {
     /** The event's time, clipped to the day. */
     interval: Interval;
+    /** Lasts from midnight to midnight, as Google's full-day out-of-office events do. */
+    coversDay: boolean;
     hasOverlap: boolean;
   };
 
@@ -80,7 +82,8 @@ function selectTimedEntries(
     const span = isWithinDay
       ? { dayNumber: 1, dayCount: 1 }
       : getDaySpan(getEventDateRange(entry.item.time, timeZone), date);
-    return { ...entry, ...span, hasOverlap: overlappingIds.has(entry.item.id) };
+    const coversDay = getDuration(entry.interval) === getDuration(bounds);
+    return { ...entry, ...span, coversDay, hasOverlap: overlappingIds.has(entry.item.id) };
   });
 }
 
