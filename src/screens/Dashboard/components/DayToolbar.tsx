@@ -7,6 +7,7 @@ import { AccountFilter } from '@/components/AccountFilter';
 import { Button } from '@/components/Button';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { useAccounts } from '@/lib/planner';
+import { useAccountFilter } from '@/lib/selection';
 
 import type { DashboardContent } from '../rows';
 
@@ -14,14 +15,19 @@ import type { DashboardContent } from '../rows';
 export function DayToolbar({ content }: { content: DashboardContent }): ReactElement {
   const { agenda, today, carriedOver } = content;
   const isNarrow = useIsNarrow();
-  const hasFilter = (useAccounts().data?.length ?? 0) > 1;
+  const accountCount = useAccounts().data?.length ?? 0;
+  const isFiltered = useAccountFilter() !== null;
+  const hasFilter = accountCount > 1;
+  // The short label leaves the width to the filter's chips.
+  const hasShortLabel = accountCount > 2 || (isNarrow && isFiltered);
   const canPlan = agenda.date === today && agenda.openTasks.length + carriedOver.length > 0;
   return (
     <View className="-mb-2 mt-1 flex-row items-center gap-x-2">
       <AccountFilter className="shrink" />
       {canPlan && (
         <Button
-          label="Plan my day"
+          label={hasShortLabel ? 'Plan' : 'Plan my day'}
+          aria-label="Plan my day"
           icon={isNarrow && hasFilter ? undefined : CalendarClock}
           className={hasFilter ? 'ml-auto' : 'flex-1'}
           variant="tinted"

@@ -36,6 +36,7 @@ export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElemen
   }
 
   const { barClass } = WORKLOAD_LEVELS[workload.level];
+  const noTasksText = isNarrow ? 'No open tasks' : 'no open tasks';
   const freeHours = FULL_BAR_HOURS - workload.totalHours;
   return (
     <Card accessible className="gap-2.5 px-4 py-3.5">
@@ -43,7 +44,7 @@ export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElemen
         <Text color="muted" className="min-w-[45%] flex-1">
           <Text weight="semibold">{describeEvents(agenda)}</Text>
           {isNarrow ? '\n' : ' · '}
-          {openTasks.length > 0 ? formatCount(openTasks.length, 'open task') : 'no open tasks'}
+          {openTasks.length > 0 ? formatCount(openTasks.length, 'open task') : noTasksText}
         </Text>
         <WorkloadChip workload={workload} showsHours />
       </View>
