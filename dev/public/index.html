@@ -22,8 +22,9 @@
       textarea {
         outline: none;
       }
-      /* Tailwind's reset gives this selector a pale grey in place of `placeholderTextColor`. */
-      #root ::placeholder {
+      /* Tailwind's reset gives these selectors a pale grey in place of `placeholderTextColor`. */
+      #root ::placeholder,
+      #root :placeholder-shown {
         color: var(--placeholderTextColor);
       }
       /* On a phone, a multiline field grows with its text. */

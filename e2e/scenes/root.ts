@@ -15,7 +15,11 @@ defineScene('root-database-error', async ({ app, page }) => {
 defineScene('root-render-error', async ({ app, page }) => {
   await page.addInitScript(() => {
     // The root layout reads the locale while it renders, and React logs the error that it catches.
-    Object.defineProperty(navigator, 'languages', { value: [] });
+    Object.defineProperty(navigator, 'languages', {
+      get() {
+        throw new Error('navigator.languages is unavailable');
+      },
+    });
     console.error = () => {};
   });
   await app.launch();

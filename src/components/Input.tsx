@@ -37,7 +37,7 @@ export function Input({
     : TextInput;
   return (
     <Component
-      className={`min-w-0 p-0 text-foreground placeholder:text-muted ${VARIANT_CLASSES[variant]} ${className}`}
+      className={`min-w-0 p-0 text-foreground ${VARIANT_CLASSES[variant]} ${className}`}
       style={[NO_OUTLINE_STYLE, style]}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
