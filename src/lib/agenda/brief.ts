@@ -2,9 +2,8 @@ import { toClockTime, toPlainDate } from '@/lib/date';
 import type { Account, Instant, Interval, Item, Settings, Task } from '@/lib/model';
 
 import { buildDayAgenda, type DayAgenda, type TimedEntry } from './dayAgenda';
-import type { Entry } from './entries';
 import { areOverlapping, clipInterval } from './intervals';
-import { findFocus, getBacklog } from './tasks';
+import { getBacklog } from './tasks';
 
 const TOP_TASK_COUNT = 3;
 
@@ -17,7 +16,6 @@ export type Brief = {
   firstEvent: TimedEntry | null;
   topTasks: Task[];
   carriedOver: Task[];
-  focus: Entry | null;
 };
 
 function getDayPeriod(now: Instant, timeZone: string): DayPeriod {
@@ -35,7 +33,6 @@ export function buildBrief(items: readonly Item[], now: Instant, timeZone: strin
     firstEvent: agenda.timedEvents.find(({ dayNumber }) => dayNumber === 1) ?? null,
     topTasks: agenda.openTasks.slice(0, TOP_TASK_COUNT),
     carriedOver: getBacklog(items, today).carriedOver,
-    focus: findFocus(items, today),
   };
 }
 

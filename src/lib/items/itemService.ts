@@ -43,6 +43,23 @@ async function applyChanges(
   return ({ updateCurrentItems }) => updateCurrentItems(inverses);
 }
 
+/** A task that moves past its `focusDate` is no longer that day's focus. */
+async function applyDueDate(
+  editor: Editor,
+  tasks: readonly Task[],
+  due: PlainDate | null,
+): Promise<InverseEdit> {
+  const restoreDueDates = await applyChanges(editor, tasks, { due });
+  const clearedPins = tasks.flatMap(({ id, focusDate }) =>
+    focusDate !== null && due !== null && due > focusDate ? { id, focusDate } : [],
+  );
+  for (const { focusDate } of clearedPins) await setFocus(editor.transaction, null, focusDate);
+  return async (undoEditor) => {
+    await restoreDueDates(undoEditor);
+    for (const pin of clearedPins) await setFocus(undoEditor.transaction, pin.id, pin.focusDate);
+  };
+}
+
 async function addTimeBlocks(
   editor: Editor,
   blocks: readonly TimeBlock[],
@@ -123,7 +140,7 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
   ): Promise<Undo> {
     return commitWithUndo(async (editor) => {
       const removeBlocks = await addTimeBlocks(editor, blocks, createId);
-      const restoreDueDates = await applyChanges(editor, movedTasks, { due });
+      const restoreDueDates = await applyDueDate(editor, movedTasks, due);
       return async (undoEditor) => {
         await removeBlocks(undoEditor);
         await restoreDueDates(undoEditor);
@@ -140,7 +157,8 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
     setCompleted,
     setGroup: (items: readonly Item[], groupId: string | null) =>
       updateWithUndo(items, { groupId }),
-    moveTasks: (tasks: readonly Task[], due: PlainDate | null) => updateWithUndo(tasks, { due }),
+    moveTasks: (tasks: readonly Task[], due: PlainDate | null) =>
+      commitWithUndo((editor) => applyDueDate(editor, tasks, due)),
     moveEvent: (event: CalendarEvent, time: EventTime) => updateWithUndo([event], { time }),
     setFocus: (itemId: string | null, date: PlainDate) =>
       database.write((transaction) => setFocus(transaction, itemId, date)),

@@ -76,6 +76,47 @@ test('"Do first" on an event replaces the task that was the focus', async () => 
   );
 });
 
+test('"Move to tomorrow" takes the focus off the task', async () => {
+  const fixture = await createPlannerWithTask();
+  await renderApp(fixture, OPTIONS);
+  await pressControl('Do first: Send quote', 'checkbox');
+
+  await pressControl('Move to tomorrow: Send quote');
+
+  expect((await fixture.getTask('Send quote')).focusDate).toBeNull();
+});
+
+test('Undo of "Move to tomorrow" makes the task the focus again', async () => {
+  const fixture = await createPlannerWithTask();
+  await renderApp(fixture, OPTIONS);
+  await pressControl('Do first: Send quote', 'checkbox');
+  await pressControl('Move to tomorrow: Send quote');
+
+  await pressControl('Undo');
+
+  expect((await fixture.getTask('Send quote')).focusDate).toBe(TEST_DATE);
+});
+
+async function renderOvernightEvent(): Promise<void> {
+  const { start } = createRemoteTime('22:00', '23:00', '2027-01-11');
+  const fixture = await createConnectedPlanner((backend, work) =>
+    backend.addEvent(work.calendarId, { time: { ...createRemoteTime('05:00', '06:00'), start } }),
+  );
+  await renderApp(fixture, OPTIONS);
+}
+
+test('an event that began yesterday names both of its days', async () => {
+  await renderOvernightEvent();
+
+  expect(screen.getByText('Yesterday, 22:00 – Today, 06:00')).toBeOnTheScreen();
+});
+
+test('a day whose only event began yesterday is not said to have none', async () => {
+  await renderOvernightEvent();
+
+  expect(screen.getByText('No meeting starts today')).toBeOnTheScreen();
+});
+
 test('"Open" opens the item', async () => {
   const fixture = await createPlannerWithTask();
   const app = await renderApp(fixture, OPTIONS);

@@ -9,7 +9,9 @@ function describeDay({ agenda: { eventCount, openTasks }, carriedOver }: Brief):
   const counts = [];
   if (eventCount > 0) counts.push(formatCount(eventCount, 'event'));
   if (openTasks.length > 0) counts.push(formatCount(openTasks.length, 'task'));
-  if (counts.length > 0) return `${counts.join(' and ')}.`;
+  // A no-break space keeps each number on the line of its noun.
+  const text = counts.map((count) => count.replace(' ', '\u00A0')).join(' and ');
+  if (text !== '') return `${text}.`;
   return carriedOver.length > 0 ? 'A day to catch up.' : 'Your day is clear.';
 }
 

@@ -20,13 +20,15 @@ function describeOverlaps(entries: TimedEntry[]): string {
 export function OverviewCard({ brief: { agenda, firstEvent } }: { brief: Brief }): ReactElement {
   const formatter = useDateFormatter();
   const overlappingEvents = agenda.timedEvents.filter(({ hasOverlap }) => hasOverlap);
+  const noEventText =
+    agenda.timedEvents.length > 0 ? 'No meeting starts today' : 'No meetings today';
 
   return (
     <Card>
       <View className="gap-2.5 px-4 py-3.5">
         <View className="flex-row items-center gap-2">
           <Text variant="label" weight="regular" color="muted" numberOfLines={2} className="flex-1">
-            {firstEvent ? 'First event  ' : 'No meetings today'}
+            {firstEvent ? 'First event  ' : noEventText}
             {firstEvent && (
               <Text weight="semibold">
                 {`${formatter.formatTime(firstEvent.interval.start)} ${getDisplayTitle(firstEvent.item)}`}
