@@ -135,6 +135,20 @@ test('permission granted in the system’s settings schedules on return to the a
   expect([countBefore, getSchedule(notifications).length]).toEqual([0, 1]);
 });
 
+test('permission granted after a reminder’s time does not schedule that reminder', async () => {
+  const fixture = await createPlannerWithReminder();
+  const notifications = createNotifications('denied');
+  const app = await renderApp(fixture, { services: { notifications } });
+  await runCommand(() => app.setForeground(false));
+  fixture.clock.advance(3 * HOUR_MS);
+  notifications.getPermission.mockResolvedValue('granted');
+
+  await runCommand(() => app.setForeground(true));
+
+  const actual = notifications.replaceSchedule.mock.calls.flat(2).map(({ id }) => id);
+  expect(actual).toEqual(['brief']);
+});
+
 test('signing out cancels pending and delivered notifications', async () => {
   const fixture = await createPlannerWithReminder();
   const notifications = createNotifications();

@@ -43,7 +43,7 @@ function usePlannedNotifications(): LocalNotification[] | undefined {
 
 /** Keeps the pending notifications equal to the plan, and asks for permission when first needed. */
 export function useNotificationScheduling(): void {
-  const { notifications } = useServices();
+  const { clock, notifications } = useServices();
   const { permission, requestPermission } = useNotificationPermission();
   const schedule = usePlannedNotifications();
   const writeSchedule = useMemo(() => createScheduleWriter(notifications), [notifications]);
@@ -61,8 +61,12 @@ export function useNotificationScheduling(): void {
 
   useEffect(() => {
     if (!schedule || !permission) return;
-    writeSchedule(permission === 'granted' ? schedule : []).catch(reportSchedulingFailure);
-  }, [permission, schedule, writeSchedule]);
+    // Permission can come hours after the plan, and a trigger in the past cannot be scheduled.
+    const upcoming = schedule.filter(
+      ({ trigger }) => trigger.type === 'daily' || trigger.at > clock.getNow(),
+    );
+    writeSchedule(permission === 'granted' ? upcoming : []).catch(reportSchedulingFailure);
+  }, [clock, permission, schedule, writeSchedule]);
 
   // Delivered reminders show event titles, so they leave with the last account.
   useEffect(() => {
