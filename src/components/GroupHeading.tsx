@@ -46,7 +46,7 @@ export function GroupHeading({
         <Text
           role={isTitle ? 'heading' : undefined}
           variant={isTitle ? 'subtitle' : 'row'}
-          numberOfLines={2}
+          numberOfLines={isTitle ? 3 : 2}
           className="text-left"
         >
           {group.name}

@@ -31,6 +31,12 @@ test('a group lists its past and upcoming items and no others', async () => {
   expect(screen.queryByText('Order toner')).toBeNull();
 });
 
+test('the Next header counts the overdue tasks above it', async () => {
+  await renderGroup({ Upcoming: '2027-02-01', Past: '2027-01-04' });
+
+  expect(screen.getByText('1 earlier · 1 overdue')).toBeOnTheScreen();
+});
+
 test('an existing item is found and added', async () => {
   const { getTask, groupId } = await renderGroup({});
   await pressControl('Add existing');

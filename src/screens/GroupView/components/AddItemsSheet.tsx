@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
@@ -73,6 +74,7 @@ function ItemPicker({ group }: { group: Group }): ReactElement {
       <TextField
         label="Search events and tasks"
         isLabelHidden
+        icon={Search}
         placeholder="Search events and tasks"
         returnKeyType="search"
         autoCorrect={false}

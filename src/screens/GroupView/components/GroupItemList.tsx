@@ -15,22 +15,23 @@ import { offerUndo } from '@/lib/toast';
 
 import { buildGroupRows, type GroupRow } from '../rows';
 
+/** The list opens at Next, so this tells what is above it: "5 earlier · 2 overdue". */
+function describeEarlierItems({ before }: GroupSections): string | undefined {
+  if (before.length === 0) return undefined;
+  const overdueCount = before.filter(({ item }) => item.kind === 'task' && !item.completed).length;
+  return `${before.length} earlier${overdueCount > 0 ? ` · ${overdueCount} overdue` : ''}`;
+}
+
 export function GroupItemList({ sections }: { sections: GroupSections }): ReactElement {
   const rows = buildGroupRows(sections);
   const [initialIndex] = useState(() => rows.findIndex(({ type }) => type === 'nextHeader'));
-  const beforeCount = sections.before.length;
 
   function renderRow({ item: row }: { item: GroupRow }): ReactElement {
     switch (row.type) {
       case 'beforeHeader':
         return <SectionHeader title="Before" />;
       case 'nextHeader':
-        return (
-          <SectionHeader
-            title="Next"
-            detail={beforeCount > 0 ? `${beforeCount} earlier` : undefined}
-          />
-        );
+        return <SectionHeader title="Next" detail={describeEarlierItems(sections)} />;
       case 'nextEmpty':
         return (
           <Card className="p-4">
