@@ -6,7 +6,7 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 /** Metro does no tree shaking, so importing one of these roots bundles the whole package. */
-const PACKAGE_ROOTS = ['date-fns', 'lucide-react-native', 'zod', '@expo-google-fonts/fraunces'];
+const PACKAGE_ROOTS = ['date-fns', 'lucide-react-native', '@expo-google-fonts/fraunces'];
 
 /** Imports run app -> screens -> components -> lib, and never into dev/ or e2e/. */
 function restrictImports(files, forbiddenLayers) {

@@ -1,5 +1,5 @@
 import { createAllDaySchedule } from './schedule';
-import { createItemFormSchema, type ItemFormValues } from './schema';
+import { type ItemFormValues, validateItemForm } from './schema';
 
 const START = { date: '2027-01-15', time: '15:00' };
 
@@ -19,8 +19,8 @@ function createValues(overrides: Partial<ItemFormValues> = {}): ItemFormValues {
 }
 
 function listErrors(values: ItemFormValues, savedValues?: ItemFormValues): string[] {
-  const { error } = createItemFormSchema({ timeZone: 'UTC', savedValues }).safeParse(values);
-  return error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`) ?? [];
+  const errors = validateItemForm(values, { timeZone: 'UTC', savedValues });
+  return Object.entries(errors).map(([field, { message }]) => `${field}: ${message}`);
 }
 
 test.each<[string, Partial<ItemFormValues>, string]>([

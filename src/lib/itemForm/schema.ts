@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import type { FieldErrors, Resolver } from 'react-hook-form';
 
 import type { PlainDate, Priority } from '@/lib/model';
 
@@ -9,25 +9,23 @@ const MAX_TITLE_LENGTH = 200;
 const MAX_LOCATION_LENGTH = 1024;
 const MAX_NOTES_LENGTH = 8192;
 
-const fieldsSchema = z.object({
-  kind: z.enum(['event', 'task']),
-  title: z.string(),
-  schedule: z.custom<Schedule>(),
-  due: z.custom<PlainDate | null>(),
-  location: z.string(),
-  notes: z.string(),
-  /** The target calendar and the target list. */
-  sourceIds: z.object({ event: z.nullable(z.string()), task: z.nullable(z.string()) }),
-  groupId: z.nullable(z.string()),
-  priority: z.custom<Priority>(),
-});
-
 /** Holds the fields of both kinds, so that switching `kind` loses none. */
-export type ItemFormValues = z.infer<typeof fieldsSchema>;
+export type ItemFormValues = {
+  kind: 'event' | 'task';
+  title: string;
+  schedule: Schedule;
+  due: PlainDate | null;
+  location: string;
+  notes: string;
+  /** The target calendar and the target list. */
+  sourceIds: { event: string | null; task: string | null };
+  groupId: string | null;
+  priority: Priority;
+};
 
-type FieldErrors = Partial<Record<keyof ItemFormValues, string>>;
+type ErrorMessages = Partial<Record<keyof ItemFormValues, string>>;
 
-type SchemaOptions = {
+type ValidationOptions = {
   timeZone: string;
   /** The values of the item being edited. */
   savedValues?: ItemFormValues;
@@ -59,7 +57,7 @@ function getScheduleError(schedule: Schedule, timeZone: string): string | undefi
   return toEventTime(schedule, timeZone) ? undefined : 'End must be after start';
 }
 
-function getFieldErrors(values: ItemFormValues, timeZone: string): FieldErrors {
+function getErrorMessages(values: ItemFormValues, timeZone: string): ErrorMessages {
   const { kind, sourceIds } = values;
   const title = values.title.trim();
   const isEvent = kind === 'event';
@@ -75,18 +73,23 @@ function getFieldErrors(values: ItemFormValues, timeZone: string): FieldErrors {
 }
 
 /** Google allows more than the form does, so a field that an edit leaves as it is always passes. */
-export function createItemFormSchema({
-  timeZone,
-  savedValues,
-}: SchemaOptions): typeof fieldsSchema {
-  return fieldsSchema.check(
-    z.superRefine((values, context) => {
-      for (const [name, message] of Object.entries(getFieldErrors(values, timeZone))) {
-        const field = name as keyof ItemFormValues;
-        if (message && (!savedValues || hasFieldChanged(field, values, savedValues))) {
-          context.addIssue({ code: 'custom', path: [field], message });
-        }
-      }
-    }),
-  );
+export function validateItemForm(
+  values: ItemFormValues,
+  { timeZone, savedValues }: ValidationOptions,
+): FieldErrors<ItemFormValues> {
+  const errors: FieldErrors<ItemFormValues> = {};
+  for (const [name, message] of Object.entries(getErrorMessages(values, timeZone))) {
+    const field = name as keyof ItemFormValues;
+    if (message && (!savedValues || hasFieldChanged(field, values, savedValues))) {
+      errors[field] = { type: 'validate', message };
+    }
+  }
+  return errors;
+}
+
+export function createItemFormResolver(options: ValidationOptions): Resolver<ItemFormValues> {
+  return (values) => {
+    const errors = validateItemForm(values, options);
+    return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
+  };
 }

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { createItemFormSchema, type ItemFormValues } from '@/lib/itemForm';
+import { createItemFormResolver, type ItemFormValues } from '@/lib/itemForm';
 
 type ItemFormOptions = { defaultValues: ItemFormValues; timeZone: string; isEditing?: boolean };
 
@@ -15,7 +14,7 @@ export function useItemForm({
   const form = useForm<ItemFormValues>({
     defaultValues,
     mode: 'all',
-    resolver: zodResolver(createItemFormSchema({ timeZone, savedValues })),
+    resolver: createItemFormResolver({ timeZone, savedValues }),
   });
 
   // A draft can be invalid from the start, and each kind has rules of its own.
