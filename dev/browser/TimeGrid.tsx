@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { setHours } from 'date-fns/setHours';
 import { setMinutes } from 'date-fns/setMinutes';
@@ -14,13 +13,15 @@ const COLUMN_COUNT = 6;
 const HOURS = Array.from({ length: 24 }, (_, index) => index);
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
-export function TimeGrid({
-  value: instant,
-  timeZoneName,
-  onChange,
-}: PickerInputProps): ReactElement {
-  const value = new TZDate(instant, timeZoneName);
+/** `instant` holds the time in UTC, as the time picker's request says. */
+export function TimeGrid({ value: instant, onChange }: PickerInputProps): ReactElement {
   const { uses24HourClock } = useLocale();
+  const value = new Date(2001, 0, 1, instant.getUTCHours(), instant.getUTCMinutes());
+
+  function selectTime(hour: number, minute: number): void {
+    onChange(new Date(Date.UTC(2001, 0, 1, hour, minute)));
+  }
+
   return (
     <View className="w-full max-w-96 gap-2 px-2">
       <Text className="py-1 text-center font-display text-title text-foreground">
@@ -34,7 +35,7 @@ export function TimeGrid({
             label={`Hour ${hour}`}
             columnCount={COLUMN_COUNT}
             isSelected={hour === value.getHours()}
-            onPress={() => onChange(setHours(value, hour))}
+            onPress={() => selectTime(hour, value.getMinutes())}
           />
         ))}
       </View>
@@ -46,7 +47,7 @@ export function TimeGrid({
             label={`Minute ${minute}`}
             columnCount={COLUMN_COUNT}
             isSelected={minute === value.getMinutes()}
-            onPress={() => onChange(setMinutes(value, minute))}
+            onPress={() => selectTime(value.getHours(), minute)}
           />
         ))}
       </View>
