@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorToken, useTheme } from '@/lib/theme';
@@ -7,7 +7,7 @@ import { type ColorToken, useTheme } from '@/lib/theme';
 type IconProps = { icon: LucideIcon; size?: number; color?: ColorToken; isFilled?: boolean };
 
 /** A decorative Lucide icon in a token color. The control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'foreground',
@@ -24,4 +24,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

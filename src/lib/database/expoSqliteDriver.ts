@@ -2,6 +2,7 @@ import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { createCachingDriver } from './cachingDriver';
 import { createOrm } from './database';
 import type { SqlDriver } from './driver';
 import migrations from './migrations/migrations';
@@ -18,19 +19,7 @@ export async function openExpoSqliteDriver(): Promise<SqlDriver> {
   // secure_delete overwrites deleted rows, so that signing out leaves no content in the file.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
 
-  const driver: SqlDriver = {
-    async execute(sql, parameters) {
-      const statement = await connection.prepareAsync(sql);
-      try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        // Finalizing a failed statement fails too, with a message that would hide the cause.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
-    },
-  };
+  const driver = createCachingDriver(connection);
 
   // The migrator is typed for Drizzle's synchronous driver, but works on any SQLite dialect.
   await migrate(createOrm(driver) as unknown as ExpoSQLiteDatabase, migrations);

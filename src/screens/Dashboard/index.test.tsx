@@ -265,3 +265,25 @@ test('a rejected edit is reported', async () => {
 
   expect(screen.getByText('Google didn’t accept your change')).toBeOnTheScreen();
 });
+
+test('a completed task leaves the list before its edit is stored', async () => {
+  const fixture = await createPlannerWithTask();
+  jest.spyOn(fixture.planner.items, 'setCompleted').mockReturnValue(new Promise(() => undefined));
+  await renderApp(fixture);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Complete Send quote' }));
+  await flushUpdates();
+
+  expect(screen.queryByText('Send quote')).toBeNull();
+});
+
+test('a task returns to the list when its completion cannot be stored', async () => {
+  const fixture = await createPlannerWithTask();
+  jest.spyOn(fixture.planner.items, 'setCompleted').mockRejectedValue(new Error('disk I/O error'));
+  await renderApp(fixture);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Complete Send quote' }));
+  await flushUpdates();
+
+  expect(screen.getByText('Send quote')).toBeOnTheScreen();
+});

@@ -1,12 +1,22 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { StatusBanners } from '@/components/StatusBanners';
 import { useTabBarInset } from '@/components/useBottomInset';
+import { useCompletingTasks } from '@/components/useTaskActions';
 import { useNow } from '@/lib/clock';
+import type { PlainDate } from '@/lib/model';
 import { usePlanner } from '@/lib/planner';
 import { useSelectedDate } from '@/lib/selection';
 import { useServices } from '@/lib/services';
@@ -31,6 +41,14 @@ const COLLAPSE_OFFSET = 44;
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
 export function DashboardScreen(): ReactElement {
+  const [date, selectDate] = useSelectedDate();
+  // A day renders in the background, so that quick presses skip the days in between.
+  return <Dashboard date={useDeferredValue(date)} selectDate={selectDate} />;
+}
+
+type DashboardProps = { date: PlainDate; selectDate: (date: PlainDate) => void };
+
+const Dashboard = memo(function Dashboard({ date, selectDate }: DashboardProps): ReactElement {
   const { RefreshControl } = useServices();
   const planner = usePlanner();
   const { colors } = useTheme();
@@ -39,15 +57,15 @@ export function DashboardScreen(): ReactElement {
   const listRef = useRef<FlashListRef<DashboardRow>>(null);
   useScrollToTop(listRef);
 
-  const [date, selectDate] = useSelectedDate();
+  const completingTasks = useCompletingTasks();
   const [expandedKeys, setExpandedKeys] = useState<ReadonlySet<string>>(new Set());
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const { content, week, agendas, retry } = useDashboardContent(date, expandedKeys);
+  const { content, week, agendas, hasLoaded, retry } = useDashboardContent(date, expandedKeys);
   const rows = useMemo(
-    () => buildDashboardRows(content, expandedKeys, now),
-    [content, expandedKeys, now],
+    () => buildDashboardRows(content, expandedKeys, now, completingTasks),
+    [content, expandedKeys, now, completingTasks],
   );
 
   const rowsContext = useMemo(() => ({ date, rows }), [date, rows]);
@@ -70,6 +88,18 @@ export function DashboardScreen(): ReactElement {
     [retry, toggleSection],
   );
 
+  const listHeader = useMemo(
+    () => (
+      <View>
+        <DateHeader date={date} onSelect={selectDate} />
+        <WeekStrip week={week} agendas={agendas} selectedDate={date} onSelect={selectDate} />
+        <WorkloadCard agenda={content.agenda} status={content.status} />
+        <DayToolbar content={content} />
+      </View>
+    ),
+    [agendas, content, date, selectDate, week],
+  );
+
   async function refreshItems(): Promise<void> {
     setIsRefreshing(true);
     await planner.sync.syncAll();
@@ -82,37 +112,33 @@ export function DashboardScreen(): ReactElement {
       <FirstSyncBanners />
       <View className={`h-px ${isCollapsed ? 'bg-border' : 'bg-transparent'}`} />
       <RowsContext value={rowsContext}>
-        <FlashList
-          ref={listRef}
-          data={rows}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={renderRow}
-          CellRendererComponent={RowCell}
-          ListHeaderComponent={
-            <View>
-              <DateHeader date={date} onSelect={selectDate} />
-              <WeekStrip week={week} agendas={agendas} selectedDate={date} onSelect={selectDate} />
-              <WorkloadCard agenda={content.agenda} status={content.status} />
-              <DayToolbar content={content} />
-            </View>
-          }
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 12 }}
-          maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
-          onScroll={({ nativeEvent }) =>
-            setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
-          }
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={() => void refreshItems()}
-              tintColor={colors.primary}
-              colors={[colors.primary]}
-              progressBackgroundColor={colors.card}
-            />
-          }
-        />
+        {/* The first reads take less time than drawing a list of placeholders would. */}
+        {hasLoaded && (
+          <FlashList
+            ref={listRef}
+            data={rows}
+            keyExtractor={(row) => row.key}
+            getItemType={(row) => row.type}
+            renderItem={renderRow}
+            CellRendererComponent={RowCell}
+            ListHeaderComponent={listHeader}
+            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 12 }}
+            maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+            onScroll={({ nativeEvent }) =>
+              setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+            }
+            refreshControl={
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={() => void refreshItems()}
+                tintColor={colors.primary}
+                colors={[colors.primary]}
+                progressBackgroundColor={colors.card}
+              />
+            }
+          />
+        )}
       </RowsContext>
     </Screen>
   );
-}
+});

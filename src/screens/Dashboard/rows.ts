@@ -103,9 +103,12 @@ export function buildDashboardRows(
   content: DashboardContent,
   expandedKeys: ReadonlySet<string>,
   now: Instant,
+  completingTasks: ReadonlySet<Task> = new Set(),
 ): DashboardRow[] {
-  const { today, agenda, status, focus, carriedOver, upcoming } = content;
-  const { eventCount, openTasks, completedTasks } = agenda;
+  const { today, agenda, status, focus, upcoming } = content;
+  const { eventCount, completedTasks } = agenda;
+  const carriedOver = content.carriedOver.filter((task) => !completingTasks.has(task));
+  const openTasks = agenda.openTasks.filter((task) => !completingTasks.has(task));
   const isToday = agenda.date === today;
   const isEmpty = eventCount + openTasks.length === 0;
   const statusRow: DashboardRow = { type: 'status', key: 'status', status };

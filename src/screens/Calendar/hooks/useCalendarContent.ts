@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useIsAwaitingFirstPage } from '@/components/useIsAwaitingFirstPage';
 import { buildDayAgenda, buildDayAgendas, type DayAgenda } from '@/lib/agenda';
@@ -28,7 +28,12 @@ export function useCalendarContent(page: DateRange, dayCount: DayCount): Calenda
   const accountId = useAccountFilter();
   const isAwaitingFirstPage = useIsAwaitingFirstPage();
   const download = useRangeDownload(page, timeZone);
-  const { data, isError, refetch } = useItemsInRange(getPreloadedRange(page, dayCount), timeZone);
+  // The next page is drawn already, so the grid scrolls first and its new neighbor is read after.
+  const readPage = useDeferredValue(page);
+  const { data, isError, refetch } = useItemsInRange(
+    getPreloadedRange(readPage, dayCount),
+    timeZone,
+  );
 
   const loadedAgendas = useMemo(
     () =>

@@ -1,6 +1,6 @@
 import type { CalendarKitHandle } from '@howljs/calendar-kit';
 import { useIsFocused } from 'expo-router';
-import { type RefObject, useLayoutEffect, useRef } from 'react';
+import { type RefObject, useCallback, useLayoutEffect, useRef } from 'react';
 
 import { useWeekStart } from '@/components/useWeekStart';
 import { useTimezone } from '@/lib/clock';
@@ -42,14 +42,22 @@ export function useGridPaging({
     gridRef.current?.goToDate({ date: pageStart, animatedDate: false });
   }, [gridRef, isFocused, isGridLoaded, pageStart]);
 
-  function handleColumnChange(dateTime: string): void {
-    if (!isUserScrollRef.current) return;
-    const columnDate = toPlainDate(Date.parse(dateTime), timeZone);
-    const nearestStart = getNearestPageStart(columnDate, dayCount, weekStart);
-    if (nearestStart === shownStartRef.current) return;
-    shownStartRef.current = nearestStart;
-    onSwipe(nearestStart);
-  }
+  const onSwipeRef = useRef(onSwipe);
+  useLayoutEffect(() => {
+    onSwipeRef.current = onSwipe;
+  });
+
+  const handleColumnChange = useCallback(
+    (dateTime: string) => {
+      if (!isUserScrollRef.current) return;
+      const columnDate = toPlainDate(Date.parse(dateTime), timeZone);
+      const nearestStart = getNearestPageStart(columnDate, dayCount, weekStart);
+      if (nearestStart === shownStartRef.current) return;
+      shownStartRef.current = nearestStart;
+      onSwipeRef.current(nearestStart);
+    },
+    [dayCount, timeZone, weekStart],
+  );
 
   function handleTouchStart(): void {
     isUserScrollRef.current = true;

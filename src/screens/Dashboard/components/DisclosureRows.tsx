@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Dot } from '@/components/Dot';
@@ -10,6 +10,7 @@ import { useDateFormatter } from '@/components/useDateFormatter';
 import type { DayAgenda } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import { countDaysBetween } from '@/lib/date';
+import type { PlainDate } from '@/lib/model';
 import { useAccounts } from '@/lib/planner';
 import { formatItemCounts } from '@/lib/text';
 
@@ -82,10 +83,10 @@ type UpcomingDayRowProps = {
   agenda: DayAgenda;
   status: DayStatus;
   isExpanded: boolean;
-  onToggle: () => void;
+  onToggle: (date: PlainDate) => void;
 };
 
-export function UpcomingDayRow({
+export const UpcomingDayRow = memo(function UpcomingDayRow({
   agenda,
   status,
   isExpanded,
@@ -106,7 +107,7 @@ export function UpcomingDayRow({
       }
       detail={describeDay(status, counts)}
       isExpanded={isExpanded}
-      onToggle={counts ? onToggle : undefined}
+      onToggle={counts ? () => onToggle(agenda.date) : undefined}
     >
       <View
         role="img"
@@ -119,4 +120,4 @@ export function UpcomingDayRow({
       </View>
     </DisclosureRow>
   );
-}
+});

@@ -64,7 +64,7 @@ function CardRowView({ row, onToggle }: RowProps<PositionedRow>): ReactElement {
           agenda={row.agenda}
           status={row.status}
           isExpanded={row.isExpanded}
-          onToggle={() => onToggle(row.key)}
+          onToggle={onToggle}
         />
       );
   }

@@ -42,6 +42,8 @@ type Dashboard = {
   week: DateRange;
   /** The agenda of each loaded day, which includes the week's. */
   agendas: DayAgenda[];
+  /** False until the first reads have ended, in success or failure. */
+  hasLoaded: boolean;
   retry: () => void;
 };
 
@@ -51,8 +53,9 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
   const today = useToday();
   const timeZone = useTimezone();
   const accountId = useAccountFilter();
-  const week = getWeekRange(date, useWeekStart());
-  const range = useMemo(() => createDateRange(week.startDate, LOADED_DAY_COUNT), [week.startDate]);
+  const { startDate: weekStartDate } = getWeekRange(date, useWeekStart());
+  const week = useMemo(() => createDateRange(weekStartDate, 7), [weekStartDate]);
+  const range = useMemo(() => createDateRange(weekStartDate, LOADED_DAY_COUNT), [weekStartDate]);
 
   const itemsQuery = useItemsInRange(range, timeZone);
   const carriedOverQuery = useCarriedOverTasks(today);
@@ -70,9 +73,9 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
     return isSyncing ? 'syncing' : 'syncInterrupted';
   });
 
-  const hasReadError = [itemsQuery, carriedOverQuery, countsQuery, downloadedRangeQuery].some(
-    (query) => query.isError,
-  );
+  const reads = [itemsQuery, carriedOverQuery, countsQuery, downloadedRangeQuery];
+  const hasReadError = reads.some((query) => query.isError);
+  const hasLoaded = !reads.some((query) => query.isPending);
   const counts = countsQuery.data;
   const downloadedRange = downloadedRangeQuery.data;
   const loaded = itemsQuery.data;
@@ -139,5 +142,5 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
     void queryClient.refetchQueries({ type: 'active' });
   }, [planner, queryClient, syncedStatus]);
 
-  return { content, week, agendas, retry };
+  return { content, week, agendas, hasLoaded, retry };
 }
