@@ -32,8 +32,8 @@ func writeError(c *fiber.Ctx, err error) error {
 	apiError := toAPIError(err)
 	status := statusByCode[apiError.Code]
 	// The app shows the message of file_invalid to the user.
-	if status == fiber.StatusRequestEntityTooLarge && c.Path() == uploadPath {
-		apiError = calendarimport.ErrFileTooLarge
+	if errors.Is(err, calendarimport.ErrFileTooLarge) || (status == fiber.StatusRequestEntityTooLarge && c.Path() == uploadPath) {
+		apiError, status = calendarimport.ErrFileTooLarge, fiber.StatusRequestEntityTooLarge
 	}
 	return c.Status(status).JSON(openapi.Error{Code: apiError.Code, Message: apiError.Message})
 }

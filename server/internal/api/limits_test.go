@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
@@ -61,6 +62,27 @@ func TestOversizedFileIsRefusedUnread(t *testing.T) {
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, status)
 	assert.Equal(t, openapi.ErrorCodeFileInvalid, body.Code)
+}
+
+func TestFileOneByteOverItsLimitIsTooLarge(t *testing.T) {
+	t.Parallel()
+	client, _ := testserver.Start(t).SignIn(workEmail)
+
+	actual := uploadFile(t, client, strings.Repeat("a", 5<<20+1), "UTC")
+
+	actual.RequireError(http.StatusRequestEntityTooLarge, openapi.ErrorCodeFileInvalid)
+}
+
+func TestBatchOf26OperationsIsTooLarge(t *testing.T) {
+	t.Parallel()
+	api := testserver.Start(t)
+	client, accountID := api.SignIn(workEmail)
+	request := testserver.NewTaskCreate(accountID, api.GetTaskListID(workEmail, accountID), map[string]any{"title": "Pay rent"})
+	request["operations"] = slices.Repeat(request["operations"].([]any), 26)
+
+	actual := client.SendJSON(http.MethodPost, "/ops", request)
+
+	actual.RequireError(http.StatusRequestEntityTooLarge, openapi.ErrorCodeRequestTooLarge)
 }
 
 func TestSessionOverItsRateLimitIsToldWhenToRetry(t *testing.T) {

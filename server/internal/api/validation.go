@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"strings"
@@ -44,13 +45,21 @@ func newValidator(route *routers.Route) fiber.Handler {
 		}
 		input := &openapi3filter.RequestValidationInput{Request: request, PathParams: c.AllParams(), Route: route, Options: options}
 		if err := openapi3filter.ValidateRequest(c.UserContext(), input); err != nil {
-			return apierror.New(openapi.ErrorCodeRequestInvalid, "%v", err)
+			return apierror.New(getValidationErrorCode(err), "%v", err)
 		}
 		if body, ok := request.Body.(interface{ ValidatedValue() any }); ok {
 			c.Locals(validatedBodyKey, body.ValidatedValue())
 		}
 		return c.Next()
 	}
+}
+
+// getValidationErrorCode tells a batch that is too long, which the client can split, from an invalid one.
+func getValidationErrorCode(err error) openapi.ErrorCode {
+	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok && schemaError.SchemaField == "maxItems" {
+		return openapi.ErrorCodeRequestTooLarge
+	}
+	return openapi.ErrorCodeRequestInvalid
 }
 
 // readUpload checks the multipart form in place of the validator, which refuses a file part whose

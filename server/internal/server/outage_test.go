@@ -46,10 +46,10 @@ func listChannels(t *testing.T, api *testserver.Server) []fakegoogle.Channel {
 	return channels
 }
 
-func terminateOtherConnections(t *testing.T, connection *pgx.Conn) {
+func terminateOtherConnections(t *testing.T, connection *pgx.Conn) error {
 	_, err := connection.Exec(t.Context(),
 		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()")
-	require.NoError(t, err)
+	return err
 }
 
 func TestSignInSyncEditsAndDraftsWorkWhileRedisDoesNotAnswer(t *testing.T) {
@@ -144,7 +144,7 @@ func TestCreateInterruptedByLostDatabaseConnectionsIsAppliedOnceAndReported(t *t
 	go func() {
 		<-isInserted
 		defer close(isTerminated)
-		terminateOtherConnections(t, connection)
+		assert.NoError(t, terminateOtherConnections(t, connection))
 	}()
 	request := testserver.NewTaskCreate(accountID, api.GetTaskListID(email, accountID), titleChange)
 
@@ -165,7 +165,7 @@ func TestOnlyReadinessFailsWhileTheDatabaseRefusesConnections(t *testing.T) {
 	api := testserver.Start(t)
 	connection := api.ConnectToDatabase()
 	require.NoError(t, localdatabase.RefuseConnections(t.Context(), connection.Config().ConnString()))
-	terminateOtherConnections(t, connection)
+	require.NoError(t, terminateOtherConnections(t, connection))
 	client := api.NewClient()
 
 	testserver.WaitUntil(t, "readiness fails", func() bool {
