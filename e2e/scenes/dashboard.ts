@@ -109,6 +109,26 @@ defineScene('dashboard-not-downloaded', async (fixtures) => {
   await expect(page.getByText('This day isn’t downloaded')).toBeVisible();
 });
 
+defineScene('dashboard-read-error', async ({ page, app, google }) => {
+  // SQLite runs in a worker in the preview. Only the Dashboard's count of tasks is made to fail.
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message: { data?: { source?: string } }) {
+      if (/count\(.*from "items"/.test(message.data?.source ?? ''))
+        throw new Error('disk I/O error');
+      postMessage.call(this, message);
+    };
+  });
+  await app.connect(await google.createUser());
+  await expect(page.getByText('Your day didn’t load')).toBeVisible();
+});
+
+defineScene('dashboard-first-sync-interrupted', async ({ page, app, google }) => {
+  await page.route('**/sync', (route) => route.abort());
+  await app.connect(await google.createUser());
+  await expect(page.getByText('This day isn’t downloaded')).toBeVisible();
+});
+
 defineScene('dashboard-sync-failed', async ({ page, app, google }) => {
   const user = await google.createUser({ events: [buildEvent('Dentist', '15:00', '16:00')] });
   await app.connect(user);
