@@ -42,7 +42,8 @@ module.exports = function createAppConfig({ projectRoot }) {
     return path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
   }
 
-  return {
+  // A mod that is registered before the listed plugins runs after theirs.
+  return withoutPushEntitlement({
     name: 'Daybraid',
     slug: 'daybraid',
     description: 'Your work and personal Google calendars and tasks, in one day.',
@@ -89,8 +90,6 @@ module.exports = function createAppConfig({ projectRoot }) {
       ],
     },
     plugins: [
-      // Listed first, because a plugin's changes apply after those of the plugins below it.
-      withoutPushEntitlement,
       'expo-router',
       'expo-font',
       // The text is English, so a phone set to a right-to-left language must not mirror it.
@@ -114,5 +113,5 @@ module.exports = function createAppConfig({ projectRoot }) {
       ],
     ],
     extra: { apiUrl: process.env.API_URL },
-  };
+  });
 };
