@@ -1,5 +1,4 @@
 import { buildEvent, buildTask, expect, test } from './support';
-import type { GoogleUser } from './support/fakeGoogle';
 import {
   createGroupFromChooser,
   getButton,
@@ -11,12 +10,6 @@ import {
   saveForm,
 } from './support/itemSteps';
 import { buildMeeting } from './support/meetings';
-
-/** Lists the bodies of the PATCH requests that the server sent to Google for `user`. */
-async function listPatches(user: GoogleUser): Promise<unknown[]> {
-  const { data } = await user.control.get<{ method: string; body: string }[]>('/requests');
-  return data.filter(({ method }) => method === 'PATCH').map(({ body }) => JSON.parse(body));
-}
 
 test.describe('in Brisbane', () => {
   test.use({ timezoneId: 'Australia/Brisbane', startTime: '2027-01-12T08:00:00+10:00' });
@@ -37,7 +30,7 @@ test.describe('in Brisbane', () => {
     await app.waitForSync();
 
     await expect(getVisibleText(page, 'Due Friday, Feb 12')).toBeVisible();
-    expect(await listPatches(user)).toEqual([{ due: '2027-02-12T00:00:00.000Z' }]);
+    expect(await user.listPatches()).toEqual([{ due: '2027-02-12T00:00:00.000Z' }]);
   });
 });
 
@@ -62,7 +55,7 @@ test.describe('in Chicago', () => {
 
     await expect(getVisibleText(page, /^Today, (16:00|4:00\sPM)/)).toBeVisible();
     await expect(page.getByText(/^Wed, Feb 10, 0?9:00.* in Sydney$/)).toBeVisible();
-    expect(await listPatches(user)).toEqual([]);
+    expect(await user.listPatches()).toEqual([]);
   });
 
   test('a moved event keeps its zone and its length', async ({ page, app, device, google }) => {
@@ -120,7 +113,7 @@ test('renaming a meeting keeps its guests, link, reminder and HTML notes', async
   await expect
     .poll(() => user.findEvent('Budget sign-off'))
     .toMatchObject({ attendees, hangoutLink, reminders, description });
-  expect(await listPatches(user)).toEqual([{ summary: 'Budget sign-off' }]);
+  expect(await user.listPatches()).toEqual([{ summary: 'Budget sign-off' }]);
 });
 
 test('editing a task’s notes does not send its due date', async ({ page, app, google }) => {
@@ -131,7 +124,7 @@ test('editing a task’s notes does not send its due date', async ({ page, app, 
   await getField(page, 'Notes').fill('Ask for Dr Obi');
   await saveForm(page);
 
-  await expect.poll(() => listPatches(user)).toEqual([{ notes: 'Ask for Dr Obi' }]);
+  await expect.poll(() => user.listPatches()).toEqual([{ notes: 'Ask for Dr Obi' }]);
 });
 
 test('notes near the size limit survive grouping, and text past it gets an error', async ({
@@ -197,7 +190,7 @@ test('an assigned task is grouped without notes, and its delete warns about the 
   await getButton(page, 'Delete').click();
 
   await expect(page.getByRole('alertdialog')).toContainText('also removes it from the document');
-  expect(await listPatches(user)).toEqual([]);
+  expect(await user.listPatches()).toEqual([]);
 });
 
 test('Join opens a Meet call as the invited account', async ({ page, context, app, google }) => {

@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createDateRange, MINUTE_MS } from '@/lib/date';
+import { createDateRange, MINUTE_MS, toInstant } from '@/lib/date';
 import type { Item, Task } from '@/lib/model';
 
-import type { FakeGoogle, GoogleUser } from '../../e2e/support/fakeGoogle';
+import type { FakeGoogle } from '../../e2e/support/fakeGoogle';
 import { buildAllDayEvent, buildEvent, buildTask } from '../../e2e/support/googleItems';
-import { TIMEZONE, toDateTime } from '../../e2e/support/time';
+import { TIMEZONE } from '../../e2e/support/time';
 import { createPhone, type Phone } from './phone';
 import type { Stack } from './stack';
 
 type UserOptions = Parameters<FakeGoogle['createUser']>[0];
-type LoggedRequest = { method: string; body: string };
 
 const EVENTS_PATH = '/calendar/v3/calendars/primary/events';
 
@@ -33,15 +32,6 @@ async function editItem(
 async function listEventStarts(phone: Phone, date: string): Promise<unknown[]> {
   const { events } = await phone.planner.items.listInRange(createDateRange(date, 1), TIMEZONE);
   return events.map(({ time }) => (time.allDay ? time.startDate : time.start));
-}
-
-async function listPatches(user: GoogleUser): Promise<object[]> {
-  const { data } = await user.control.get<LoggedRequest[]>('/requests');
-  return data.filter(({ method }) => method === 'PATCH').map(({ body }) => JSON.parse(body));
-}
-
-function toInstant(time: string, date: string): number {
-  return Date.parse(toDateTime(time, date));
 }
 
 function buildWeeklyEvent(id: string, summary: string) {
@@ -108,10 +98,10 @@ export function defineRegressionTests({ google, replicas }: Stack): void {
     await planner.sync.syncAll();
 
     assert.deepEqual(await listEventStarts(phone, '2027-02-08'), [
-      toInstant('13:00', '2027-02-08'),
+      toInstant('2027-02-08', '13:00', TIMEZONE),
     ]);
     assert.deepEqual(await listEventStarts(phone, '2027-02-15'), [
-      toInstant('10:00', '2027-02-15'),
+      toInstant('2027-02-15', '10:00', TIMEZONE),
     ]);
   });
 
@@ -165,7 +155,7 @@ export function defineRegressionTests({ google, replicas }: Stack): void {
 
     await editItem(phone, 'Budget review', { title: 'Budget sign-off' });
 
-    assert.deepEqual(await listPatches(user), [{ summary: 'Budget sign-off' }]);
+    assert.deepEqual(await user.listPatches(), [{ summary: 'Budget sign-off' }]);
   });
 
   test("editing a task's notes does not write its due date, which may have a time", async () => {
@@ -173,7 +163,7 @@ export function defineRegressionTests({ google, replicas }: Stack): void {
 
     await editItem(phone, 'Ring clinic', { notes: 'ask for results', due: '2027-02-12' });
 
-    assert.deepEqual(await listPatches(user), [{ notes: 'ask for results' }]);
+    assert.deepEqual(await user.listPatches(), [{ notes: 'ask for results' }]);
   });
 
   test('grouping a task whose notes have no room for the tag truncates nothing', async () => {
@@ -227,7 +217,7 @@ export function defineRegressionTests({ google, replicas }: Stack): void {
     await planner.sync.syncAll();
 
     const tasks = (await phone.listItems()) as Task[];
-    assert.deepEqual(await listPatches(user), [{ status: 'completed' }]);
+    assert.deepEqual(await user.listPatches(), [{ status: 'completed' }]);
     assert.deepEqual(
       tasks.map(({ due }) => due),
       ['2027-01-12', '2027-01-19'],
@@ -243,7 +233,7 @@ export function defineRegressionTests({ google, replicas }: Stack): void {
 
     const { groupId, pendingOp, isAssigned } = (await getItem(phone, 'Check figures')) as Task;
     assert.deepEqual([groupId, pendingOp, isAssigned], [group.id, 'none', true]);
-    assert.deepEqual(await listPatches(user), []);
+    assert.deepEqual(await user.listPatches(), []);
   });
 
   test('a revoked account sends its queued edits once after reconnecting', async () => {
@@ -272,7 +262,7 @@ export function defineRegressionTests({ google, replicas }: Stack): void {
       ['active', 'active'],
     );
     assert.deepEqual(
-      new Set(await listPatches(work)),
+      new Set(await work.listPatches()),
       new Set([{ notes: 'one' }, { notes: 'two' }]),
     );
   });

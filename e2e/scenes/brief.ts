@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildAllDayEvent,
   buildEvent,
@@ -13,7 +11,7 @@ import type { Fixtures } from '../support/test';
 
 const LONG_TITLE = 'Prepare the figures for the quarterly review with the board 📈 '.repeat(3);
 
-async function openDemoBrief({ page, app, google }: Fixtures & { page: Page }): Promise<void> {
+async function openDemoBrief({ page, app, google }: Fixtures): Promise<void> {
   await app.connect(await google.createDemoUser('work'), await google.createDemoUser('personal'));
   await getButton(page, 'Daily Brief').click();
 }

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildAllDayEvent,
   buildEvent,
@@ -12,22 +10,20 @@ import {
 import { dragGridEvent, getGridEvent, openCalendar, selectView } from '../support/calendarSteps';
 import type { Fixtures } from '../support/test';
 
-type SceneFixtures = Fixtures & { page: Page };
-
 const LONG_TITLE = 'Quarterly planning with the extended leadership team 🎉 '.repeat(3).trim();
 
-async function openDemoCalendar({ page, app, google }: SceneFixtures): Promise<void> {
+async function openDemoCalendar({ page, app, google }: Fixtures): Promise<void> {
   await app.connect(await google.createDemoUser('work'), await google.createDemoUser('personal'));
   await openCalendar(page);
 }
 
-async function openSmallCalendar({ page, app, google }: SceneFixtures): Promise<void> {
+async function openSmallCalendar({ page, app, google }: Fixtures): Promise<void> {
   const events = [buildEvent('Design review', '11:00', '12:30')];
   await app.connect(await google.createUser({ events, tasks: [buildTask('Write release notes')] }));
   await openCalendar(page);
 }
 
-async function openDistantDays({ page, device }: SceneFixtures): Promise<void> {
+async function openDistantDays({ page, device }: Fixtures): Promise<void> {
   await page.getByRole('button', { name: 'Choose a date' }).click();
   await device.pickDate('2026-09-07');
 }

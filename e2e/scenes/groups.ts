@@ -1,13 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { addDays } from '@/lib/date';
 
 import { buildEvent, buildTask, defineScene, expect, TODAY, YESTERDAY } from '../support';
 import { chooseGroupAction, createGroup, getGroupCard, skipToast } from '../support/groupSteps';
 import { getButton, getField, getVisibleText } from '../support/itemSteps';
 import type { Fixtures } from '../support/test';
-
-type SceneFixtures = Fixtures & { page: Page };
 
 const LONG_NAME = 'Renovation of the summer house 🏡 phase 2';
 const LONG_TITLE = 'Compare the three offers for the roof, the windows and the heating '.repeat(3);
@@ -35,7 +31,7 @@ async function connectUser({ app, google }: Fixtures): Promise<void> {
   );
 }
 
-async function createLaunchGroup(fixtures: SceneFixtures): Promise<void> {
+async function createLaunchGroup(fixtures: Fixtures): Promise<void> {
   await connectUser(fixtures);
   await createGroup(fixtures, {
     name: 'Launch',
@@ -45,7 +41,7 @@ async function createLaunchGroup(fixtures: SceneFixtures): Promise<void> {
   await skipToast(fixtures.page);
 }
 
-async function createEmptyGroup(fixtures: SceneFixtures): Promise<string> {
+async function createEmptyGroup(fixtures: Fixtures): Promise<string> {
   await connectUser(fixtures);
   return createGroup(fixtures, { name: 'Lisbon trip', color: 'Pink' });
 }

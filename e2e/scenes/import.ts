@@ -7,11 +7,7 @@ import { getButton, getVisibleText } from '../support/itemSteps';
 import { chooseFile, getHeading, openImport } from '../support/settingsSteps';
 import type { Fixtures } from '../support/test';
 
-async function connectAndOpenImport({
-  page,
-  app,
-  google,
-}: Fixtures & { page: Page }): Promise<GoogleUser> {
+async function connectAndOpenImport({ page, app, google }: Fixtures): Promise<GoogleUser> {
   const user = await google.createUser({ otherCalendars: [{ entry: { summary: 'School' } }] });
   await app.connect(user);
   await openImport(page);

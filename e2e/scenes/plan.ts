@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { buildEvent, buildTask, defineScene, expect } from '../support';
 import { getButton, getVisibleText } from '../support/itemSteps';
 import { openAccount, returnToDashboard } from '../support/settingsSteps';
@@ -7,7 +5,7 @@ import type { Fixtures } from '../support/test';
 
 const LONG_TITLE = 'Prepare the figures for the quarterly review with the board 📈 '.repeat(3);
 
-async function openDemoPlan({ page, app, google }: Fixtures & { page: Page }): Promise<void> {
+async function openDemoPlan({ page, app, google }: Fixtures): Promise<void> {
   await app.connect(await google.createDemoUser('work'), await google.createDemoUser('personal'));
   await getButton(page, 'Plan my day').click();
 }

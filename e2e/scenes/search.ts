@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { buildEvent, buildTask, defineScene, expect } from '../support';
 import { searchFor } from '../support/calendarSteps';
 import type { Fixtures } from '../support/test';
 
-type SceneFixtures = Fixtures & { page: Page };
-
-async function connectTwoAccounts({ app, google }: SceneFixtures): Promise<void> {
+async function connectTwoAccounts({ app, google }: Fixtures): Promise<void> {
   const events = [buildEvent('Design review', '11:00', '12:30')];
   await app.connect(
     await google.createUser({ isWork: true, events }),

@@ -1,22 +1,18 @@
-import type { Page } from '@playwright/test';
-
 import { buildTask, defineScene, expect } from '../support';
 import { getButton, getField, getVisibleText } from '../support/itemSteps';
 import { completeTask, getHeading, openAccount, openSettings } from '../support/settingsSteps';
 import type { Fixtures } from '../support/test';
 
-type SceneFixtures = Fixtures & { page: Page };
-
 const LONG_NAME = 'Neighborhood association events and volunteer shifts 🎉 (shared with everyone)';
 
-async function connectWithSignedOutAccount({ app, google }: SceneFixtures): Promise<void> {
+async function connectWithSignedOutAccount({ app, google }: Fixtures): Promise<void> {
   const personal = await google.createUser();
   await app.connect(await google.createUser({ isWork: true }), personal);
   await personal.revokeAccess();
   await app.pullToRefresh();
 }
 
-async function openSettingsOfOneAccount({ page, app, google }: SceneFixtures): Promise<void> {
+async function openSettingsOfOneAccount({ page, app, google }: Fixtures): Promise<void> {
   await app.connect(await google.createUser({ isWork: true }));
   await openSettings(page);
 }

@@ -104,6 +104,12 @@ export class GoogleUser {
     await this.api.delete(`${TASKS_PATH}/${getId(await this.findTask(title), title)}`);
   }
 
+  /** Lists the bodies of the PATCH requests that the server sent to Google for this user. */
+  async listPatches(): Promise<object[]> {
+    const { data } = await this.control.get<{ method: string; body: string }[]>('/requests');
+    return data.filter(({ method }) => method === 'PATCH').map(({ body }) => JSON.parse(body));
+  }
+
   async revokeAccess(): Promise<void> {
     await this.control.post('/revoke');
   }

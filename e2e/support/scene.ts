@@ -25,10 +25,7 @@ async function waitForTransitions(page: Page): Promise<void> {
  * Declares one state of a screen. `setUp` drives the app there and waits until it shows.
  * `test:e2e` audits the state, and `capture:screenshots` writes `<name>-<scheme>-<width>.png`.
  */
-export function defineScene(
-  name: string,
-  setUp: (fixtures: Fixtures & { page: Page }) => Promise<void>,
-): void {
+export function defineScene(name: string, setUp: (fixtures: Fixtures) => Promise<void>): void {
   test(`screen audit: ${name}`, async ({ page, app, device, google }) => {
     await setUp({ page, app, device, google });
 

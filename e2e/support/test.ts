@@ -1,4 +1,4 @@
-import { expect, test as baseTest } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 
 import { PREVIEW_KEYS } from '../../dev/browser/previewState';
 import { App } from './app';
@@ -6,7 +6,7 @@ import { Device } from './device';
 import { FakeGoogle } from './fakeGoogle';
 import { START_TIME, TIMEZONE } from './time';
 
-export type Fixtures = { app: App; device: Device; google: FakeGoogle };
+export type Fixtures = { page: Page; app: App; device: Device; google: FakeGoogle };
 
 type Options = {
   /** The browser's clock when the test starts, in RFC 3339. It runs on from there. */
@@ -23,7 +23,7 @@ function readServiceUrl(variableName: string): string {
 }
 
 /** Each test has a fresh install, and fails on an uncaught error or a console error. */
-export const test = baseTest.extend<Fixtures & Options>({
+export const test = baseTest.extend<Omit<Fixtures, 'page'> & Options>({
   startTime: [START_TIME, { option: true }],
   timezoneId: TIMEZONE,
 

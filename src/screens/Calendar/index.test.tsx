@@ -5,6 +5,7 @@ import { useSelectionStore } from '@/lib/selection';
 
 import { createInstant, TEST_DATE } from '../../../dev/testing/itemFactories';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/screenSteps';
 import {
   createRemoteDates,
   createRemoteTime,
@@ -26,11 +27,6 @@ async function renderCalendar() {
   backend.addTask(account.taskListId, { title: 'Pay rent', due: TEST_DATE });
   await fixture.connect(account);
   return { ...fixture, account, app: await renderApp(fixture, { route: '/calendar' }) };
-}
-
-async function press(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 function listDayLabels(): string[] {
@@ -61,7 +57,7 @@ test('the week view starts on the week start setting', async () => {
   const { planner } = await renderCalendar();
   await act(() => planner.settings.update({ weekStart: 6 }));
 
-  await press('radio', 'Week');
+  await pressControl('Week', 'radio');
 
   expect(listDayLabels()[0]).toBe('Saturday, January 9');
 });
@@ -69,7 +65,7 @@ test('the week view starts on the week start setting', async () => {
 test('Next moves by a whole page', async () => {
   await renderCalendar();
 
-  await press('button', 'Next 3 days');
+  await pressControl('Next 3 days');
 
   expect(listDayLabels()[0]).toBe('Friday, January 15');
 });
@@ -94,16 +90,16 @@ test('scrolling that the user did not start keeps the selected day', async () =>
 test('a day’s sheet lists its events for screen readers', async () => {
   await renderCalendar();
 
-  await press('button', /^Tuesday/);
+  await pressControl(/^Tuesday/);
 
   expect(screen.getByRole('button', { name: /Stand-up/ })).toBeOnTheScreen();
 });
 
 test('a time block is suggested at the first free time', async () => {
   const { app } = await renderCalendar();
-  await press('button', /^Tuesday/);
+  await pressControl(/^Tuesday/);
 
-  await press('button', 'Block time for Pay rent');
+  await pressControl('Block time for Pay rent');
 
   expect(app.services.dateTimePicker.pickTime).toHaveBeenCalledWith(
     expect.objectContaining({ value: '10:00' }),
@@ -114,9 +110,9 @@ test('a time block that has no visible calendar says why', async () => {
   const { planner, account, app } = await renderCalendar();
   await act(() => planner.accounts.setSourceVisible(account.calendarId, false));
   jest.mocked(app.services.dateTimePicker.pickTime).mockResolvedValueOnce('13:00');
-  await press('button', /^Tuesday/);
+  await pressControl(/^Tuesday/);
 
-  await press('button', 'Block time for Pay rent');
+  await pressControl('Block time for Pay rent');
 
   expect(screen.getByText(/has no visible calendar/)).toBeOnTheScreen();
 });
@@ -124,9 +120,9 @@ test('a time block that has no visible calendar says why', async () => {
 test('a past day offers no time block', async () => {
   const { planner, getTask } = await renderCalendar();
   await act(async () => planner.items.moveTasks([await getTask('Pay rent')], '2027-01-11'));
-  await press('button', 'Previous 3 days');
+  await pressControl('Previous 3 days');
 
-  await press('button', /^Monday/);
+  await pressControl(/^Monday/);
 
   expect(screen.getByRole('checkbox', { name: 'Complete Pay rent' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Block time for Pay rent' })).toBeNull();
@@ -141,7 +137,7 @@ test('a day with several all-day events lists them', async () => {
   await act(() => planner.sync.syncAll());
   await flushUpdates();
 
-  await press('button', /^2 all-day events on Thursday/);
+  await pressControl(/^2 all-day events on Thursday/);
 
   expect(screen.getByRole('button', { name: /Birthday/ })).toBeOnTheScreen();
 });
@@ -150,7 +146,7 @@ test('a failed read is shown', async () => {
   const { planner } = await renderCalendar();
   jest.spyOn(planner.items, 'listInRange').mockRejectedValueOnce(new Error('disk I/O error'));
 
-  await press('button', 'Next 3 days');
+  await pressControl('Next 3 days');
 
   expect(screen.getByText('Your calendar didn’t load')).toBeOnTheScreen();
 });

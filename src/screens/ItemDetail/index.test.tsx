@@ -7,10 +7,9 @@ import {
   createConnectedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
-import { typeText } from '../../../dev/testing/formSteps';
 import { createInterval, TEST_DATE, TEST_TIME_ZONE } from '../../../dev/testing/itemFactories';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/screenSteps';
+import { pressControl, typeText } from '../../../dev/testing/screenSteps';
 import { createRemoteTime } from '../../../dev/testing/testPlanner';
 
 const TOMAS = {

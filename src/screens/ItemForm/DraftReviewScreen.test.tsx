@@ -3,9 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { dismissToast } from '@/lib/toast';
 
 import { createConnectedPlanner } from '../../../dev/testing/connectedPlanner';
-import { navigateBack, pushRoute, typeText } from '../../../dev/testing/formSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/screenSteps';
+import { navigateBack, pressControl, pushRoute, typeText } from '../../../dev/testing/screenSteps';
 
 const SENTENCE = 'Dentist Friday 3pm for an hour';
 

@@ -7,9 +7,8 @@ import {
   createConnectedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
-import { navigateBack, pushRoute, typeText } from '../../../dev/testing/formSteps';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/screenSteps';
+import { navigateBack, pressControl, pushRoute, typeText } from '../../../dev/testing/screenSteps';
 import { createRemoteDates, createRemoteTime } from '../../../dev/testing/testPlanner';
 
 async function renderForm(fields: Partial<Schemas['RemoteEvent']> = {}) {

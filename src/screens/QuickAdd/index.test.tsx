@@ -2,9 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ErrorResponse } from '../../../dev/fakeBackend';
 import { createConnectedPlanner } from '../../../dev/testing/connectedPlanner';
-import { navigateBack, pushRoute, typeText } from '../../../dev/testing/formSteps';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/screenSteps';
+import { navigateBack, pressControl, pushRoute, typeText } from '../../../dev/testing/screenSteps';
 
 const FIELD_LABEL = 'Describe an event or task';
 const SENTENCE = 'Dentist Friday 3pm for an hour';

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/screenSteps';
 import { createRemoteTime, createTestPlanner } from '../../../dev/testing/testPlanner';
 
 async function renderSearch() {
@@ -21,11 +22,6 @@ function changeText(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Search events and tasks'), text);
 }
 
-async function press(role: 'button' | 'checkbox' | 'radio', name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
 function listTitles(): string[] {
   return screen.queryAllByText(/budget/i).map((text) => text.props.children);
 }
@@ -41,8 +37,8 @@ async function filterByNewGroup({
     return id;
   });
   await flushUpdates();
-  await press('checkbox', /^Group/);
-  await press('radio', 'Launch');
+  await pressControl(/^Group/, 'checkbox');
+  await pressControl('Launch', 'radio');
   return groupId;
 }
 
@@ -85,7 +81,7 @@ test('a failed search can be repeated', async () => {
   changeText('send');
   await flushUpdates();
 
-  await press('button', 'Try again');
+  await pressControl('Try again');
 
   expect(listTitles()).toEqual(['Send the budget']);
 });
