@@ -219,13 +219,10 @@ export function listAllGroupMembers(reader: Reader, groupId: string): Promise<It
   return selectItems(reader, and(eq(items.groupId, groupId), eq(items.isBeingDeleted, false)));
 }
 
-export async function listOpenSubtasks(reader: Reader, parent: Task): Promise<Task[]> {
+export async function listSubtasks(reader: Reader, parent: Task): Promise<Task[]> {
   if (parent.remoteId === null) return [];
   const isChild = eq(items.relatedTaskRemoteId, parent.remoteId);
-  return selectItems(
-    reader,
-    and(isShown, isOpenTask, eq(items.sourceId, parent.sourceId), isChild),
-  );
+  return selectItems(reader, and(isShown, eq(items.sourceId, parent.sourceId), isChild));
 }
 
 export async function findParentTask(reader: Reader, task: Task): Promise<Task | undefined> {

@@ -1,4 +1,5 @@
-import type { CalendarEvent, Item, ReadOnlyReason } from '@/lib/model';
+import type { CalendarEvent, Item, ReadOnlyReason, Task } from '@/lib/model';
+import { formatCount } from '@/lib/text';
 
 import { hasOtherGuests } from './guests';
 
@@ -28,13 +29,18 @@ export function canReply({ reply, guests, isOwnCopy }: CalendarEvent): boolean {
   return reply !== null && isOwnCopy && !isOrganizer;
 }
 
+function describeTaskDeletion({ isAssigned }: Task, subtaskCount: number): string {
+  const sentence = isAssigned
+    ? 'This task was assigned to you. Deleting it also removes it from the document or chat it came from.'
+    : 'It will be deleted in Google Tasks too.';
+  return subtaskCount === 0
+    ? sentence
+    : `${sentence} Its ${formatCount(subtaskCount, 'subtask')} will be deleted with it.`;
+}
+
 /** The consequences that the confirmation of a delete lists. */
-export function describeDeletion(item: Item): string {
-  if (item.kind === 'task') {
-    return item.isAssigned
-      ? 'This task was assigned to you. Deleting it also removes it from the document or chat it came from.'
-      : 'It will be deleted in Google Tasks too.';
-  }
+export function describeDeletion(item: Item, subtaskCount = 0): string {
+  if (item.kind === 'task') return describeTaskDeletion(item, subtaskCount);
   const isInvitation = canReply(item);
   const sentences = [
     isInvitation

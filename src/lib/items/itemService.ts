@@ -28,7 +28,10 @@ type InverseEdit = (editor: Editor) => Promise<void>;
  * completed. Returns the tasks whose completion changes with `task`, the parent first.
  */
 async function listAffectedTasks(editor: Editor, task: Task, completed: boolean): Promise<Task[]> {
-  if (completed) return [task, ...(await queries.listOpenSubtasks(editor.transaction, task))];
+  if (completed) {
+    const subtasks = await queries.listSubtasks(editor.transaction, task);
+    return [task, ...subtasks.filter((subtask) => !subtask.completed)];
+  }
   const parent = await queries.findParentTask(editor.transaction, task);
   return parent?.completed ? [parent, task] : [task];
 }
@@ -167,6 +170,7 @@ export function createItemService(context: PlannerContext, commitEdit: CommitEdi
     savePlan,
 
     get: (id: string) => database.read((reader) => queries.findItem(reader, id)),
+    listSubtasks: (task: Task) => database.read((reader) => queries.listSubtasks(reader, task)),
     listInRange: (range: DateRange, timeZone: string) =>
       database.read((reader) => queries.listItemsInRange(reader, range, timeZone)),
     listCarriedOver: (today: PlainDate) =>

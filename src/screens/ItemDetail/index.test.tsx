@@ -158,6 +158,22 @@ test('"Do first today" makes the item today’s focus', async () => {
   expect((await getTask('Send quote')).focusDate).toBe(TEST_DATE);
 });
 
+test('deleting a parent task warns that its subtasks go with it', async () => {
+  const fixture = await createConnectedPlanner((backend, { taskListId }) => {
+    backend.addTask(taskListId, { remoteId: 'move', title: 'Move', due: TEST_DATE });
+    backend.addTask(taskListId, { title: 'Pack', parentRemoteId: 'move' });
+    backend.addTask(taskListId, { title: 'Book a van', parentRemoteId: 'move', completed: true });
+  });
+  const { id } = await fixture.getTask('Move');
+  const { services } = await renderApp(fixture, { route: `/item/${id}` });
+
+  await pressControl('Delete');
+
+  expect(jest.mocked(services.confirm).mock.lastCall?.[0].message).toBe(
+    'It will be deleted in Google Tasks too. Its 2 subtasks will be deleted with it.',
+  );
+});
+
 test('cancelling the confirmation deletes nothing', async () => {
   const { services, listTitles } = await renderTask();
   jest.mocked(services.confirm).mockResolvedValue(false);

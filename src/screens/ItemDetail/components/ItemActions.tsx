@@ -22,9 +22,10 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const googleUrl = account ? getGoogleUrl(item, account.email) : null;
 
   async function confirmDelete(): Promise<void> {
+    const subtasks = item.kind === 'task' ? await items.listSubtasks(item) : [];
     const isConfirmed = await services.confirm({
       title: `Delete this ${item.kind}?`,
-      message: describeDeletion(item),
+      message: describeDeletion(item, subtasks.length),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
