@@ -2,8 +2,6 @@ import { create } from 'zustand';
 
 import { ValidationError } from '@/lib/planner/ValidationError';
 
-import { ValidationError } from '@/lib/planner/ValidationError';
-
 export type Toast = {
   message: string;
   action?: { label: string; onPress: () => void };
