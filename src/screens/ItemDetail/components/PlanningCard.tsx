@@ -1,4 +1,4 @@
-import Target from 'lucide-react-native/icons/target';
+import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 
 import { ListCard } from '@/components/Card';
@@ -36,7 +36,7 @@ export function PlanningCard({ item }: { item: Item }): ReactElement {
       />
       {canBeFocus(item, today, timeZone) && (
         <ListRow
-          icon={Target}
+          icon={Pin}
           label="Do first today"
           accessory={
             <Switch

@@ -51,8 +51,9 @@ export function EntryActions({ entry }: { entry: ActivityEntry }): ReactElement 
           />
         )}
         <Button
-          variant="neutral"
+          variant="mutedLink"
           size="small"
+          className="ml-auto"
           label="Dismiss"
           aria-label={`Dismiss: ${title}`}
           onPress={() => dismissEdits([entry])}
