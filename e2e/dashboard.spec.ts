@@ -117,6 +117,16 @@ test('reconnect: a different Google account is refused, and the message names th
   await expect(page.getByText('Personal is signed out')).toBeVisible();
 });
 
+test('swipe: a task opens on a press after its swipe is undone', async ({ page, app, google }) => {
+  await app.connect(await google.createUser({ tasks: [buildTask('Pay rent')] }));
+  await swipe(page.getByRole('button', { name: 'Pay rent' }), 'right');
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await page.getByRole('button', { name: 'Pay rent' }).click();
+
+  await expect(page).toHaveURL(/\/item\//);
+});
+
 test('undo: a completed task is reopened in Google', async ({ page, app, google }) => {
   const user = await google.createUser({ tasks: [buildTask('Pay rent')] });
   await app.connect(user);

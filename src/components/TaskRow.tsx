@@ -37,10 +37,12 @@ export const TaskRow = memo(function TaskRow({
   const { toggleCompleted } = useTaskActions();
   const isSignedOut = useAccount(task.accountId)?.status === 'needs_reauth';
 
-  async function handleSwipe(): Promise<void> {
-    await toggleCompleted(task);
-    // The list recycles this row for another task.
+  function handleSwipe(): void {
+    // Closed first, because the list can recycle this row for another task at once.
     swipeableRef.current?.reset();
+    // Only close() disables the tap gesture of an open row, which would take the next press.
+    swipeableRef.current?.close();
+    void toggleCompleted(task);
   }
 
   return (
@@ -49,7 +51,7 @@ export const TaskRow = memo(function TaskRow({
       leftThreshold={SWIPE_THRESHOLD}
       overshootLeft={false}
       renderLeftActions={task.completed ? renderReopenAction : renderCompleteAction}
-      onSwipeableWillOpen={() => void handleSwipe()}
+      onSwipeableWillOpen={handleSwipe}
     >
       <View className="flex-row items-center bg-card">
         <TaskCheckbox task={task} />
