@@ -84,6 +84,19 @@ test('an expanded upcoming day lists its events and tasks', () => {
   ]);
 });
 
+test('upcoming days that are all empty share one row', () => {
+  const upcoming = ['2027-01-13', '2027-01-14'].map((date) => ({
+    agenda: buildDayAgenda([], date, { timeZone: TEST_TIME_ZONE }),
+    status: 'ready' as const,
+  }));
+
+  expect(listRowKeys(createContent([], { upcoming }))).toEqual([
+    'status',
+    'header/Coming up',
+    'emptyWeek',
+  ]);
+});
+
 test('a day that is not downloaded says so above the tasks that it has', () => {
   const content = createContent([createTask('report')], { status: 'notDownloaded' });
 

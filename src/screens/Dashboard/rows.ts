@@ -30,6 +30,7 @@ type CardRow = { key: string } & (
   | { type: 'now' }
   | { type: 'section'; title: string; count: number; isExpanded: boolean }
   | { type: 'day'; agenda: DayAgenda; status: DayStatus; isExpanded: boolean }
+  | { type: 'emptyWeek'; status: DayStatus }
 );
 
 export type PositionedRow = CardRow & {
@@ -82,7 +83,7 @@ function createTimelineRows(agenda: DayAgenda, now: Instant): CardRow[] {
   });
 }
 
-function createUpcomingRows(
+function createUpcomingDayRows(
   { agenda, status }: DashboardContent['upcoming'][number],
   expandedKeys: ReadonlySet<string>,
 ): CardRow[] {
@@ -96,6 +97,21 @@ function createUpcomingRows(
     entry,
   }));
   return [dayRow, ...eventRows, ...createTaskRows(agenda.date, agenda.openTasks)];
+}
+
+/** One row stands for all days when each would say the same. */
+function createUpcomingRows(
+  days: DashboardContent['upcoming'],
+  expandedKeys: ReadonlySet<string>,
+): CardRow[] {
+  const [firstDay] = days;
+  if (!firstDay) return [];
+  const isEmptyWeek = days.every(
+    ({ agenda, status }) =>
+      status === firstDay.status && agenda.eventCount + agenda.openTasks.length === 0,
+  );
+  if (isEmptyWeek) return [{ type: 'emptyWeek', key: 'emptyWeek', status: firstDay.status }];
+  return days.flatMap((day) => createUpcomingDayRows(day, expandedKeys));
 }
 
 /** Flattens the Dashboard's sections into the rows of one virtualized list. */
@@ -160,7 +176,7 @@ export function buildDashboardRows(
     ]),
     ...createSection(
       createHeader('Coming up', 'Next 7 days'),
-      upcoming.flatMap((day) => createUpcomingRows(day, expandedKeys)),
+      createUpcomingRows(upcoming, expandedKeys),
     ),
     ...createSection(null, createCollapsibleRows(UNDATED_KEY, 'No date', content.undated)),
   ];

@@ -79,6 +79,14 @@ function describeDay(status: DayStatus, counts: string): string {
   }
 }
 
+export function EmptyWeekRow({ status }: { status: DayStatus }): ReactElement {
+  return (
+    <Text color="muted" className="px-3.5 py-4">
+      {describeDay(status, '')}
+    </Text>
+  );
+}
+
 type UpcomingDayRowProps = {
   agenda: DayAgenda;
   status: DayStatus;

@@ -11,7 +11,7 @@ import type { Task } from '@/lib/model';
 import { formatCount } from '@/lib/text';
 
 import type { DashboardRow, PositionedRow } from '../rows';
-import { DisclosureRow, UpcomingDayRow } from './DisclosureRows';
+import { DisclosureRow, EmptyWeekRow, UpcomingDayRow } from './DisclosureRows';
 import { FocusCard } from './FocusCard';
 import { GapRow, NowLine } from './TimelineRows';
 
@@ -48,7 +48,7 @@ function CardRowView({ row, onToggle }: RowProps<PositionedRow>): ReactElement {
     case 'gap':
       return <GapRow date={row.date} interval={row.interval} />;
     case 'now':
-      return <NowLine isAtCardEdge={row.position.isFirst || row.position.isLast} />;
+      return <NowLine isFirst={row.position.isFirst} isLast={row.position.isLast} />;
     case 'section':
       return (
         <DisclosureRow
@@ -58,6 +58,8 @@ function CardRowView({ row, onToggle }: RowProps<PositionedRow>): ReactElement {
           onToggle={() => onToggle(row.key)}
         />
       );
+    case 'emptyWeek':
+      return <EmptyWeekRow status={row.status} />;
     case 'day':
       return (
         <UpcomingDayRow

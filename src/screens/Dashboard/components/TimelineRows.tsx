@@ -11,23 +11,31 @@ import { useNow } from '@/lib/clock';
 import { formatDuration, HOUR_MS } from '@/lib/date';
 import type { Interval, PlainDate } from '@/lib/model';
 
-/** `isAtCardEdge` adds the space that keeps the line clear of the card's corners. */
-export function NowLine({ isAtCardEdge }: { isAtCardEdge: boolean }): ReactElement {
+/** `isFirst` and `isLast` give the line's position in its card. */
+export function NowLine({ isFirst, isLast }: { isFirst: boolean; isLast: boolean }): ReactElement {
   const time = useDateFormatter().formatTime(useNow());
+  const marginLeft = useTimeColumnWidth() + 8;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Now, ${time}`}
-      className={`flex-row items-center pl-2 ${isAtCardEdge ? 'py-2.5' : ''}`}
-    >
-      <View className="rounded-full bg-now px-1.5">
-        <Text variant="caption" color="card" isTabular maxFontSizeMultiplier={1.4}>
-          {time}
-        </Text>
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={`Now, ${time}`}
+        className={`flex-row items-center pl-2 ${isFirst ? 'pt-3' : ''}`}
+      >
+        <View className="rounded-full bg-now px-1.5">
+          <Text variant="caption" color="card" isTabular maxFontSizeMultiplier={1.4}>
+            {time}
+          </Text>
+        </View>
+        <View className="h-0.5 flex-1 bg-now" />
       </View>
-      <View className="h-0.5 flex-1 bg-now" />
-    </View>
+      {isLast && (
+        <Text variant="detail" color="muted" className="px-3.5 pb-3.5 pt-1" style={{ marginLeft }}>
+          No more events today
+        </Text>
+      )}
+    </>
   );
 }
 
