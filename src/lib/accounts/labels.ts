@@ -1,4 +1,5 @@
 import type { Account } from '@/lib/model';
+import { getLengthError } from '@/lib/text';
 
 export const MAX_ACCOUNT_COUNT = 5;
 const MAX_LABEL_LENGTH = 40;
@@ -23,8 +24,8 @@ export function getAccountLabelError(
 ): string | null {
   const trimmedLabel = label.trim();
   if (trimmedLabel === '') return 'Enter a label';
-  if (Array.from(trimmedLabel).length > MAX_LABEL_LENGTH)
-    return `Use ${MAX_LABEL_LENGTH} characters or fewer`;
+  const lengthError = getLengthError(trimmedLabel, MAX_LABEL_LENGTH);
+  if (lengthError) return lengthError;
   const otherAccounts = accounts.filter((account) => account.id !== ownId);
   return isLabelTaken(trimmedLabel, otherAccounts) ? 'Another account has this label' : null;
 }

@@ -20,7 +20,7 @@ async function createTwoPhones() {
 
 test.each([
   ['  ', 'Enter a name'],
-  ['x'.repeat(41), 'Use 40 characters or fewer'],
+  ['x'.repeat(41), 'Use 40 characters or fewer (1 too many)'],
   [' LAUNCH ', 'You already have a group with this name'],
 ])('the name %j is refused', async (name, expected) => {
   const { planner } = await createConnectedPlanner();

@@ -1,4 +1,5 @@
 import type { Group } from '@/lib/model';
+import { getLengthError } from '@/lib/text';
 
 export const MAX_GROUP_NAME_LENGTH = 40;
 
@@ -14,9 +15,8 @@ export function getGroupNameError(
 ): string | null {
   const trimmedName = name.trim();
   if (trimmedName === '') return 'Enter a name';
-  if (Array.from(trimmedName).length > MAX_GROUP_NAME_LENGTH) {
-    return `Use ${MAX_GROUP_NAME_LENGTH} characters or fewer`;
-  }
+  const lengthError = getLengthError(trimmedName, MAX_GROUP_NAME_LENGTH);
+  if (lengthError) return lengthError;
   const otherNames = groups.filter((group) => group.id !== ownId).map((group) => group.name);
   return isNameTaken(trimmedName, otherNames) ? 'You already have a group with this name' : null;
 }

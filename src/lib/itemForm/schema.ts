@@ -1,6 +1,7 @@
 import type { FieldErrors, Resolver } from 'react-hook-form';
 
 import type { PlainDate, Priority } from '@/lib/model';
+import { getLengthError } from '@/lib/text';
 
 import { type Schedule, toEventTime } from './schedule';
 
@@ -37,18 +38,6 @@ export function hasFieldChanged(
   savedValues: ItemFormValues,
 ): boolean {
   return JSON.stringify(values[field]) !== JSON.stringify(savedValues[field]);
-}
-
-/** Counts code points, as the server does, so that an emoji is one character. */
-export function countCharacters(text: string): number {
-  return Array.from(text).length;
-}
-
-export function getLengthError(text: string, maxLength: number): string | undefined {
-  const excessCount = countCharacters(text) - maxLength;
-  return excessCount > 0
-    ? `Use ${maxLength} characters or fewer (${excessCount} too many)`
-    : undefined;
 }
 
 function getScheduleError(schedule: Schedule, timeZone: string): string | undefined {

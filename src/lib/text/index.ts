@@ -15,3 +15,15 @@ export function formatItemCounts(eventCount: number, taskCount: number): string 
 export function formatHours(hours: number): string {
   return `${Number(hours.toFixed(2))} h`;
 }
+
+/** Counts code points, as the server does, so that an emoji is one character. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  const excessCount = countCharacters(text) - maxLength;
+  return excessCount > 0
+    ? `Use ${maxLength} characters or fewer (${excessCount} too many)`
+    : undefined;
+}

@@ -11,9 +11,9 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { RouteSheet } from '@/components/Sheet';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
-import { getLengthError } from '@/lib/itemForm';
 import { useGroups, useOpenDraft, useSyncStatus } from '@/lib/planner';
 import { useServices } from '@/lib/services';
+import { getLengthError } from '@/lib/text';
 
 import { Examples, isTypedText } from './components/Examples';
 import { MAX_SENTENCE_LENGTH, SentenceField } from './components/SentenceField';

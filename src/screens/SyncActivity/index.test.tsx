@@ -83,7 +83,7 @@ test('the toast of a conflicted delete offers "Delete anyway", not to restore', 
   const fixture = await createPlannerWithTask();
   const task = await fixture.getTask('Send quote');
   fixture.backend.switches.forcesConflict = true;
-  await renderApp(fixture, { route });
+  await renderApp(fixture);
 
   await act(() => fixture.planner.items.delete(task));
   await flushUpdates();

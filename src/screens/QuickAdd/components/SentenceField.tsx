@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { countCharacters } from '@/lib/itemForm';
+import { countCharacters } from '@/lib/text';
 
 export const MAX_SENTENCE_LENGTH = 500;
 
