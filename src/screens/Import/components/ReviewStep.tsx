@@ -104,7 +104,7 @@ export function ReviewStep({ file, onChangeFile, onImport }: ReviewStepProps): R
                 />
               )}
             </ListCard>
-            <SectionHeader title={formatCount(events.length, 'event')} action={selectionAction} />
+            <SectionHeader title={formatCount(rows.length, 'event')} action={selectionAction} />
           </>
         }
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
