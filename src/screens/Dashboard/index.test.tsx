@@ -56,6 +56,19 @@ test('the next arrow shows the next day', async () => {
   expect(screen.getByText('Demo')).toBeOnTheScreen();
 });
 
+test('two presses of the next arrow before a render move two days', async () => {
+  await renderApp(await createConnectedPlanner());
+  const nextButton = screen.getByRole('button', { name: 'Next day' });
+
+  act(() => {
+    fireEvent.press(nextButton);
+    fireEvent.press(nextButton);
+  });
+  await flushUpdates();
+
+  expect(screen.getByText('January 14')).toBeOnTheScreen();
+});
+
 test('Today returns from a day chosen in the week strip', async () => {
   await renderApp(await createConnectedPlanner());
   await pressControl(/^Friday, January 15/);

@@ -14,6 +14,7 @@ import { useWeekStart } from '@/components/useWeekStart';
 import { useToday } from '@/lib/clock';
 import { addDays } from '@/lib/date';
 import type { PlainDate } from '@/lib/model';
+import { useSelectionStore } from '@/lib/selection';
 import { useServices } from '@/lib/services';
 
 type DateHeaderProps = { date: PlainDate; onSelect: (date: PlainDate) => void };
@@ -27,6 +28,11 @@ export const DateHeader = memo(function DateHeader({
   const today = useToday();
   const weekStart = useWeekStart();
   const isNarrow = useIsNarrow();
+
+  // `date` is deferred, so it can lag behind quick presses.
+  function moveSelection(dayCount: number): void {
+    onSelect(addDays(useSelectionStore.getState().date ?? today, dayCount));
+  }
 
   async function pickDate(): Promise<void> {
     const pickedDate = await dateTimePicker.pickDate({
@@ -59,7 +65,7 @@ export const DateHeader = memo(function DateHeader({
         variant="plain"
         icon={ChevronLeft}
         label="Previous day"
-        onPress={() => onSelect(addDays(date, -1))}
+        onPress={() => moveSelection(-1)}
       />
       <Button
         label="Today"
@@ -71,7 +77,7 @@ export const DateHeader = memo(function DateHeader({
         variant="plain"
         icon={ChevronRight}
         label="Next day"
-        onPress={() => onSelect(addDays(date, 1))}
+        onPress={() => moveSelection(1)}
       />
     </View>
   );
