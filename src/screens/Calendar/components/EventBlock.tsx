@@ -82,10 +82,13 @@ export const EventBlock = memo(function EventBlock({
 
 type WordColumnProps = { title: string; lineCount: number; color: TextColor };
 
-/** One word a line, since wrapping in a week's narrow column would break inside words. */
+/**
+ * One word a line, wider than the block, which clips it. In a week's narrow column, wrapping would
+ * break inside words and an ellipsis would take half of the letters.
+ */
 function WordColumn({ title, lineCount, color }: WordColumnProps): ReactElement {
   return (
-    <View className="shrink">
+    <View className="w-48">
       {title.split(/\s+/, lineCount).map((word, index) => (
         <Text
           key={index}
@@ -93,7 +96,7 @@ function WordColumn({ title, lineCount, color }: WordColumnProps): ReactElement 
           weight="medium"
           color={color}
           numberOfLines={1}
-          ellipsizeMode="clip"
+          className="text-left"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={WEEK_TEXT_STYLE}
         >
