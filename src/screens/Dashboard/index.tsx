@@ -1,14 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import {
-  memo,
-  type ReactElement,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
@@ -16,7 +8,6 @@ import { StatusBanners } from '@/components/StatusBanners';
 import { useTabBarInset } from '@/components/useBottomInset';
 import { useCompletingTasks } from '@/components/useTaskActions';
 import { useNow } from '@/lib/clock';
-import type { PlainDate } from '@/lib/model';
 import { usePlanner } from '@/lib/planner';
 import { useSelectedDate } from '@/lib/selection';
 import { useServices } from '@/lib/services';
@@ -41,14 +32,6 @@ const COLLAPSE_OFFSET = 44;
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
 export function DashboardScreen(): ReactElement {
-  const [date, selectDate] = useSelectedDate();
-  // A day renders in the background, so that quick presses skip the days in between.
-  return <Dashboard date={useDeferredValue(date)} selectDate={selectDate} />;
-}
-
-type DashboardProps = { date: PlainDate; selectDate: (date: PlainDate) => void };
-
-const Dashboard = memo(function Dashboard({ date, selectDate }: DashboardProps): ReactElement {
   const { RefreshControl } = useServices();
   const planner = usePlanner();
   const { colors } = useTheme();
@@ -57,6 +40,7 @@ const Dashboard = memo(function Dashboard({ date, selectDate }: DashboardProps):
   const listRef = useRef<FlashListRef<DashboardRow>>(null);
   useScrollToTop(listRef);
 
+  const [date, selectDate] = useSelectedDate();
   const completingTasks = useCompletingTasks();
   const [expandedKeys, setExpandedKeys] = useState<ReadonlySet<string>>(new Set());
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -141,4 +125,4 @@ const Dashboard = memo(function Dashboard({ date, selectDate }: DashboardProps):
       </RowsContext>
     </Screen>
   );
-});
+}
