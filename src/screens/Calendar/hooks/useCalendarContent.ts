@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useIsAwaitingFirstPage } from '@/components/useIsAwaitingFirstPage';
 import { buildDayAgenda, buildDayAgendas, type DayAgenda } from '@/lib/agenda';
@@ -9,7 +9,8 @@ import { useItemsInRange, useRangeDownload } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
 
 import { getMidnightOffset, type GridEvent, toGridEvents } from '../gridEvents';
-import { containsRange, type DayCount, getPreloadedRange } from '../pages';
+import { containsRange, type DayCount } from '../pages';
+import { useReadRange } from './useReadRange';
 
 export type PageStatus = 'ready' | 'reading' | 'downloading' | 'notDownloaded' | 'error';
 
@@ -28,12 +29,7 @@ export function useCalendarContent(page: DateRange, dayCount: DayCount): Calenda
   const accountId = useAccountFilter();
   const isAwaitingFirstPage = useIsAwaitingFirstPage();
   const download = useRangeDownload(page, timeZone);
-  // The next page is drawn already, so the grid scrolls first and its new neighbor is read after.
-  const readPage = useDeferredValue(page);
-  const { data, isError, refetch } = useItemsInRange(
-    getPreloadedRange(readPage, dayCount),
-    timeZone,
-  );
+  const { data, isError, refetch } = useItemsInRange(useReadRange(page, dayCount), timeZone);
 
   const loadedAgendas = useMemo(
     () =>
