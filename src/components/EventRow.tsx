@@ -18,6 +18,7 @@ import { useItem } from '@/lib/planner';
 
 import { Button } from './Button';
 import { Chip } from './Chip';
+import { useShowsGroupChip } from './GroupChip';
 import { IconButton } from './IconButton';
 import { ItemMeta, MetaSeparator, useAccount } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
@@ -83,7 +84,7 @@ export const EventRow = memo(function EventRow({
   const isSignedOut = account?.status === 'needs_reauth';
   const hasEnded = !event.time.allDay && getEventPhase(event.time, now) === 'ended';
   const timeNote = getTimeNote(entry, now, formatter);
-  const hasChip = event.groupId !== null || entry.hasOverlap;
+  const hasChip = useShowsGroupChip(event.groupId) || entry.hasOverlap;
 
   return (
     <View className="flex-row items-center">

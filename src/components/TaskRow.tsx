@@ -9,6 +9,7 @@ import { useToday } from '@/lib/clock';
 import type { PlainDate, Task } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
 
+import { useShowsGroupChip } from './GroupChip';
 import { Icon } from './Icon';
 import { ItemMeta, MetaSeparator, useAccount } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
@@ -36,6 +37,7 @@ export const TaskRow = memo(function TaskRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { toggleCompleted } = useTaskActions();
   const isSignedOut = useAccount(task.accountId)?.status === 'needs_reauth';
+  const showsGroupChip = useShowsGroupChip(task.groupId);
 
   function handleSwipe(): void {
     // Closed first, because the list can recycle this row for another task at once.
@@ -83,7 +85,7 @@ export const TaskRow = memo(function TaskRow({
             <ItemMeta item={task}>
               {showsDate && task.due !== null && (
                 <>
-                  {task.groupId === null && <MetaSeparator />}
+                  {!showsGroupChip && <MetaSeparator />}
                   <DueDate due={task.due} isCompleted={task.completed} />
                 </>
               )}

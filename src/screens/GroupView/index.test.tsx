@@ -31,6 +31,12 @@ test('a group lists its past and upcoming items and no others', async () => {
   expect(screen.queryByText('Order toner')).toBeNull();
 });
 
+test('rows do not repeat the name of the group', async () => {
+  await renderGroup({ 'Send quote': TEST_DATE });
+
+  expect(screen.getAllByText('Launch')).toHaveLength(1);
+});
+
 test('the Next header counts the overdue tasks above it', async () => {
   await renderGroup({ Upcoming: '2027-02-01', Past: '2027-01-04' });
 

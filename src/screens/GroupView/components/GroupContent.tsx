@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
+import { ListedGroupContext } from '@/components/GroupChip';
 import { GroupHeading } from '@/components/GroupHeading';
 import { GroupMenu } from '@/components/GroupMenu';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -69,7 +70,7 @@ export function GroupContent({ group }: { group: Group }): ReactElement {
         <ProgressBar fraction={summary?.progress ?? 0} accentColor={group.color} />
         <StatusBanners />
       </View>
-      {renderContent()}
+      <ListedGroupContext value={group.id}>{renderContent()}</ListedGroupContext>
       <AddItemsSheet group={group} isOpen={isAdding} onClose={() => setIsAdding(false)} />
     </Screen>
   );
