@@ -12,6 +12,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { DateGrid } from './DateGrid';
 import { fakeNotifications } from './fakeNotifications';
 import { PREVIEW_KEYS } from './previewState';
+import { addReadFaults } from './readFaults';
 import { TimeGrid } from './TimeGrid';
 import { TouchRefreshControl } from './TouchRefreshControl';
 
@@ -29,13 +30,15 @@ async function pickBrowserFile(): Promise<PickedFile | null> {
 /** Returns the real services, with a stand-in for each one that a browser lacks. */
 export function createBrowserServices(): Services {
   const apiUrl = localStorage.getItem(PREVIEW_KEYS.apiUrl) ?? process.env.EXPO_PUBLIC_API_URL;
+  const services = createServices({ apiUrl, secureStorage: fakeSecureStorage });
   const confirmDialog = createDialog(ConfirmDialog);
   const picker = createDialog<PickerRequest, Date>((props) => (
     <PickerSheet {...props} Input={props.request.mode === 'date' ? DateGrid : TimeGrid} />
   ));
 
   return {
-    ...createServices({ apiUrl, secureStorage: fakeSecureStorage }),
+    ...services,
+    openPlanner: () => services.openPlanner().then(addReadFaults),
     confirm: async (options) => (await confirmDialog.open(options)) ?? false,
     dateTimePicker: createDateTimePicker(picker.open),
     DialogHost: () => (

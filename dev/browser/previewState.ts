@@ -7,7 +7,11 @@ export const PREVIEW_KEYS = {
   notificationPromptAnswer: 'preview.notificationPromptAnswer',
   /** The pending notifications, as JSON. */
   notificationSchedule: 'preview.notificationSchedule',
+  /** A `ReadFault`, which keeps screens in their loading or error state. */
+  readFault: 'preview.readFault',
 } as const;
+
+export type ReadFault = 'hang' | 'fail';
 
 /** A window event that taps a notification. Its `detail` is the notification's route. */
 export const NOTIFICATION_TAP_EVENT = 'preview.notificationTap';

@@ -8,6 +8,7 @@ import {
   NOTIFICATION_TAP_EVENT,
   OPEN_LINK_EVENT,
   PREVIEW_KEYS,
+  type ReadFault,
 } from '../../dev/browser/previewState';
 
 /** What a user does with the phone itself: its network, dialogs, pickers and notifications. */
@@ -79,10 +80,16 @@ export class Device {
 
   /** Makes the user refuse when the app asks for the notification permission. */
   async refuseNotifications(): Promise<void> {
-    await this.page.evaluate(
-      (key) => localStorage.setItem(key, 'denied'),
-      PREVIEW_KEYS.notificationPromptAnswer,
-    );
+    await this.setPreviewValue(PREVIEW_KEYS.notificationPromptAnswer, 'denied');
+  }
+
+  /** Applies to the screens' next database reads. Data that is already loaded stays. */
+  async setReadFault(fault: ReadFault): Promise<void> {
+    await this.setPreviewValue(PREVIEW_KEYS.readFault, fault);
+  }
+
+  private async setPreviewValue(key: string, value: string): Promise<void> {
+    await this.page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value });
   }
 
   private async finishPicker(buttonLabels: string[]): Promise<void> {
