@@ -7,6 +7,7 @@ import type { Group } from '@/lib/model';
 import { formatCount } from '@/lib/text';
 import { useTheme } from '@/lib/theme';
 
+import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
 /** "14 items · 5 open tasks" */
@@ -18,7 +19,7 @@ export function formatGroupCounts({ itemCount, openTaskCount }: GroupSummary): s
 
 type GroupHeadingProps = {
   group: Group;
-  /** Absent while the items load. */
+  /** Absent while the items load, or when they failed to. */
   summary?: GroupSummary;
   /** Shows the name as the screen's title. */
   isTitle?: boolean;
@@ -51,9 +52,13 @@ export function GroupHeading({
         >
           {group.name}
         </Text>
-        <Text variant="detail" color="muted">
-          {summary ? formatGroupCounts(summary) : 'Loading…'}
-        </Text>
+        {summary ? (
+          <Text variant="detail" color="muted">
+            {formatGroupCounts(summary)}
+          </Text>
+        ) : (
+          <Skeleton className="my-1 h-2.5 w-1/3" />
+        )}
       </View>
     </View>
   );
