@@ -32,6 +32,7 @@ export function createNetworkError(): AxiosError {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
+/** Jest's fake timers replace the global `setTimeout`, but not `node:timers/promises`. */
 function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
@@ -77,9 +78,7 @@ export function createFakeBackend(getNow: () => Instant = Date.now) {
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     requests.push({ route, body });
 
-    const timeoutMs = config.timeout ?? Infinity;
-    if (switches.delayMs > 0) await sleep(Math.min(switches.delayMs, timeoutMs));
-    if (switches.delayMs > timeoutMs) throw new AxiosError('Timeout', AxiosError.ECONNABORTED);
+    if (switches.delayMs > 0) await sleep(switches.delayMs);
     if (switches.hasNetworkError) throw createNetworkError();
 
     function createResponse(status: number, data: unknown): AxiosResponse {

@@ -88,10 +88,6 @@ export class GoogleUser {
     );
   }
 
-  async deleteEvent(summary: string): Promise<void> {
-    await this.api.delete(`${EVENTS_PATH}/${getId(await this.findEvent(summary), summary)}`);
-  }
-
   async createTask(task: GoogleTask): Promise<void> {
     await this.api.post(TASKS_PATH, task);
   }

@@ -16,7 +16,7 @@ export function getItemRow(page: Page, title: string): Locator {
 }
 
 /** Adds items to the open group through "Add existing". */
-export async function addExistingItems(page: Page, titles: string[]): Promise<void> {
+async function addExistingItems(page: Page, titles: string[]): Promise<void> {
   await getButton(page, 'Add existing').click();
   const sheet = page.getByRole('dialog');
   for (const title of titles) {

@@ -12,6 +12,6 @@ export {
 export * from './groupItems';
 export { findEventOverlaps, findNearestFreeSlot, findOverlaps } from './overlaps';
 export * from './plan';
-export { type Backlog, findFocus, getBacklog, sortByPriority } from './tasks';
+export { type Backlog, findFocus, getBacklog } from './tasks';
 export * from './timeline';
 export type { Workload, WorkloadLevel } from './workload';

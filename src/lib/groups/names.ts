@@ -1,7 +1,7 @@
 import type { Group } from '@/lib/model';
 import { getLengthError } from '@/lib/text';
 
-export const MAX_GROUP_NAME_LENGTH = 40;
+const MAX_GROUP_NAME_LENGTH = 40;
 
 function isNameTaken(name: string, takenNames: readonly string[]): boolean {
   return takenNames.some((taken) => taken.toLowerCase() === name.toLowerCase());

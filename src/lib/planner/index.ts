@@ -1,13 +1,13 @@
-export { createPlanner, type Planner } from './createPlanner';
+export type { Planner } from './createPlanner';
 export { PlannerProvider, usePlanner } from './PlannerProvider';
 export * from './queries';
 export * from './useRangeDownload';
 export { ValidationError } from './ValidationError';
-export { getAccountLabelError, MAX_ACCOUNT_COUNT } from '@/lib/accounts/labels';
+export { MAX_ACCOUNT_COUNT } from '@/lib/accounts/labels';
 export type { RangeItems, SearchQuery } from '@/lib/database/itemQueries';
 export type { Draft } from '@/lib/drafts/types';
 export type { SummarizedGroup } from '@/lib/groups/groupService';
-export { getGroupNameError, MAX_GROUP_NAME_LENGTH } from '@/lib/groups/names';
+export { getGroupNameError } from '@/lib/groups/names';
 export { selectDefaultSource, selectWritableSources } from '@/lib/items/targetSources';
 export type { ActivityEntry, ItemChanges, NewItem, Undo } from '@/lib/items/types';
 export type { FirstSyncProgress, SyncFailure, SyncStatus } from '@/lib/sync/status';
