@@ -9,6 +9,14 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
 
+// On Android, importing these requires native modules that jest-expo does not mock.
+jest.mock('./notifications', () => ({ createNotifications: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const OPTIONS = { apiUrl: 'https://api.example.com' };
 
 /** Chooses `date` in whichever picker this platform presents. */
