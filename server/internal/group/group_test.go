@@ -127,7 +127,7 @@ func TestRevokedSessionDoesNotSeeTheAccountsGroups(t *testing.T) {
 	assert.Empty(t, f.listGroups(lostPhone))
 }
 
-func TestRenameBeforeAReconnectIsKept(t *testing.T) {
+func TestRevokedSessionCannotRenameTheAccountsGroups(t *testing.T) {
 	f := newFixture(t)
 	creator := f.createSession("work")
 	f.saveGroups(creator, newGroup("Launch", 0))
@@ -135,7 +135,7 @@ func TestRenameBeforeAReconnectIsKept(t *testing.T) {
 
 	f.saveGroups(f.createRevokedSession(), newGroup("Relaunch", time.Minute))
 
-	assert.Equal(t, []openapi.Group{newGroup("Relaunch", time.Minute)}, f.listGroups(creator))
+	assert.Equal(t, []openapi.Group{newGroup("Launch", 0)}, f.listGroups(creator))
 }
 
 func TestGrantThatPrecedesTheBackupApplies(t *testing.T) {

@@ -20,24 +20,14 @@ type Group struct {
 	UpdatedAt        time.Time `gorm:"autoUpdateTime:false"`
 }
 
-// isReadableBy excludes the groups of revoked accounts, since a revocation may mean a lost phone.
-func isReadableBy(sessionID string) clause.Expr {
-	return isAvailableTo(sessionID, AccountActive)
-}
-
-// isWritableBy includes the groups of revoked accounts, so that an edit made before the reconnect is kept.
-func isWritableBy(sessionID string) clause.Expr {
-	return isAvailableTo(sessionID, AccountActive, AccountNeedsReauth)
-}
-
-// isAvailableTo matches the groups that the session created or that are granted to one of its
-// accounts with one of statuses.
-func isAvailableTo(sessionID string, statuses ...AccountStatus) clause.Expr {
+// isVisibleTo matches the groups that the session created or that are granted to one of its active
+// accounts. Revoked accounts do not count, since a revocation may mean a lost phone.
+func isVisibleTo(sessionID string) clause.Expr {
 	return gorm.Expr(`groups.id IN (
 		SELECT created.id FROM groups AS created WHERE created.creator_session_id = ?
 		UNION
-		SELECT group_id FROM group_grants JOIN session_accounts USING (account_id) WHERE session_id = ? AND status IN ?
-	)`, sessionID, sessionID, statuses)
+		SELECT group_id FROM group_grants JOIN session_accounts USING (account_id) WHERE session_id = ? AND status = ?
+	)`, sessionID, sessionID, AccountActive)
 }
 
 // withoutGrants selects the groups that no account has a grant for, tombstones excluded.
@@ -48,7 +38,7 @@ func withoutGrants(db *gorm.DB) *gorm.DB {
 // ListGroups returns the groups that the session can see, tombstones included, oldest first.
 func (s *Store) ListGroups(ctx context.Context, sessionID string) ([]Group, error) {
 	var groups []Group
-	err := s.db.WithContext(ctx).Where(isReadableBy(sessionID)).Where("name <> ''").
+	err := s.db.WithContext(ctx).Where(isVisibleTo(sessionID)).Where("name <> ''").
 		Order("created_at, id").Find(&groups).Error
 	return groups, err
 }
@@ -60,7 +50,7 @@ func (s *Store) SaveGroups(ctx context.Context, sessionID string, groups []Group
 		Columns:   []clause.Column{{Name: "id"}},
 		DoUpdates: clause.AssignmentColumns([]string{"name", "color", "archived", "deleted", "created_at", "updated_at"}),
 		Where: clause.Where{Exprs: []clause.Expression{
-			isWritableBy(sessionID),
+			isVisibleTo(sessionID),
 			gorm.Expr("NOT groups.deleted"),
 			gorm.Expr("(excluded.deleted OR excluded.updated_at >= groups.updated_at)"),
 		}},
@@ -92,7 +82,7 @@ func (s *Store) GrantGroup(ctx context.Context, sessionID, accountID, groupID st
 		}
 		return tx.Exec(`INSERT INTO group_grants (group_id, account_id)
 			SELECT id, ? FROM groups WHERE id = ? AND ?
-			ON CONFLICT DO NOTHING`, accountID, groupID, isWritableBy(sessionID)).Error
+			ON CONFLICT DO NOTHING`, accountID, groupID, isVisibleTo(sessionID)).Error
 	})
 }
 

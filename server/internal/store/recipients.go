@@ -25,7 +25,7 @@ func (s *Store) ListGroupRecipients(ctx context.Context, originSessionID string,
 		SELECT session_id FROM changed
 			JOIN group_grants ON group_id = changed.id
 			JOIN session_accounts USING (account_id)
-			WHERE status = ?`, groupIDs, isWritableBy(originSessionID), AccountActive))
+			WHERE status = ?`, groupIDs, isVisibleTo(originSessionID), AccountActive))
 }
 
 func (s *Store) listOtherSessionIDs(ctx context.Context, originSessionID string, now time.Time, subquery any) ([]string, error) {

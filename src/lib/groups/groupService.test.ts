@@ -142,3 +142,16 @@ test('a new session backs up the groups of the expired one again', async () => {
 
   expect(backend.groups.get(group.id)?.name).toBe('Launch');
 });
+
+test('a rename that the server ignored is sent again with the next sync', async () => {
+  const { planner, backend, waitUntilIdle } = await createConnectedPlanner();
+  const group = await planner.groups.create({ name: 'Launch' });
+  await waitUntilIdle();
+  backend.overrideOnce('PUT /groups', () => Promise.resolve({ groups: [] }));
+  await planner.groups.update(group.id, { name: 'Relaunch' });
+  await waitUntilIdle();
+
+  await planner.sync.syncAll();
+
+  expect(backend.groups.get(group.id)?.name).toBe('Relaunch');
+});

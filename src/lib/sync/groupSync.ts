@@ -8,6 +8,9 @@ import type { PlannerContext } from '@/lib/planner/context';
 
 const MAX_GROUPS_PER_REQUEST = 100;
 
+/** The `backedUpAt` of a group that the server ignored. Unlike null, it delays no operation. */
+const IGNORED_BACKUP_TIME = 0;
+
 function hasUnsavedChanges(row: GroupRow): boolean {
   return row.updatedAt !== row.backedUpAt;
 }
@@ -50,7 +53,9 @@ async function storeGroups(
   for (const { id, updatedAt } of sent) {
     const row = rows.get(id);
     if (!row) continue;
-    const acknowledged = { ...row, backedUpAt: updatedAt };
+    // The server omits and ignores a group of a signed-out account, so the next sync sends it again.
+    const isSaved = received.some((group) => group.id === id);
+    const acknowledged = { ...row, backedUpAt: isSaved ? updatedAt : IGNORED_BACKUP_TIME };
     rows.set(id, acknowledged);
     await saveGroupRow(transaction, acknowledged);
   }
@@ -70,6 +75,9 @@ async function storeGroups(
 
 /** Backs up changed groups and stores the server's. Returns whether any group was sent. */
 export async function exchangeGroups({ database, api }: PlannerContext): Promise<boolean> {
+  /** The `updatedAt` of each sent group, so that a version is sent once in a run. */
+  const sentVersions = new Map<string, number>();
+
   async function listUnsavedGroups(): Promise<GroupRow[]> {
     const { accounts, rows } = await database.read(async (reader) => ({
       accounts: await listAccounts(reader),
@@ -77,18 +85,20 @@ export async function exchangeGroups({ database, api }: PlannerContext): Promise
     }));
     return accounts.length === 0
       ? []
-      : rows.filter(hasUnsavedChanges).slice(0, MAX_GROUPS_PER_REQUEST);
+      : rows
+          .filter((row) => hasUnsavedChanges(row) && sentVersions.get(row.id) !== row.updatedAt)
+          .slice(0, MAX_GROUPS_PER_REQUEST);
   }
 
   let unsaved = await listUnsavedGroups();
-  const hasSentGroups = unsaved.length > 0;
   do {
     const sent = unsaved;
+    sent.forEach((row) => sentVersions.set(row.id, row.updatedAt));
     const { groups } = await (sent.length > 0
       ? api.saveGroups({ groups: sent.map(serializeGroup) })
       : api.listGroups());
     await database.write((transaction) => storeGroups(transaction, sent, groups));
     unsaved = await listUnsavedGroups();
   } while (unsaved.length > 0);
-  return hasSentGroups;
+  return sentVersions.size > 0;
 }
