@@ -8,6 +8,7 @@ export default defineConfig({
   outputDir: 'e2e/.output',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
