@@ -48,6 +48,19 @@ async function storePage(
   return true;
 }
 
+/**
+ * Returns the pages of each transaction. A page with items has its own, so that the screens can
+ * read between pages. The others share one, so that a sync with nothing new commits once.
+ */
+function batchPages(pages: Schemas['SourcePage'][]): Schemas['SourcePage'][][] {
+  const hasItems = ({ events, tasks }: Schemas['SourcePage']) => events.length + tasks.length > 0;
+  const batches = [
+    ...pages.filter(hasItems).map((page) => [page]),
+    pages.filter((page) => !hasItems(page)),
+  ];
+  return batches.filter((batch) => batch.length > 0);
+}
+
 /** Requests and stores one page of each visible source in `scope`. Null if there is none. */
 export async function pullPages(
   context: PlannerContext,
@@ -78,17 +91,16 @@ export async function pullPages(
 
   const unfinished = new Set(staleSourceIds);
   selected.slice(MAX_SOURCES_PER_REQUEST).forEach((source) => unfinished.add(source.id));
-  // One transaction for each page lets the screens read, and draw, between pages.
-  for (const page of response.pages) {
-    const requestedToken =
-      requested.find((source) => source.id === page.sourceId)?.syncToken ?? null;
-    const isStored =
-      !page.error &&
-      (await database.write((transaction) =>
-        storePage(context, transaction, page, requestedToken),
-      ));
-    if (isStored && page.hasMore) unfinished.add(page.sourceId);
-    else if (isStored || page.error) unfinished.delete(page.sourceId);
+  for (const page of response.pages) if (page.error) unfinished.delete(page.sourceId);
+  for (const pages of batchPages(response.pages.filter((page) => !page.error))) {
+    await database.write(async (transaction) => {
+      for (const page of pages) {
+        const requestedToken = requested.find(({ id }) => id === page.sourceId)?.syncToken ?? null;
+        if (!(await storePage(context, transaction, page, requestedToken))) continue;
+        if (page.hasMore) unfinished.add(page.sourceId);
+        else unfinished.delete(page.sourceId);
+      }
+    });
   }
 
   return {
