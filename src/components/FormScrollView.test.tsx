@@ -1,5 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import {
+  DeviceEventEmitter,
+  type MeasureLayoutOnSuccessCallback,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 
 import { FormScrollView } from './FormScrollView';
 
@@ -7,8 +12,11 @@ const VIEWPORT_HEIGHT = 300;
 
 /** Shows the keyboard for an input at `top`, and returns the scroll requests. */
 function showKeyboard({ top, height }: { top: number; height: number }): unknown[] {
-  const input = { measureLayout: (_content, onSuccess) => onSuccess(0, top, 320, height) };
-  TextInput.State = { currentlyFocusedInput: () => input };
+  const input = {
+    measureLayout: (_content: unknown, onSuccess: MeasureLayoutOnSuccessCallback) =>
+      onSuccess(0, top, 320, height),
+  };
+  Object.assign(TextInput, { State: { currentlyFocusedInput: () => input } });
   render(<FormScrollView />);
   const scrollView = screen.UNSAFE_getByType(ScrollView);
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });

@@ -23,7 +23,7 @@ test('a request carries the session token', async () => {
 
   await api.listGroups();
 
-  expect(adapter.mock.calls[0][0].headers.Authorization).toBe('Bearer first');
+  expect(adapter.mock.calls[0]?.[0].headers.Authorization).toBe('Bearer first');
 });
 
 test('a draft times out after 15 seconds and any other request after 20', async () => {

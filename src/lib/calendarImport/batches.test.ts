@@ -39,7 +39,7 @@ test('an event that exceeds the body limit is rejected', async () => {
     throw new ErrorResponse(413, 'request_too_large');
   });
 
-  const actual = await sendBatch(planner.api, calendar, createImportEvents(1));
+  const actual = await sendBatch(planner.api, calendar!, createImportEvents(1));
 
   expect(actual).toEqual(new Map([['lesson-1', 'rejected']]));
 });

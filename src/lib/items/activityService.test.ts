@@ -32,7 +32,7 @@ test('on a conflict the remote version wins and the edit is reported', async () 
 test('restoring an edit keeps the newer remote fields', async () => {
   const { planner, backend, entry, waitUntilIdle } = await createConflict();
 
-  await planner.activity.restore(entry.id);
+  await planner.activity.restore(entry!.id);
   await waitUntilIdle();
 
   expect(backend.findItem('quote')).toMatchObject({
@@ -45,7 +45,7 @@ test('restoring an edit keeps the newer remote fields', async () => {
 test('dismissing an edit removes it', async () => {
   const { planner, entry } = await createConflict();
 
-  await planner.activity.dismiss(entry.id);
+  await planner.activity.dismiss(entry!.id);
 
   expect(await planner.activity.list()).toEqual([]);
 });
@@ -55,7 +55,7 @@ test('a pending operation cannot be dismissed', async () => {
   planner.sync.setConnected(false);
   await planner.items.update(await getTask('Send quote'), { priority: 3 });
 
-  await planner.activity.dismiss((await planner.activity.list())[0].id);
+  await planner.activity.dismiss((await planner.activity.list())[0]!.id);
 
   expect(await planner.activity.countPending()).toBe(1);
 });
@@ -67,7 +67,7 @@ test('restoring a conflicted delete deletes the item', async () => {
   await waitUntilIdle();
   backend.switches.forcesConflict = false;
 
-  await planner.activity.restore((await planner.activity.list())[0].id);
+  await planner.activity.restore((await planner.activity.list())[0]!.id);
   await waitUntilIdle();
 
   expect(backend.findItem('quote')).toBeUndefined();
@@ -83,7 +83,7 @@ test('the edits of an item deleted in Google are saved as one new item', async (
   const entries = await planner.activity.list();
   expect(entries).toMatchObject([{ status: 'conflicted', isItemGone: true }]);
 
-  await planner.activity.saveAsNew(entries[0].id);
+  await planner.activity.saveAsNew(entries[0]!.id);
   await planner.sync.syncAll();
 
   expect(backend.listItems(work.taskListId)).toMatchObject([
@@ -107,7 +107,7 @@ test('saving a form whose item was deleted meanwhile keeps the edit', async () =
 test('a rejected create keeps its text and its reason', async () => {
   const { planner, backend, work, listTitles, waitUntilIdle } = await createConnectedPlanner();
   backend.overrideOnce('POST /ops', ({ operations }) => ({
-    results: [{ operationId: operations[0].id, status: 'rejected', reason: 'too_long' }],
+    results: [{ operationId: operations[0]!.id, status: 'rejected', reason: 'too_long' }],
   }));
 
   await planner.items.create({

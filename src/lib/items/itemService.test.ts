@@ -82,7 +82,7 @@ describe('update', () => {
     });
     await waitUntilIdle();
 
-    expect(backend.listRequests('POST /ops')[0].operations[0].changes).toEqual({
+    expect(backend.listRequests('POST /ops')[0]?.operations[0]?.changes).toEqual({
       notes: 'call first',
     });
   });
@@ -253,7 +253,7 @@ describe('completion', () => {
     await planner.items.setCompleted(await getTask('Send quote'), true);
     await waitUntilIdle();
 
-    expect(backend.listRequests('POST /ops')[0].operations.map(({ changes }) => changes)).toEqual([
+    expect(backend.listRequests('POST /ops')[0]?.operations.map(({ changes }) => changes)).toEqual([
       { completed: true },
     ]);
   });
@@ -316,7 +316,7 @@ describe('time blocks', () => {
 
     const [task] = backend.listItems(work.taskListId);
     expect(backend.listItems(work.calendarId)).toMatchObject([
-      { linkedTaskRemoteId: task.remoteId },
+      { linkedTaskRemoteId: task!.remoteId },
     ]);
   });
 

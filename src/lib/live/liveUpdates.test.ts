@@ -1,5 +1,5 @@
 import { createFakeSocket, type FakeSocket } from '../../../dev/testing/fakeSocket';
-import { createTestPlanner } from '../../../dev/testing/testPlanner';
+import { createRemoteTime, createTestPlanner } from '../../../dev/testing/testPlanner';
 import { createVirtualClock } from '../../../dev/testing/virtualClock';
 import { startLiveUpdates } from './liveUpdates';
 
@@ -77,7 +77,10 @@ describe('connecting', () => {
 describe('messages', () => {
   test('sources_changed syncs only the named sources', async () => {
     const { backend, work, getSocket, waitUntilIdle, listTitles } = await setUp();
-    backend.addEvent(work.calendarId, { title: 'Dentist' });
+    backend.addEvent(work.calendarId, {
+      title: 'Dentist',
+      time: createRemoteTime('15:00', '16:00'),
+    });
     backend.addTask(work.taskListId, { title: 'Pay rent' });
     getSocket().accept();
 

@@ -24,7 +24,9 @@ async function pickDate(date: Date): Promise<string | null> {
   const { dateTimePicker, DialogHost } = createServices(OPTIONS);
   jest
     .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation((props) => props.onValueChange({}, date));
+    .mockImplementation((props) =>
+      props.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date),
+    );
 
   const result = dateTimePicker.pickDate({ title: 'Due', value: '2027-01-12' });
   if (Platform.OS === 'ios') {
@@ -46,7 +48,7 @@ test('the native date picker resolves to the chosen date', async () => {
 test('dismissing the confirm dialog counts as cancelling', async () => {
   jest
     .spyOn(Alert, 'alert')
-    .mockImplementation((_title, _message, _buttons, options) => options.onDismiss());
+    .mockImplementation((_title, _message, _buttons, options) => options?.onDismiss?.());
 
   const actual = await createServices(OPTIONS).confirm({
     title: 'Delete?',

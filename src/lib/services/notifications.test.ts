@@ -15,8 +15,13 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: async () => mockPending.clear(),
-  scheduleNotificationAsync: async ({ identifier, trigger }) =>
-    mockPending.set(identifier, trigger),
+  scheduleNotificationAsync: async ({
+    identifier,
+    trigger,
+  }: {
+    identifier: string;
+    trigger: unknown;
+  }) => mockPending.set(identifier, trigger),
 }));
 
 function buildNotification(id: string): LocalNotification {
@@ -48,7 +53,10 @@ test('of two concurrent schedules only the later one stays', async () => {
 test('a refusal that the system will not ask about again is reported as denied', async () => {
   jest
     .mocked(ExpoNotifications.getPermissionsAsync)
-    .mockResolvedValue({ granted: false, canAskAgain: false });
+    .mockResolvedValue({
+      granted: false,
+      canAskAgain: false,
+    } as ExpoNotifications.NotificationPermissionsStatus);
 
   expect(await createNotifications().getPermission()).toBe('denied');
 });
@@ -56,7 +64,7 @@ test('a refusal that the system will not ask about again is reported as denied',
 test('the notification that launched the app is reported to the subscriber', () => {
   jest.mocked(ExpoNotifications.getLastNotificationResponse).mockReturnValue({
     notification: { request: { content: { data: { route: '/item/42' } } } },
-  });
+  } as unknown as ExpoNotifications.NotificationResponse);
   const listener = jest.fn();
 
   createNotifications().subscribeToTaps(listener);

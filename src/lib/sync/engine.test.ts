@@ -127,7 +127,7 @@ describe('status', () => {
     backend.addTask(work.taskListId, { title: 'Send quote' });
     backend.overrideOnce('POST /sync', (_, respond) => {
       const response = respond();
-      response.pages[0].hasMore = true;
+      response.pages[0]!.hasMore = true;
       return response;
     });
     backend.overrideOnce('POST /sync', () => new Promise(() => undefined));

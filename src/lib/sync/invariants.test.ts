@@ -12,7 +12,7 @@ function answerNextOperation(
   result: Omit<Schemas['OperationResult'], 'operationId'>,
 ) {
   backend.overrideOnce('POST /ops', ({ operations }) => ({
-    results: [{ operationId: operations[0].id, ...result }],
+    results: [{ operationId: operations[0]!.id, ...result }],
   }));
 }
 
@@ -133,7 +133,7 @@ describe('3: a sent operation never changes', () => {
 
     const [failed, repeated, later] = backend.listRequests('POST /ops');
     expect(repeated).toEqual(failed);
-    expect(later.operations).toMatchObject([
+    expect(later?.operations).toMatchObject([
       { changes: { title: 'Third' }, base: { title: 'Second' } },
     ]);
   });
@@ -147,7 +147,7 @@ describe('3: a sent operation never changes', () => {
     await planner.items.update(opened, { title: 'Send invoice' });
     await waitUntilIdle();
 
-    expect(backend.listRequests('POST /ops')[0].operations).toMatchObject([
+    expect(backend.listRequests('POST /ops')[0]?.operations).toMatchObject([
       { etag: opened.etag, base: { notes: '' } },
     ]);
   });
@@ -223,7 +223,7 @@ describe('5: an item is one row', () => {
 
     expect(await getTask('Order toner')).toMatchObject({
       id,
-      remoteId: backend.listItems(work.taskListId)[0].remoteId,
+      remoteId: backend.listItems(work.taskListId)[0]!.remoteId,
     });
   });
 
@@ -268,7 +268,7 @@ describe('5: an item is one row', () => {
       due: null,
     });
     await waitUntilIdle();
-    backend.updateItem(backend.listItems(work.taskListId)[0].remoteId, {
+    backend.updateItem(backend.listItems(work.taskListId)[0]!.remoteId, {
       title: 'Order ink',
       createOperationId: undefined,
     });
@@ -417,7 +417,7 @@ describe('7: one sync runs for each account, and a failure delays nothing else',
 
     const delays: number[] = [];
     for (let attempt = 0; attempt < 8; attempt += 1) {
-      const [delay] = clock.listPendingDelays();
+      const [delay = 0] = clock.listPendingDelays();
       delays.push(delay / 1000);
       clock.advance(delay);
       await waitUntilIdle();

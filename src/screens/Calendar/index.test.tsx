@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useSelectionStore } from '@/lib/selection';
 
+import { createInterruptedPlanner } from '../../../dev/testing/connectedPlanner';
 import { createInstant, TEST_DATE } from '../../../dev/testing/itemFactories';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/screenSteps';
@@ -142,11 +143,27 @@ test('a day with several all-day events lists them', async () => {
   expect(screen.getByRole('button', { name: /Birthday/ })).toBeOnTheScreen();
 });
 
+test('after an interrupted first sync, the days are not downloaded', async () => {
+  await renderApp(await createInterruptedPlanner(), { route: '/calendar' });
+
+  expect(screen.getByText('These days aren’t downloaded')).toBeOnTheScreen();
+});
+
+test('"Try again" finishes an interrupted first sync', async () => {
+  const fixture = await createInterruptedPlanner();
+  await renderApp(fixture, { route: '/calendar' });
+  fixture.backend.switches.hasNetworkError = false;
+
+  await pressControl('Try again');
+
+  expect(listDayLabels()[0]).toBe('Tuesday, January 12, today, 1 task');
+});
+
 test('a failed read is shown', async () => {
   const { planner } = await renderCalendar();
   jest.spyOn(planner.items, 'listInRange').mockRejectedValueOnce(new Error('disk I/O error'));
 
-  await pressControl('Next 3 days');
+  await pressControl('Week', 'radio');
 
   expect(screen.getByText('Your calendar didn’t load')).toBeOnTheScreen();
 });

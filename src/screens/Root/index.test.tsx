@@ -113,7 +113,7 @@ describe('a database that cannot be read', () => {
 });
 
 test('the app recovers from a render error through "Try again"', async () => {
-  const DialogHost = jest.fn(() => {
+  const DialogHost = jest.fn((): null => {
     throw new Error('render failure');
   });
   const logSpy = jest.spyOn(console, 'error').mockImplementation();
