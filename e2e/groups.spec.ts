@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { addDays } from '@/lib/date';
 
 import { buildEvent, buildTask, expect, test, TODAY } from './support';
 import type { GoogleUser } from './support/fakeGoogle';
-import { chooseGroupAction, createGroup, getGroupCard, getItemRow } from './support/groupSteps';
+import { chooseGroupAction, createGroup, getRow } from './support/groupSteps';
 import {
   chooseOption,
   getButton,
@@ -26,7 +24,7 @@ async function readNotes(user: GoogleUser, title: string): Promise<string> {
   return (await user.findTask(title))?.notes ?? '';
 }
 
-async function signOut({ page, app, device }: Omit<Fixtures, 'google'> & { page: Page }) {
+async function signOut({ page, app, device }: Omit<Fixtures, 'google'>) {
   await app.waitForSync();
   await device.openLink('/settings');
   await getButton(page, 'Sign out and delete local data').click();
@@ -48,20 +46,20 @@ test('acceptance 9: a group lists its event and task, which remain ungrouped aft
 
   const titles = ['Design review', 'Write release notes'];
   const groupId = await createGroup({ page, device }, { name: 'Launch', titles });
-  for (const title of titles) await expect(getItemRow(page, title)).toBeVisible();
+  for (const title of titles) await expect(getRow(page, title)).toBeVisible();
   await expect.poll(() => readPrivateValues(user, 'Design review')).toContain(groupId);
   await expect.poll(() => readNotes(user, 'Write release notes')).toBe(`[grp:${groupId} p:0]`);
   await getButton(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
   await getButton(page, 'Back').click();
-  for (const title of titles) await expect(getItemRow(page, title)).toContainText('Launch');
+  for (const title of titles) await expect(getRow(page, title)).toContainText('Launch');
 
   await device.openLink('/groups');
   await chooseGroupAction(page, 'Launch', 'Delete group');
   await device.answerDialog('Delete');
   await expect(getVisibleText(page, 'Create a group for a project')).toBeVisible();
   await getButton(page, 'Back').click();
-  for (const title of titles) await expect(getItemRow(page, title)).not.toContainText('Launch');
+  for (const title of titles) await expect(getRow(page, title)).not.toContainText('Launch');
   await expect.poll(() => readPrivateValues(user, 'Design review')).toEqual([]);
   await expect.poll(() => readNotes(user, 'Write release notes')).toBe('');
   expect([(await user.listEvents()).length, (await user.listTasks()).length]).toEqual([1, 1]);
@@ -89,7 +87,7 @@ test('reinstall: group names, colors, members and priorities return, also for a 
   await app.connect(work, personal);
   await getButton(page, /Choose a date$/).click();
   await device.pickDate(oldDate);
-  await expect(getItemRow(page, 'Kickoff')).toBeVisible();
+  await expect(getRow(page, 'Kickoff')).toBeVisible();
 
   const groups = [
     { name: 'Launch', color: 'Orange', titles: ['Kickoff', 'All hands'] },
@@ -118,9 +116,9 @@ test('reinstall: group names, colors, members and priorities return, also for a 
     await expect(page.getByRole('radio', { name: color })).toBeChecked();
     await getButton(page, 'Save').click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
-    await getGroupCard(page, name).click();
+    await getRow(page, name).click();
     for (const title of titles) {
-      const flag = getItemRow(page, title).getByLabel(`${priorities[title]} priority`);
+      const flag = getRow(page, title).getByLabel(`${priorities[title]} priority`);
       await expect(flag).toBeVisible();
     }
   }
@@ -142,8 +140,8 @@ test('groups: a new session with only the work account sees no group of the pers
   await app.connect(work);
   await getButton(page, 'Groups').click();
 
-  await expect(getGroupCard(page, 'Launch')).toBeVisible();
-  await expect(getGroupCard(page, 'Job search')).toHaveCount(0);
+  await expect(getRow(page, 'Launch')).toBeVisible();
+  await expect(getRow(page, 'Job search')).toHaveCount(0);
 });
 
 test('groups: a group made offline reaches Google after reconnecting', async ({
@@ -157,7 +155,7 @@ test('groups: a group made offline reaches Google after reconnecting', async ({
 
   await device.goOffline();
   const groupId = await createGroup({ page, device }, { name: 'Launch', titles: ['Send quote'] });
-  await expect(getItemRow(page, 'Send quote')).toContainText('Waiting');
+  await expect(getRow(page, 'Send quote')).toContainText('Waiting');
   await device.goOnline();
 
   await expect.poll(() => readNotes(user, 'Send quote')).toBe(`[grp:${groupId} p:0]`);
@@ -180,7 +178,7 @@ test('groups: Quick add from a group saves the item in that group', async ({
   await saveForm(page);
 
   await expect(page).toHaveURL(`/groups/${groupId}`);
-  await expect(getItemRow(page, 'Dentist')).toBeVisible();
+  await expect(getRow(page, 'Dentist')).toBeVisible();
   await expect.poll(() => readPrivateValues(user, 'Dentist')).toContain(groupId);
 });
 
@@ -262,7 +260,7 @@ for (const { description, fields } of UNTAGGABLE_TASKS) {
     await signOut({ page, app, device });
     await app.connect(user);
 
-    await expect(getItemRow(page, 'Check figures')).toContainText('Budget');
+    await expect(getRow(page, 'Check figures')).toContainText('Budget');
     expect(await readNotes(user, 'Check figures')).toBe(fields.notes ?? '');
   });
 }

@@ -1,7 +1,7 @@
 import { addDays } from '@/lib/date';
 
 import { buildEvent, buildTask, defineScene, expect, TODAY, YESTERDAY } from '../support';
-import { chooseGroupAction, createGroup, getGroupCard, skipToast } from '../support/groupSteps';
+import { chooseGroupAction, createGroup, getRow, skipToast } from '../support/groupSteps';
 import { getButton, getField, getVisibleText } from '../support/itemSteps';
 import type { Fixtures } from '../support/test';
 
@@ -58,7 +58,7 @@ defineScene('groups', async (fixtures) => {
   await createGroup(fixtures, { name: 'Lisbon trip', color: 'Pink' });
   await getButton(page, 'Back').click();
   await skipToast(page);
-  await expect(getGroupCard(page, 'Launch')).toContainText('6 items');
+  await expect(getRow(page, 'Launch')).toContainText('6 items');
 });
 
 defineScene('groups-empty', async (fixtures) => {
@@ -126,8 +126,8 @@ defineScene('group-200-items', async (fixtures) => {
     });
   }
   await app.launch('/groups');
-  await expect(getGroupCard(page, 'Thesis')).toContainText('200 items');
-  await getGroupCard(page, 'Thesis').click();
+  await expect(getRow(page, 'Thesis')).toContainText('200 items');
+  await getRow(page, 'Thesis').click();
   await expect(page.getByRole('heading', { name: 'Next' })).toBeInViewport();
 });
 

@@ -5,13 +5,8 @@ import { getButton, getField } from './itemSteps';
 
 type GroupOptions = { name: string; color?: string; titles?: string[] };
 
-/** The group's card in the Groups list. */
-export function getGroupCard(page: Page, name: string): Locator {
-  return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
-}
-
-/** The row of an event or a task on the visible screen. */
-export function getItemRow(page: Page, title: string): Locator {
+/** The row of an event or a task, or the card of a group, on the visible screen. */
+export function getRow(page: Page, title: string): Locator {
   return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 }
 
@@ -41,7 +36,7 @@ export async function createGroup(
   await getButton(page, 'Create group').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await getGroupCard(page, name).click();
+  await getRow(page, name).click();
   await expect(page.getByRole('heading', { name })).toBeVisible();
   if (titles) await addExistingItems(page, titles);
   return page.url().slice(page.url().lastIndexOf('/') + 1);
