@@ -1,4 +1,5 @@
 import type { FakeAccount, FakeBackend } from '../fakeBackend';
+import { createNetworkError } from '../fakeBackend';
 import { createTestPlanner, type TestPlanner } from './testPlanner';
 
 export type ConnectedPlanner = TestPlanner & { work: FakeAccount };
@@ -20,4 +21,17 @@ export function createPlannerWithTask(): Promise<ConnectedPlanner> {
   return createConnectedPlanner((backend, work) =>
     backend.addTask(work.taskListId, { remoteId: 'quote', title: 'Send quote', due: '2027-01-12' }),
   );
+}
+
+/** The work account's first sync failed, before its task "Send quote" arrived. The network is down. */
+export async function createInterruptedPlanner(): Promise<TestPlanner> {
+  const fixture = await createTestPlanner();
+  const work = fixture.backend.addAccount('work@example.com');
+  fixture.backend.addTask(work.taskListId, { title: 'Send quote', due: '2027-01-12' });
+  fixture.backend.overrideOnce('POST /sync', () => {
+    fixture.backend.switches.hasNetworkError = true;
+    throw createNetworkError();
+  });
+  await fixture.connect(work);
+  return fixture;
 }

@@ -4,15 +4,15 @@ import { router } from 'expo-router';
 import { useSelectionStore } from '@/lib/selection';
 import { dismissToast } from '@/lib/toast';
 
-import { createNetworkError } from '../../../dev/fakeBackend';
 import {
   createConnectedPlanner,
+  createInterruptedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
 import { createInstant, TEST_DATE } from '../../../dev/testing/itemFactories';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/screenSteps';
-import { createRemoteTime, createTestPlanner } from '../../../dev/testing/testPlanner';
+import { createRemoteTime } from '../../../dev/testing/testPlanner';
 
 beforeEach(() => {
   useSelectionStore.setState(useSelectionStore.getInitialState());
@@ -155,18 +155,6 @@ test('a day outside the downloaded range says so while the server is unreachable
 });
 
 describe('after a first sync that did not reach the server', () => {
-  async function createInterruptedPlanner() {
-    const fixture = await createTestPlanner();
-    const work = fixture.backend.addAccount('work@example.com');
-    fixture.backend.addTask(work.taskListId, { title: 'Send quote', due: TEST_DATE });
-    fixture.backend.overrideOnce('POST /sync', () => {
-      fixture.backend.switches.hasNetworkError = true;
-      throw createNetworkError();
-    });
-    await fixture.connect(work);
-    return fixture;
-  }
-
   test('no day claims that nothing is planned', async () => {
     await renderApp(await createInterruptedPlanner());
 

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { useIsAwaitingFirstPage } from '@/components/useIsAwaitingFirstPage';
+import { useFirstSyncStatus } from '@/components/useFirstSyncStatus';
 import { buildDayAgenda, buildDayAgendas, type DayAgenda } from '@/lib/agenda';
 import { useTimezone } from '@/lib/clock';
 import { listDates } from '@/lib/date';
 import type { DateRange } from '@/lib/model';
-import { useItemsInRange, useRangeDownload } from '@/lib/planner';
+import { useItemsInRange, usePlanner, useRangeDownload } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
 
 import { getMidnightOffset, type GridEvent, toGridEvents } from '../gridEvents';
@@ -27,7 +27,8 @@ type CalendarContent = {
 export function useCalendarContent(page: DateRange, dayCount: DayCount): CalendarContent {
   const timeZone = useTimezone();
   const accountId = useAccountFilter();
-  const isAwaitingFirstPage = useIsAwaitingFirstPage();
+  const planner = usePlanner();
+  const firstSyncStatus = useFirstSyncStatus();
   const download = useRangeDownload(page, timeZone);
   const { data, isError, refetch } = useItemsInRange(useReadRange(page, dayCount), timeZone);
 
@@ -55,11 +56,18 @@ export function useCalendarContent(page: DateRange, dayCount: DayCount): Calenda
 
   function getStatus(): PageStatus {
     if (isError) return 'error';
-    if (download.status === 'loading' || isAwaitingFirstPage) return 'downloading';
-    if (download.status === 'unavailable') return 'notDownloaded';
+    if (download.status === 'loading' || firstSyncStatus === 'syncing') return 'downloading';
+    if (download.status === 'unavailable' || firstSyncStatus === 'syncInterrupted') {
+      return 'notDownloaded';
+    }
     return data && containsRange(data.range, page) ? 'ready' : 'reading';
   }
 
-  const retry = isError ? () => void refetch() : download.retry;
+  function retry(): void {
+    if (isError) void refetch();
+    if (firstSyncStatus === 'syncInterrupted') void planner.sync.syncAll();
+    if (download.status === 'unavailable') download.retry();
+  }
+
   return { status: getStatus(), agendas, gridEvents, retry };
 }

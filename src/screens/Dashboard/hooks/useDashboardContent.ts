@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
+import { useFirstSyncStatus } from '@/components/useFirstSyncStatus';
 import { useWeekStart } from '@/components/useWeekStart';
 import {
   type Backlog,
@@ -22,7 +23,6 @@ import {
   useOlderOverdueTasks,
   usePlanner,
   useRangeDownload,
-  useSyncStatus,
   useUndatedTasks,
 } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
@@ -68,10 +68,7 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
     accountId,
   );
   const { data: undatedTasks } = useUndatedTasks(expandedKeys.has(UNDATED_KEY), accountId);
-  const syncedStatus = useSyncStatus(({ firstSyncs, isSyncing }): DayStatus => {
-    if (Object.keys(firstSyncs).length === 0) return 'ready';
-    return isSyncing ? 'syncing' : 'syncInterrupted';
-  });
+  const syncedStatus = useFirstSyncStatus();
 
   const reads = [itemsQuery, carriedOverQuery, countsQuery, downloadedRangeQuery];
   const hasReadError = reads.some((query) => query.isError);

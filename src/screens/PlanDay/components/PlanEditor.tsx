@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Switch } from '@/components/Switch';
 import { Text } from '@/components/Text';
+import { useFirstSyncStatus } from '@/components/useFirstSyncStatus';
 import { buildDayAgenda, type DayPlan } from '@/lib/agenda';
 import { useTimezone, useToday } from '@/lib/clock';
 import type { Item } from '@/lib/model';
@@ -44,6 +46,7 @@ export function PlanEditor({ items }: { items: Item[] }): ReactElement {
   const agenda = buildDayAgenda(items, useToday(), { timeZone: useTimezone() });
   const { plan, removedCount, setDuration, removeTask, restoreTasks } = useDayPlan(items);
   const { blocks, unscheduled } = plan;
+  const firstSyncStatus = useFirstSyncStatus();
   const [movesUnscheduled, setMovesUnscheduled] = useState(false);
   // Without a block, the move is all that the confirm button does.
   const { save, isSaving, errorMessage } = useSavePlan(
@@ -71,6 +74,13 @@ export function PlanEditor({ items }: { items: Item[] }): ReactElement {
       <Text aria-live="polite" variant="detail" color="muted" className="-mt-3">
         {describePlan(plan)}
       </Text>
+      {firstSyncStatus !== 'ready' && (
+        <Banner
+          icon={CloudOff}
+          tone="warning"
+          message="Some events aren’t downloaded yet, so a block may clash."
+        />
+      )}
       <Card className="px-4 pb-2.5 pt-3.5">
         <DayTimelineBar agenda={agenda} plannedIntervals={blocks.map(({ interval }) => interval)} />
       </Card>
