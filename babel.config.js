@@ -1,8 +1,24 @@
+const path = require('node:path');
+
+/**
+ * NativeWind drops a function `style` on iOS and Android, and calendar-kit sizes each event's
+ * Pressable with one. The library has no class names, so it compiles without NativeWind.
+ */
+function isCalendarKitFile(filePath = '') {
+  return filePath.includes(path.join('@howljs', 'calendar-kit'));
+}
+
 module.exports = function createBabelConfig(api) {
   api.cache(true);
   return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    presets: ['babel-preset-expo'],
     // Drizzle's migrations are .sql files, imported as strings.
     plugins: [['inline-import', { extensions: ['.sql'] }]],
+    overrides: [
+      {
+        exclude: isCalendarKitFile,
+        presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+      },
+    ],
   };
 };
