@@ -35,7 +35,7 @@ export async function returnToDashboard(page: Page): Promise<void> {
   }
 }
 
-/** Completes a task from its row, and waits until the edit is stored on the phone. */
+/** Completes a task from its row, and waits until the row has left. */
 export async function completeTask(page: Page, title: string): Promise<void> {
   const checkbox = page.getByRole('checkbox', { name: `Complete ${title}`, checked: false });
   await checkbox.click();
