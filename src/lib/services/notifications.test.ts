@@ -51,12 +51,10 @@ test('of two concurrent schedules only the later one stays', async () => {
 });
 
 test('a refusal that the system will not ask about again is reported as denied', async () => {
-  jest
-    .mocked(ExpoNotifications.getPermissionsAsync)
-    .mockResolvedValue({
-      granted: false,
-      canAskAgain: false,
-    } as ExpoNotifications.NotificationPermissionsStatus);
+  jest.mocked(ExpoNotifications.getPermissionsAsync).mockResolvedValue({
+    granted: false,
+    canAskAgain: false,
+  } as ExpoNotifications.NotificationPermissionsStatus);
 
   expect(await createNotifications().getPermission()).toBe('denied');
 });
