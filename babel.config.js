@@ -2,10 +2,10 @@ const path = require('node:path');
 
 /**
  * NativeWind drops a function `style` on iOS and Android, and calendar-kit sizes each event's
- * Pressable with one. The library has no class names, so it compiles without NativeWind.
+ * Pressable with one. Its src/, which the phone bundles use, compiles without NativeWind.
  */
 function isCalendarKitFile(filePath = '') {
-  return filePath.includes(path.join('@howljs', 'calendar-kit'));
+  return filePath.includes(path.join('@howljs', 'calendar-kit', 'src'));
 }
 
 module.exports = function createBabelConfig(api) {
