@@ -33,7 +33,10 @@ export function useTaskActions(): TaskActions {
       setCompleting(task, true);
       const edit = items.setCompleted(task, true);
       edit.catch(() => setCompleting(task, false));
-      return offerUndo('Task completed', edit);
+      return offerUndo(
+        'Task completed',
+        edit.then((undo) => () => undo().finally(() => setCompleting(task, false))),
+      );
     },
     moveTasks: (tasks, due, dayName) =>
       offerUndo(
