@@ -29,7 +29,7 @@ export const DateHeader = memo(function DateHeader({
   const weekStart = useWeekStart();
   const isNarrow = useIsNarrow();
 
-  // `date` is deferred, so it can lag behind quick presses.
+  // Two presses can arrive before the next render updates `date`.
   function moveSelection(dayCount: number): void {
     onSelect(addDays(useSelectionStore.getState().date ?? today, dayCount));
   }
