@@ -67,7 +67,9 @@ export function AccountRow({ account, onReconnect }: AccountRowProps): ReactElem
         <Icon icon={ChevronRight} size={18} color="muted" />
       </View>
       {isSignedOut && isStacked && (
-        <View className="w-full items-start pl-13">{reconnectButton}</View>
+        <View pointerEvents="box-none" className="w-full items-start pl-13">
+          {reconnectButton}
+        </View>
       )}
     </View>
   );
