@@ -51,6 +51,8 @@ test('daily brief: it opens once when the app is foregrounded after midnight', a
   await page.clock.setSystemTime(toDateTime('00:05', TOMORROW));
   await device.setForeground(true);
   await app.dismissBrief();
+  // A restart within milliseconds would lose the writes that are queued behind the sync.
+  await app.waitForSync();
 
   await app.launch();
   await app.waitForSync();
