@@ -98,6 +98,9 @@ function createAgendaBuilder(
 ): (date: PlainDate) => DayAgenda {
   const events = toEntries(items.filter((item) => item.kind === 'event'));
   const tasks = selectTasks(items, accountId);
+  const blockedTaskIds = new Set(
+    events.flatMap(({ item }) => (isTimedEvent(item) ? item.linkedTaskId : [])),
+  );
 
   return (date) => {
     const bounds = getDayBounds(date, timeZone);
@@ -124,7 +127,10 @@ function createAgendaBuilder(
       openTasks: sortByPriority(openTasks, date),
       completedTasks: sortByPriority(completedTasks, date),
       accountIds: [...accountIds],
-      workload: calculateWorkload(timedEvents, openTasks),
+      workload: calculateWorkload(
+        timedEvents.map(({ interval }) => interval),
+        openTasks.filter(({ id }) => !blockedTaskIds.has(id)).length,
+      ),
       freeBlocks: findFreeBlocks(
         unfilteredTimedEvents.map(({ interval }) => interval),
         daytimeBounds,

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@/lib/date';
-import type { CalendarEvent, Interval, Task } from '@/lib/model';
+import type { Interval } from '@/lib/model';
 
 import { getDuration } from './intervals';
 
@@ -11,7 +11,7 @@ export type WorkloadLevel = 'light' | 'moderate' | 'heavy';
 
 export type Workload = {
   eventHours: number;
-  /** Excludes a task with a time block that day: the block is in `eventHours`. */
+  /** Excludes a task with a time block, which is in the `eventHours` of the block's day. */
   taskHours: number;
   totalHours: number;
   level: WorkloadLevel;
@@ -23,14 +23,12 @@ function getWorkloadLevel(totalHours: number): WorkloadLevel {
 }
 
 export function calculateWorkload(
-  timedEvents: readonly { item: CalendarEvent; interval: Interval }[],
-  openTasks: readonly Task[],
+  eventIntervals: readonly Interval[],
+  taskCount: number,
 ): Workload {
-  const eventMs = timedEvents.reduce((sum, { interval }) => sum + getDuration(interval), 0);
-  const blockedTaskIds = new Set(timedEvents.map(({ item }) => item.linkedTaskId));
-
+  const eventMs = eventIntervals.reduce((sum, interval) => sum + getDuration(interval), 0);
   const eventHours = eventMs / HOUR_MS;
-  const taskHours = openTasks.filter(({ id }) => !blockedTaskIds.has(id)).length * HOURS_PER_TASK;
+  const taskHours = taskCount * HOURS_PER_TASK;
   const totalHours = eventHours + taskHours;
   return { eventHours, taskHours, totalHours, level: getWorkloadLevel(totalHours) };
 }
