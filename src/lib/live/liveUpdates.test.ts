@@ -3,7 +3,7 @@ import { createRemoteTime, createTestPlanner } from '../../../dev/testing/testPl
 import { createVirtualClock } from '../../../dev/testing/virtualClock';
 import { startLiveUpdates } from './liveUpdates';
 
-async function setUp({ isSignedIn = true } = {}) {
+async function createFixture({ isSignedIn = true } = {}) {
   const testPlanner = await createTestPlanner();
   const { planner, backend, connect, waitUntilIdle } = testPlanner;
   const work = backend.addAccount('work@example.com');
@@ -28,7 +28,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('connecting', () => {
   test('the session token goes in the first message and not in the URL', async () => {
-    const { planner, getSocket } = await setUp();
+    const { planner, getSocket } = await createFixture();
 
     getSocket().emit('open');
 
@@ -37,7 +37,7 @@ describe('connecting', () => {
   });
 
   test('the socket opens only after sign-in', async () => {
-    const { sockets, connect, work } = await setUp({ isSignedIn: false });
+    const { sockets, connect, work } = await createFixture({ isSignedIn: false });
     expect(sockets).toHaveLength(0);
 
     await connect(work);
@@ -46,7 +46,7 @@ describe('connecting', () => {
   });
 
   test('a change to an account keeps the socket', async () => {
-    const { planner, work, sockets, waitUntilIdle } = await setUp();
+    const { planner, work, sockets, waitUntilIdle } = await createFixture();
 
     await planner.accounts.rename(work.id, 'Office');
     await waitUntilIdle();
@@ -55,7 +55,7 @@ describe('connecting', () => {
   });
 
   test('signing out closes the socket', async () => {
-    const { planner, sockets, waitUntilIdle } = await setUp();
+    const { planner, sockets, waitUntilIdle } = await createFixture();
 
     await planner.accounts.signOut();
     await waitUntilIdle();
@@ -63,20 +63,27 @@ describe('connecting', () => {
     expect(sockets).toMatchObject([{ isClosed: true }]);
   });
 
-  test('stopping closes the socket and schedules no other', async () => {
-    const { getSocket, timers, stop } = await setUp();
+  test('stopping closes the socket', async () => {
+    const { getSocket, stop } = await createFixture();
 
     stop();
-    getSocket().emit('close', { code: 1000 });
 
     expect(getSocket().isClosed).toBe(true);
+  });
+
+  test('the close event that follows stopping schedules no reconnect', async () => {
+    const { getSocket, timers, stop } = await createFixture();
+    stop();
+
+    getSocket().emit('close', { code: 1000 });
+
     expect(timers.listPendingDelays()).toEqual([]);
   });
 });
 
 describe('messages', () => {
   test('sources_changed syncs only the named sources', async () => {
-    const { backend, work, getSocket, waitUntilIdle, listTitles } = await setUp();
+    const { backend, work, getSocket, waitUntilIdle, listTitles } = await createFixture();
     backend.addEvent(work.calendarId, {
       title: 'Dentist',
       time: createRemoteTime('15:00', '16:00'),
@@ -95,7 +102,7 @@ describe('messages', () => {
   });
 
   test('groups_changed syncs the groups', async () => {
-    const { backend, planner, work, getSocket, waitUntilIdle } = await setUp();
+    const { backend, planner, work, getSocket, waitUntilIdle } = await createFixture();
     const otherPhone = await createTestPlanner({ backend });
     await otherPhone.connect(work);
     await otherPhone.planner.groups.create({ name: 'Launch' });
@@ -110,7 +117,7 @@ describe('messages', () => {
   test.each(['<html>', 'null', '{"type":"from_a_later_version"}'])(
     '%s is ignored',
     async (data) => {
-      const { backend, getSocket, waitUntilIdle } = await setUp();
+      const { backend, getSocket, waitUntilIdle } = await createFixture();
       const expectedCount = backend.listRequests('POST /sync').length;
 
       getSocket().emit('message', { data });
@@ -125,7 +132,7 @@ describe('messages', () => {
 describe('reconnecting', () => {
   test('the delay doubles with each failure', async () => {
     jest.spyOn(Math, 'random').mockReturnValue(0);
-    const { getSocket, timers } = await setUp();
+    const { getSocket, timers } = await createFixture();
 
     const actual = [1, 2, 3].map(() => {
       getSocket().emit('close', { code: 1006 });
@@ -139,7 +146,7 @@ describe('reconnecting', () => {
 
   test('an accepted connection resets the delay', async () => {
     jest.spyOn(Math, 'random').mockReturnValue(0.5);
-    const { getSocket, timers } = await setUp();
+    const { getSocket, timers } = await createFixture();
     getSocket().emit('close', { code: 1006 });
     timers.advance(2_000);
     getSocket().accept();
@@ -150,7 +157,7 @@ describe('reconnecting', () => {
   });
 
   test('a change during the gap is synced after reconnecting', async () => {
-    const { backend, work, getSocket, timers, waitUntilIdle, listTitles } = await setUp();
+    const { backend, work, getSocket, timers, waitUntilIdle, listTitles } = await createFixture();
     getSocket().accept();
     getSocket().emit('close', { code: 1012 });
     backend.addTask(work.taskListId, { title: 'Pay rent' });
@@ -163,7 +170,7 @@ describe('reconnecting', () => {
   });
 
   test('a socket that does not become ready is replaced', async () => {
-    const { sockets, timers } = await setUp();
+    const { sockets, timers } = await createFixture();
 
     timers.advance(15_000);
     timers.advance(2_000);
@@ -171,14 +178,23 @@ describe('reconnecting', () => {
     expect(sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
   });
 
-  test('a refused session is not retried, and its account asks to reconnect', async () => {
-    const { backend, planner, getSocket, timers, waitUntilIdle } = await setUp();
+  test('an invalid session is not retried', async () => {
+    const { backend, getSocket, timers, waitUntilIdle } = await createFixture();
     backend.switches.isSessionInvalid = true;
 
     getSocket().emit('close', { code: 4401 });
     await waitUntilIdle();
 
     expect(timers.listPendingDelays()).toEqual([]);
+  });
+
+  test('an invalid session marks its account for reauth', async () => {
+    const { backend, planner, getSocket, waitUntilIdle } = await createFixture();
+    backend.switches.isSessionInvalid = true;
+
+    getSocket().emit('close', { code: 4401 });
+    await waitUntilIdle();
+
     expect(await planner.accounts.list()).toMatchObject([{ status: 'needs_reauth' }]);
   });
 });

@@ -1,8 +1,8 @@
 import type { Schemas } from '@/lib/api/types';
+import { createRetryTimer } from '@/lib/concurrency/retryTimer';
 import { systemTimers, type Timers } from '@/lib/concurrency/timers';
 import type { Planner } from '@/lib/planner/createPlanner';
-import { logUnexpectedError } from '@/lib/sync/failures';
-import { createRetryTimer } from '@/lib/sync/retryTimer';
+import { logUnexpectedError } from '@/lib/sync/errorLog';
 
 import { openConnection } from './connection';
 import type { OpenSocket } from './socket';

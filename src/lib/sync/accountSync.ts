@@ -1,15 +1,15 @@
 import { isApiError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import { coalesceRuns } from '@/lib/concurrency/coalesce';
+import { createRetryTimer } from '@/lib/concurrency/retryTimer';
 import { createTaskQueue } from '@/lib/concurrency/taskQueue';
 import { findActiveAccount, updateAccount } from '@/lib/database/accountRepository';
 import type { Account } from '@/lib/model';
 import type { PlannerContext } from '@/lib/planner/context';
 
-import { logUnexpectedError } from './failures';
+import { logUnexpectedError } from './errorLog';
 import { type PullOutcome, pullPages } from './pull';
 import { pushBatch } from './push';
-import { createRetryTimer } from './retryTimer';
 import type { StatusTracker } from './status';
 
 export type AccountSync = ReturnType<typeof createAccountSync>;
@@ -30,6 +30,7 @@ export function createAccountSync(
   const staleSourceIds = new Set<string>();
   let areAllSourcesStale = false;
   let isFullSyncUnfinished = false;
+  let isSourceListIncomplete = false;
   const sourceErrors = new Map<string, Schemas['SourceError']>();
   const deferredOperationIds = new Set<string>();
 
@@ -42,7 +43,7 @@ export function createAccountSync(
   });
 
   /** Returns false when there was nothing to send. */
-  async function push(): Promise<boolean> {
+  async function pushOperations(): Promise<boolean> {
     const outcome = await pushBatch(context, accountId, [...deferredOperationIds]);
     if (!outcome) {
       if (deferredOperationIds.size === 0) operationRetry.reset();
@@ -55,16 +56,16 @@ export function createAccountSync(
     return true;
   }
 
-  function scheduleSourceRetries({ pages, isSourceListIncomplete }: PullOutcome): void {
+  function scheduleSourceRetries({ pages }: PullOutcome): void {
     for (const page of pages) {
       if (page.error) sourceErrors.set(page.sourceId, page.error);
       else sourceErrors.delete(page.sourceId);
     }
     // A missing or forbidden source is left to the periodic sync, which also lists the sources.
-    const transient = pages.filter(
+    const transientFailures = pages.filter(
       ({ error }) => error === 'rate_limited' || error === 'unavailable',
     );
-    if (transient.length > 0) sourceRetry.schedule(getLongestRetryAfter(transient));
+    if (transientFailures.length > 0) sourceRetry.schedule(getLongestRetryAfter(transientFailures));
     else if (sourceErrors.size === 0) sourceRetry.reset();
 
     if (isSourceListIncomplete) sourceListRetry.schedule();
@@ -88,7 +89,7 @@ export function createAccountSync(
   }
 
   /** Returns false when no source was stale. */
-  async function pull(): Promise<boolean> {
+  async function pullStaleSources(): Promise<boolean> {
     // The scope is taken before the request, so that a change reported during it is pulled again.
     const scope = { sourceIds: new Set(staleSourceIds), includesAllSources: areAllSourcesStale };
     staleSourceIds.clear();
@@ -103,15 +104,13 @@ export function createAccountSync(
 
     if (scope.includesAllSources) {
       sourceErrors.clear();
-      isFullSyncUnfinished = !outcome.isSourceListIncomplete;
+      isSourceListIncomplete = !outcome.hasSourceList;
+      isFullSyncUnfinished = outcome.hasSourceList;
     }
     outcome.unfinishedSourceIds.forEach((id) => staleSourceIds.add(id));
     scheduleSourceRetries(outcome);
     reportFirstSyncProgress(outcome);
-    status.setFailure(
-      accountId,
-      sourceErrors.size > 0 || outcome.isSourceListIncomplete ? 'source' : null,
-    );
+    status.setFailure(accountId, sourceErrors.size > 0 || isSourceListIncomplete ? 'source' : null);
     return true;
   }
 
@@ -129,7 +128,7 @@ export function createAccountSync(
       reset();
       return false;
     }
-    if ((await push()) || (await pull())) {
+    if ((await pushOperations()) || (await pullStaleSources())) {
       status.setServerReachable(true);
       return true;
     }
@@ -195,6 +194,7 @@ export function createAccountSync(
     deferredOperationIds.clear();
     sourceErrors.clear();
     isFullSyncUnfinished = false;
+    isSourceListIncomplete = false;
     status.setFailure(accountId, null);
     status.setFirstSync(accountId, null);
   }

@@ -1,4 +1,5 @@
 import { coalesceRuns } from '@/lib/concurrency/coalesce';
+import { createRetryTimer } from '@/lib/concurrency/retryTimer';
 import { createTaskQueue } from '@/lib/concurrency/taskQueue';
 import type { CancelTimer } from '@/lib/concurrency/timers';
 import { listAccounts } from '@/lib/database/accountRepository';
@@ -9,10 +10,9 @@ import type { Account } from '@/lib/model';
 import type { PlannerContext } from '@/lib/planner/context';
 
 import { type AccountSync, createAccountSync } from './accountSync';
-import { logUnexpectedError } from './failures';
+import { logUnexpectedError } from './errorLog';
 import { exchangeGroups } from './groupSync';
 import { createRangeLoader } from './rangeLoader';
-import { createRetryTimer } from './retryTimer';
 import { sendPendingRevocations } from './revocations';
 import { createStatusTracker } from './status';
 

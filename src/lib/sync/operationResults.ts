@@ -83,8 +83,9 @@ async function settleOperation(
   if (isGone) return failItemOperations(transaction, state.id, failure);
 
   if (!isApplied) await updateOperation(transaction, operation.id, failure);
-  if (remote && operation.type === 'create')
+  if (remote && operation.type === 'create') {
     await mergeDuplicateRow(transaction, state, remote.remoteId);
+  }
   await reprojectItems(transaction, [remote ? attachRemoteVersion(state, source, remote) : state]);
   return isApplied ? [] : [operation.id];
 }

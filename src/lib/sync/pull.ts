@@ -17,7 +17,8 @@ export type PullOutcome = {
   /** The sources that need another request: they have more pages, or have not been asked yet. */
   unfinishedSourceIds: string[];
   pages: Schemas['SourcePage'][];
-  isSourceListIncomplete: boolean;
+  /** The server listed the account's calendars, its task lists or both. */
+  hasSourceList: boolean;
 };
 
 /** Stores a page and its token together. Returns false if the page no longer applies. */
@@ -106,6 +107,6 @@ export async function pullPages(
   return {
     unfinishedSourceIds: [...unfinished],
     pages: response.pages,
-    isSourceListIncomplete: includesAllSources && response.listedKinds.length === 0,
+    hasSourceList: response.listedKinds.length > 0,
   };
 }

@@ -82,8 +82,9 @@ async function sendBatch(
       return operations.map(({ id }) => ({ operationId: id, status: 'rejected', reason }));
     }
     const results: Schemas['OperationResult'][] = [];
-    for (const operation of operations)
+    for (const operation of operations) {
       results.push(...(await sendBatch(context, accountId, [operation])));
+    }
     return results;
   }
 }
@@ -104,8 +105,9 @@ export async function pushBatch(
   const settled = results.filter((result) => result.status !== 'retry');
   const failedIds = await database.write(async (transaction) => {
     const ids: string[] = [];
-    for (const result of settled)
+    for (const result of settled) {
       ids.push(...(await storeOperationResult(transaction, result, createId)));
+    }
     return ids;
   });
   await reportFailedEdits(context, failedIds);

@@ -32,9 +32,10 @@ export async function storeSourceList(
 ): Promise<{ staleSourceIds: string[]; failedOperationIds: string[] }> {
   const staleSourceIds: string[] = [];
   const failedOperationIds: string[] = [];
-  const hasSourceList = response.sources.length > 0 || response.listedKinds.length > 0;
-  if (!hasSourceList || !(await findActiveAccount(transaction, accountId)))
+  const mentionsSources = response.sources.length > 0 || response.listedKinds.length > 0;
+  if (!mentionsSources || !(await findActiveAccount(transaction, accountId))) {
     return { staleSourceIds, failedOperationIds };
+  }
 
   const storedSources = await listSourceRows(transaction, accountId);
   for (const { isVisibleByDefault, ...listed } of response.sources) {

@@ -1,4 +1,4 @@
-import type { CancelTimer, Timers } from '@/lib/concurrency/timers';
+import type { CancelTimer, Timers } from './timers';
 
 const FIRST_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 120_000;
