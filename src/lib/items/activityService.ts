@@ -26,6 +26,12 @@ async function takeFailedOperation(
   return operation;
 }
 
+/** The task that the operation's event is a time block for. The link keeps a copy private. */
+function getLinkedTaskId({ kind, base, prerequisiteTaskId }: OperationRow): string | null {
+  if (kind === 'task') return null;
+  return base?.kind === 'event' ? base.linkedTaskId : prerequisiteTaskId;
+}
+
 export function createActivityService(
   { database, createId }: PlannerContext,
   commitEdit: CommitEdit,
@@ -62,8 +68,7 @@ export function createActivityService(
       if (!source) throw new ValidationError('This account has no calendar or list to save it to.');
 
       const target = { id: createId(), sourceId: source.id, kind };
-      const linkedTaskId = kind === 'event' ? operation.prerequisiteTaskId : null;
-      await createItem(target, getFieldsOfCopy(base, changes), linkedTaskId);
+      await createItem(target, getFieldsOfCopy(base, changes), getLinkedTaskId(operation));
       return target.id;
     });
   }
