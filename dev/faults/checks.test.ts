@@ -12,8 +12,8 @@ function createRename(author: Edit['author'], seenTitle: string, value: string):
   return { type: 'write', author, key: 'a', field: 'title', value, seen: { title: seenTitle } };
 }
 
-/** One phone, which equals Google. Returns the kind of each violation. */
-function check(
+/** One phone, which equals Google. */
+function listViolationKinds(
   google: GoogleSnapshot[],
   edits: Edit[] = [],
   activity: Partial<ActivityEntry>[] = [],
@@ -36,29 +36,36 @@ test('a phone that lacks an item has diverged', () => {
 });
 
 test('a second copy is a duplicate, even when the first is deleted', () => {
-  expect(check([createTask('a v1', true), createTask('a v2')])).toEqual(['duplicated']);
+  expect(listViolationKinds([createTask('a v1', true), createTask('a v2')])).toEqual([
+    'duplicated',
+  ]);
 });
 
 test('an item that exists after its deletion in Google is resurrected', () => {
   expect(
-    check([createTask('a v1')], [{ type: 'delete', author: 'google', key: 'a', seen: {} }]),
+    listViolationKinds(
+      [createTask('a v1')],
+      [{ type: 'delete', author: 'google', key: 'a', seen: {} }],
+    ),
   ).toContain('resurrected');
 });
 
 test('an edit that was overwritten unseen is lost', () => {
   const edits = [createRename('google', 'a v1', 'a v2'), createRename(0, 'a v1', 'a v3')];
 
-  expect(check([createTask('a v3')], edits)).toEqual(['lost']);
+  expect(listViolationKinds([createTask('a v3')], edits)).toEqual(['lost']);
 });
 
 test('an edit that was replaced by an author who saw it is not lost', () => {
   const edits = [createRename('google', 'a v1', 'a v2'), createRename(0, 'a v2', 'a v3')];
 
-  expect(check([createTask('a v3')], edits)).toEqual([]);
+  expect(listViolationKinds([createTask('a v3')], edits)).toEqual([]);
 });
 
 test('an edit in Sync activity is not lost', () => {
   const activity = [{ title: 'a v2', changes: { title: 'a v2' } }];
 
-  expect(check([createTask('a v1')], [createRename(0, 'a v1', 'a v2')], activity)).toEqual([]);
+  expect(
+    listViolationKinds([createTask('a v1')], [createRename(0, 'a v1', 'a v2')], activity),
+  ).toEqual([]);
 });

@@ -26,7 +26,7 @@ export type FinalState = {
 
 const UNIQUE_FIELDS: (keyof Fields)[] = ['title', 'notes', 'date'];
 
-function findLiveItem({ google }: FinalState, key: string): Snapshot | undefined {
+function findExistingItem({ google }: FinalState, key: string): Snapshot | undefined {
   return google.find((item) => !item.isDeleted && getKey(item.fields.title) === key);
 }
 
@@ -52,13 +52,14 @@ function findDuplicates({ google }: FinalState): string[] {
 function findResurrections(state: FinalState): string[] {
   return state.edits
     .filter(
-      (edit) => edit.type === 'delete' && edit.author === 'google' && findLiveItem(state, edit.key),
+      (edit) =>
+        edit.type === 'delete' && edit.author === 'google' && findExistingItem(state, edit.key),
     )
     .map((edit) => `resurrected: ${edit.key} was deleted in Google and exists again`);
 }
 
 function isInGoogle(state: FinalState, edit: Edit): boolean {
-  const item = findLiveItem(state, edit.key);
+  const item = findExistingItem(state, edit.key);
   return edit.type === 'delete' ? item === undefined : item?.fields[edit.field] === edit.value;
 }
 
@@ -99,7 +100,7 @@ function isAccountedFor(state: FinalState, edit: Edit): boolean {
   if (hasReachedGoogle(state, edit) || isInActivity(state, edit)) return true;
   if (edit.type === 'delete') return false;
 
-  const isItemGone = findLiveItem(state, edit.key) === undefined;
+  const isItemGone = findExistingItem(state, edit.key) === undefined;
   if (UNIQUE_FIELDS.includes(edit.field)) {
     // One phone's edits of an item that is gone become one entry, which holds the last values.
     const ownLaterEdits = listLaterEdits(state, edit).filter(
@@ -108,7 +109,7 @@ function isAccountedFor(state: FinalState, edit: Edit): boolean {
     return isItemGone && ownLaterEdits.some((later) => isAccountedFor(state, later));
   }
   // These values repeat, so the final one need only come from an edit that can have been last.
-  const rivalEdits = state.edits.filter(
+  const otherAuthorEdits = state.edits.filter(
     (other) =>
       other.key === edit.key &&
       other.type === 'write' &&
@@ -117,7 +118,7 @@ function isAccountedFor(state: FinalState, edit: Edit): boolean {
   );
   return (
     isItemGone ||
-    [...rivalEdits, ...listLaterEdits(state, edit)].some((other) => isInGoogle(state, other))
+    [...otherAuthorEdits, ...listLaterEdits(state, edit)].some((other) => isInGoogle(state, other))
   );
 }
 

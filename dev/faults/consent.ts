@@ -6,8 +6,9 @@ async function getRedirect(url: string, init?: RequestInit): Promise<string> {
   const response = await fetch(url, { ...init, redirect: 'manual' });
   const body = await response.text();
   const location = response.headers.get('location');
-  if (!location)
+  if (!location) {
     throw new Error(`Expected a redirect, received status ${response.status}: ${body}`);
+  }
   return location;
 }
 

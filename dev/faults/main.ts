@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { inspect } from 'node:util';
 
-import { defineRegressionTests } from './regressions';
+import { defineEventRegressions } from './regressions/events';
+import { defineFailureRegressions } from './regressions/failures';
+import { defineTaskRegressions } from './regressions/tasks';
 import { runSchedule, type ScheduleResult } from './simulation';
 import { type Stack, startStack } from './stack';
 import { generateSchedule } from './steps';
@@ -39,8 +41,9 @@ async function runSchedules({ google, replicas }: Stack): Promise<ScheduleResult
         );
         result.violations.forEach((violation) => console.error(`seed ${seed}: ${violation}`));
         results.push(result);
-        if (results.length % PROGRESS_INTERVAL === 0)
+        if (results.length % PROGRESS_INTERVAL === 0) {
           console.log(`${results.length} schedules run`);
+        }
       }
     }),
   );
@@ -50,7 +53,12 @@ async function runSchedules({ google, replicas }: Stack): Promise<ScheduleResult
 function defineTests(stack: Stack, results: ScheduleResult[]): void {
   after(() => stack.stop());
 
-  describe('reported faults', { concurrency: 4 }, () => defineRegressionTests(stack));
+  // Faults that users of similar apps reported, which need phone, server and Google together.
+  describe('reported faults', { concurrency: 4 }, () => {
+    defineEventRegressions(stack);
+    defineTaskRegressions(stack);
+    defineFailureRegressions(stack);
+  });
 
   test(`phones equal Google and no edit is lost in ${runCount} schedules from seed ${firstSeed}`, (context) => {
     const editCount = results.reduce((sum, result) => sum + result.editCount, 0);

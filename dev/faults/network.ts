@@ -4,7 +4,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import { createNetworkError } from '../fakeBackend';
 
-/** After a `timeout` the phone gives up at once, while the server is still at work. */
+/** After a `timeout` the phone's request fails at once, while the server still processes it. */
 export const NETWORK_FAULT_TYPES = ['lostRequest', 'lostResponse', 'timeout'] as const;
 
 export type NetworkFault = { type: (typeof NETWORK_FAULT_TYPES)[number]; path: string };
@@ -21,7 +21,7 @@ export function createNetwork() {
   };
   const requestsInFlight = new Set<Promise<unknown>>();
 
-  const deliver: AxiosAdapter = async (config) => {
+  const sendRequest: AxiosAdapter = async (config) => {
     config.headers.set('Accept-Encoding', 'identity');
     const request = httpAdapter({ ...config, proxy: false, maxRedirects: 0 });
     requestsInFlight.add(request);
@@ -37,10 +37,10 @@ export function createNetwork() {
     if (!state.isOnline) throw createNetworkError();
     const index = state.faults.findIndex((fault) => fault.path === config.url);
     const [fault] = index === -1 ? [] : state.faults.splice(index, 1);
-    if (!fault) return deliver(config);
+    if (!fault) return sendRequest(config);
     if (fault.type === 'lostRequest') throw createNetworkError();
 
-    const delivery = deliver(config).catch(() => undefined);
+    const delivery = sendRequest(config).catch(() => undefined);
     if (fault.type === 'timeout') throw new AxiosError('Timeout', AxiosError.ECONNABORTED);
     await delivery;
     throw createNetworkError();

@@ -24,10 +24,10 @@ export async function createPhone(apiUrl: string, timeZone = TIMEZONE) {
   const network = createNetwork();
   let launchCount = 0;
 
-  function launch(): Planner {
+  function launchPlanner(): Planner {
     const launchNumber = launchCount;
     /** Once the app is killed, whatever its old process attempts never happens. */
-    function whileAlive<Inputs extends unknown[], Result>(
+    function bindToLaunch<Inputs extends unknown[], Result>(
       call: (...inputs: Inputs) => Promise<Result>,
     ) {
       return (...inputs: Inputs): Promise<Result> =>
@@ -38,12 +38,12 @@ export async function createPhone(apiUrl: string, timeZone = TIMEZONE) {
       clock,
       timers: clock,
       createId: randomUUID,
-      driver: { execute: whileAlive(driver.execute) },
-      adapter: whileAlive(network.adapter),
+      driver: { execute: bindToLaunch(driver.execute) },
+      adapter: bindToLaunch(network.adapter),
       secureStorage: {
-        getItem: whileAlive(storage.getItem),
-        setItem: whileAlive(storage.setItem),
-        deleteItem: whileAlive(storage.deleteItem),
+        getItem: bindToLaunch(storage.getItem),
+        setItem: bindToLaunch(storage.setItem),
+        deleteItem: bindToLaunch(storage.deleteItem),
       },
     });
     planner.sync.setConnected(network.isOnline);
@@ -52,7 +52,7 @@ export async function createPhone(apiUrl: string, timeZone = TIMEZONE) {
   }
 
   const phone = {
-    planner: launch(),
+    planner: launchPlanner(),
     clock,
     network,
 
@@ -63,7 +63,7 @@ export async function createPhone(apiUrl: string, timeZone = TIMEZONE) {
     async restart(): Promise<void> {
       await sleep(0);
       launchCount += 1;
-      phone.planner = launch();
+      phone.planner = launchPlanner();
     },
 
     setOnline(isOnline: boolean): void {
@@ -79,8 +79,9 @@ export async function createPhone(apiUrl: string, timeZone = TIMEZONE) {
     async waitUntilIdle(): Promise<void> {
       const deadline = Date.now() + IDLE_TIMEOUT_MS;
       do {
-        if (Date.now() > deadline)
+        if (Date.now() > deadline) {
           throw new Error(`The phone was still syncing after ${IDLE_TIMEOUT_MS} ms`);
+        }
         await sleep(POLL_INTERVAL_MS);
       } while (network.isBusy() || phone.planner.sync.status.getState().isSyncing);
     },

@@ -13,7 +13,7 @@ import type { Action, Schedule } from './steps';
 
 const MAX_RECOVERY_ROUND_COUNT = 10;
 
-type World = {
+type Simulation = {
   user: GoogleUser;
   replica: Replica;
   phones: [Phone, Phone];
@@ -30,7 +30,7 @@ async function reconnectIfNeeded(phone: Phone, user: GoogleUser): Promise<void> 
   });
 }
 
-function perform({ user, replica, phones, editors }: World, action: Action): unknown {
+function performAction({ user, replica, phones, editors }: Simulation, action: Action): unknown {
   const phone = phones['phoneIndex' in action ? action.phoneIndex : 0];
   switch (action.type) {
     case 'createOnPhone':
@@ -76,7 +76,7 @@ function perform({ user, replica, phones, editors }: World, action: Action): unk
   }
 }
 
-async function waitUntilIdle({ phones }: World): Promise<void> {
+async function waitUntilIdle({ phones }: Simulation): Promise<void> {
   await Promise.all(phones.map((phone) => phone.waitUntilIdle()));
 }
 
@@ -89,25 +89,25 @@ async function isRecovered({ planner }: Phone): Promise<boolean> {
 }
 
 /** Only the app's own timers start syncs here, so a retry that is never scheduled is found. */
-async function runPeriodicSync(world: World): Promise<void> {
-  world.phones.forEach(({ clock }) => clock.advance(5 * MINUTE_MS));
-  await waitUntilIdle(world);
+async function runPeriodicSync(simulation: Simulation): Promise<void> {
+  simulation.phones.forEach(({ clock }) => clock.advance(5 * MINUTE_MS));
+  await waitUntilIdle(simulation);
 }
 
 /** Ends the faults and lets time pass. Returns false if a phone never finishes its work. */
-async function recover(world: World): Promise<boolean> {
-  const { user, phones } = world;
+async function recoverFromFaults(simulation: Simulation): Promise<boolean> {
+  const { user, phones } = simulation;
   await user.clearFaults();
   for (const phone of phones) {
     phone.network.faults = [];
     phone.setOnline(true);
   }
-  await waitUntilIdle(world);
+  await waitUntilIdle(simulation);
 
   let wasRecovered = false;
   for (let round = 0; round < MAX_RECOVERY_ROUND_COUNT; round += 1) {
     for (const phone of phones) await reconnectIfNeeded(phone, user);
-    await runPeriodicSync(world);
+    await runPeriodicSync(simulation);
     const areRecovered = (await Promise.all(phones.map(isRecovered))).every(Boolean);
     // The second clean round delivers what the other phone sent during the first.
     if (areRecovered && wasRecovered) return true;
@@ -116,7 +116,7 @@ async function recover(world: World): Promise<boolean> {
   return false;
 }
 
-async function readFinalState({ user, phones, editors }: World): Promise<FinalState> {
+async function readFinalState({ user, phones, editors }: Simulation): Promise<FinalState> {
   const phoneStates = phones.map(async (phone) => ({
     items: (await phone.listItems()).map(describePhoneItem),
     activity: await phone.planner.activity.list(),
@@ -136,20 +136,21 @@ export async function runSchedule(
 ): Promise<ScheduleResult> {
   const user = await google.createUser();
   const phones = await Promise.all([createPhone(replica.apiUrl), createPhone(replica.apiUrl)]);
-  const world: World = { user, replica, phones, editors: createEditors(user, phones) };
+  const simulation: Simulation = { user, replica, phones, editors: createEditors(user, phones) };
   try {
-    for (const kind of ['task', 'task', 'event'] as const) await world.editors.createInGoogle(kind);
+    for (const kind of ['task', 'task', 'event'] as const)
+      await simulation.editors.createInGoogle(kind);
     await Promise.all(phones.map((phone) => phone.connect(user.email)));
-    await waitUntilIdle(world);
+    await waitUntilIdle(simulation);
     await user.control.put('/settings', schedule.googleSettings);
 
     for (const { action, pauseMs } of schedule.steps) {
-      await perform(world, action);
-      await (pauseMs === null ? waitUntilIdle(world) : sleep(pauseMs));
+      await performAction(simulation, action);
+      await (pauseMs === null ? waitUntilIdle(simulation) : sleep(pauseMs));
     }
 
-    const hasRecovered = await recover(world);
-    const state = await readFinalState(world);
+    const hasRecovered = await recoverFromFaults(simulation);
+    const state = await readFinalState(simulation);
     return {
       violations: hasRecovered
         ? findViolations(state)
