@@ -2,20 +2,27 @@ import {
   createConnectedPlanner,
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
+import { createUndatedTask } from '../../../dev/testing/syncSteps';
 import { createTestPlanner } from '../../../dev/testing/testPlanner';
 
 describe('connect', () => {
-  test('each account gets a label and the next unused color', async () => {
+  async function connectThreeAccounts() {
     const { planner, backend, connect } = await createConnectedPlanner();
-
     await connect(backend.addAccount('personal@example.com'));
     await connect(backend.addAccount('family@example.com'));
+    return planner.accounts.list();
+  }
 
-    expect(await planner.accounts.list()).toMatchObject([
-      { label: 'Work', color: '#3B6FB6' },
-      { label: 'Personal', color: '#96559F' },
-      { label: 'family@example.com', color: '#1F7A7A' },
-    ]);
+  test('an account is labelled Work or Personal, or by its address when that is taken', async () => {
+    const accounts = await connectThreeAccounts();
+
+    expect(accounts.map(({ label }) => label)).toEqual(['Work', 'Personal', 'family@example.com']);
+  });
+
+  test('an account gets the next unused color', async () => {
+    const accounts = await connectThreeAccounts();
+
+    expect(accounts.map(({ color }) => color)).toEqual(['#3B6FB6', '#96559F', '#1F7A7A']);
   });
 
   test('connecting an account twice keeps its label and color', async () => {
@@ -77,12 +84,7 @@ describe('reauth', () => {
       await createPlannerWithTask();
     backend.switches.revokedAccountIds.add(work.id);
     await planner.items.update(await getTask('Send quote'), { title: 'Send invoice' });
-    await planner.items.create({
-      kind: 'task',
-      sourceId: work.taskListId,
-      title: 'Pack',
-      due: null,
-    });
+    await createUndatedTask(planner, work.taskListId, 'Pack');
     await waitUntilIdle();
     backend.clearRequests();
 
@@ -97,31 +99,52 @@ describe('reauth', () => {
     ]);
   });
 
-  test('an expired session keeps the data and the pending operations', async () => {
-    const { planner, backend, getTask, listTitles, waitUntilIdle } = await createPlannerWithTask();
-    backend.switches.isSessionInvalid = true;
+  async function editWithExpiredSession() {
+    const fixture = await createPlannerWithTask();
+    fixture.backend.switches.isSessionInvalid = true;
+    await fixture.planner.items.update(await fixture.getTask('Send quote'), {
+      title: 'Send invoice',
+    });
+    await fixture.waitUntilIdle();
+    return fixture;
+  }
 
-    await planner.items.update(await getTask('Send quote'), { title: 'Send invoice' });
-    await waitUntilIdle();
+  test('an expired session marks its account', async () => {
+    const { planner } = await editWithExpiredSession();
 
     expect(await planner.accounts.list()).toMatchObject([{ status: 'needs_reauth' }]);
+  });
+
+  test('an expired session keeps the edited item and its pending operation', async () => {
+    const { planner, listTitles } = await editWithExpiredSession();
+
     expect(await listTitles()).toEqual(['Send invoice']);
     expect(await planner.activity.countPending()).toBe(1);
   });
 });
 
 describe('source visibility', () => {
-  test('a hidden list is not synced, and its pending operations are still sent', async () => {
-    const { planner, backend, work, getTask } = await createPlannerWithTask();
+  async function syncEditOfHiddenList() {
+    const fixture = await createPlannerWithTask();
+    const { planner, work, getTask } = fixture;
     planner.sync.setConnected(false);
     await planner.items.update(await getTask('Send quote'), { title: 'Send invoice' });
     await planner.accounts.setSourceVisible(work.taskListId, false);
-
     await planner.sync.syncAll();
+    return fixture;
+  }
+
+  test('a hidden list is not pulled, even after its edit was sent', async () => {
+    const { backend, work } = await syncEditOfHiddenList();
 
     expect(backend.listRequests('POST /sync')).toMatchObject([
       { sources: [{ id: work.calendarId }] },
     ]);
+  });
+
+  test("a hidden list's pending operations are still sent", async () => {
+    const { backend } = await syncEditOfHiddenList();
+
     expect(backend.findItem('quote')?.title).toBe('Send invoice');
   });
 

@@ -1,11 +1,14 @@
 import type { Account } from '@/lib/model';
-import { getLengthError } from '@/lib/text';
+import { getLengthError, includesIgnoringCase } from '@/lib/text';
 
 export const MAX_ACCOUNT_COUNT = 5;
 const MAX_LABEL_LENGTH = 40;
 
 function isLabelTaken(label: string, accounts: readonly Account[]): boolean {
-  return accounts.some((account) => account.label.toLowerCase() === label.toLowerCase());
+  return includesIgnoringCase(
+    accounts.map((account) => account.label),
+    label,
+  );
 }
 
 export function getDefaultLabel(

@@ -2,8 +2,9 @@ import { isApiError } from '@/lib/api/errors';
 
 /** Names the cause of a failed preview or import, in the user's words. */
 export function describeImportError(error: unknown): string {
-  if (!isApiError(error))
+  if (!isApiError(error)) {
     return 'That file couldn’t be opened. Save it to this phone and try again.';
+  }
   switch (error.code) {
     case 'file_invalid':
       return error.message;

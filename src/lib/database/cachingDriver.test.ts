@@ -20,13 +20,20 @@ function createDriver() {
   return { driver, prepared, finalized };
 }
 
-test('a repeated statement is prepared once and runs with its new parameters', async () => {
+test('a repeated statement is prepared once', async () => {
   const { driver, prepared } = createDriver();
   await driver.execute('select ?', [1]);
 
-  const actual = await driver.execute('select ?', [2]);
+  await driver.execute('select ?', [2]);
 
-  expect({ actual, prepared }).toEqual({ actual: [[2]], prepared: ['select ?'] });
+  expect(prepared).toEqual(['select ?']);
+});
+
+test('a repeated statement runs with its new parameters', async () => {
+  const { driver } = createDriver();
+  await driver.execute('select ?', [1]);
+
+  expect(await driver.execute('select ?', [2])).toEqual([[2]]);
 });
 
 test('the least recently used statement is finalized when the cache is full', async () => {

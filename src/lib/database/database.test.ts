@@ -19,7 +19,7 @@ test('a rollback does not erase a concurrent write', async () => {
   });
 });
 
-test('subscribers hear nothing of a transaction that was rolled back', async () => {
+test('subscribers are not notified of a transaction that was rolled back', async () => {
   const database = createDatabase(await openSqlJsDriver());
   const onCommit = jest.fn();
   database.subscribeToCommits(onCommit);

@@ -149,10 +149,15 @@ describe('open tasks', () => {
     ]);
   });
 
-  test('older and undated tasks are listed apart', async () => {
+  test('older overdue starts eight days before today', async () => {
     const { planner } = await createPlannerWithBacklog();
 
     expect(getTitles(await planner.items.listOlderOverdue(TEST_DATE))).toEqual(['Eight days ago']);
+  });
+
+  test('undated covers the tasks without a due date', async () => {
+    const { planner } = await createPlannerWithBacklog();
+
     expect(getTitles(await planner.items.listUndated())).toEqual(['Someday']);
   });
 

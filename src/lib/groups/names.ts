@@ -1,11 +1,7 @@
 import type { Group } from '@/lib/model';
-import { getLengthError } from '@/lib/text';
+import { getLengthError, includesIgnoringCase } from '@/lib/text';
 
 const MAX_GROUP_NAME_LENGTH = 40;
-
-function isNameTaken(name: string, takenNames: readonly string[]): boolean {
-  return takenNames.some((taken) => taken.toLowerCase() === name.toLowerCase());
-}
 
 /** Returns the text to show at the name field, or null. `ownId` is the group being renamed. */
 export function getGroupNameError(
@@ -18,13 +14,15 @@ export function getGroupNameError(
   const lengthError = getLengthError(trimmedName, MAX_GROUP_NAME_LENGTH);
   if (lengthError) return lengthError;
   const otherNames = groups.filter((group) => group.id !== ownId).map((group) => group.name);
-  return isNameTaken(trimmedName, otherNames) ? 'You already have a group with this name' : null;
+  return includesIgnoringCase(otherNames, trimmedName)
+    ? 'You already have a group with this name'
+    : null;
 }
 
 /** Returns `name`, with the lowest free number appended when it is taken. */
 export function createUniqueName(name: string, takenNames: readonly string[]): string {
   let candidate = name;
-  for (let number = 2; isNameTaken(candidate, takenNames); number += 1) {
+  for (let number = 2; includesIgnoringCase(takenNames, candidate); number += 1) {
     const suffix = ` ${number}`;
     candidate =
       Array.from(name)

@@ -1,7 +1,7 @@
 import type { Draft } from '@/lib/drafts/types';
 
 import { applyValuesToDraft, createValuesFromDraft } from './draft';
-import type { ItemFormValues } from './schema';
+import type { ItemFormValues } from './validation';
 
 const TIME_ZONE = 'America/Chicago';
 const SOURCE_IDS = { event: 'calendar', task: 'list' };

@@ -9,7 +9,7 @@ import {
   type Schedule,
   toLocalDateTime,
 } from './schedule';
-import type { ItemFormValues } from './schema';
+import type { ItemFormValues } from './validation';
 
 type DraftTimes = Pick<Draft, 'allDay' | 'start' | 'end'>;
 

@@ -1,5 +1,5 @@
 export * from './draft';
 export * from './schedule';
-export * from './schema';
 export * from './submission';
+export * from './validation';
 export * from './values';

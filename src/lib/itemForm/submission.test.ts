@@ -8,8 +8,8 @@ import {
   TEST_TIME_ZONE,
 } from '../../../dev/testing/itemFactories';
 import { createTimedSchedule } from './schedule';
-import type { ItemFormValues } from './schema';
 import { toItemChanges, toNewItem } from './submission';
+import type { ItemFormValues } from './validation';
 import { createValuesFromItem } from './values';
 
 const MORNING = createInterval('09:00', '10:00');

@@ -2,7 +2,7 @@ import type { ItemChanges, NewItem } from '@/lib/items/types';
 import type { Instant, Item, TimedEventTime } from '@/lib/model';
 
 import { fromLocalDateTime, toEventTime, toLocalDateTime } from './schedule';
-import { hasFieldChanged, type ItemFormValues } from './schema';
+import { hasFieldChanged, type ItemFormValues } from './validation';
 import { createValuesFromItem } from './values';
 
 /** Pasted text can hold line breaks, which a title cannot. */
@@ -10,7 +10,7 @@ function normalizeTitle(title: string): string {
   return title.trim().replace(/\s*\n\s*/g, ' ');
 }
 
-/** `values` must have passed the schema. */
+/** `values` must have passed `validateItemForm`. */
 export function toNewItem(values: ItemFormValues, timeZone: string): NewItem {
   const { kind, notes, groupId, priority } = values;
   const sourceId = values.sourceIds[kind];

@@ -51,7 +51,7 @@ describe('switchKind', () => {
     });
   });
 
-  test('a due date from an earlier switch gives way to the event’s date', () => {
+  test('a due date from an earlier switch is replaced by the event’s date', () => {
     const values = {
       ...createValuesFromParams({ date: '2027-01-20' }, CONTEXT),
       due: '2027-01-12',

@@ -10,7 +10,7 @@ import {
   moveStart,
   toSchedule,
 } from './schedule';
-import type { ItemFormValues } from './schema';
+import type { ItemFormValues } from './validation';
 
 /** The query of /item/new. `start` and `end` are epoch milliseconds. */
 export type NewItemParams = Partial<

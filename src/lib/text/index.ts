@@ -16,6 +16,10 @@ export function formatHours(hours: number): string {
   return `${Number(hours.toFixed(2))} h`;
 }
 
+export function includesIgnoringCase(texts: readonly string[], searchedText: string): boolean {
+  return texts.some((text) => text.toLowerCase() === searchedText.toLowerCase());
+}
+
 /** Counts code points, as the server does, so that an emoji is one character. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

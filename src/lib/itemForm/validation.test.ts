@@ -1,5 +1,5 @@
 import { createAllDaySchedule } from './schedule';
-import { type ItemFormValues, validateItemForm } from './schema';
+import { type ItemFormValues, validateItemForm } from './validation';
 
 const START = { date: '2027-01-15', time: '15:00' };
 
