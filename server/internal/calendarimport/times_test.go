@@ -103,3 +103,25 @@ func TestCustomZoneMapsToAZoneWithTheSameRules(t *testing.T) {
 		})
 	}
 }
+
+func TestCustomZoneThatChangesManyTimesADayIsUnknown(t *testing.T) {
+	const rule = "RRULE:FREQ=YEARLY;BYHOUR=0,1,2,3;BYMINUTE=0,1,2,3;BYSECOND=0,1,2,3"
+
+	actual := requirePreview(t, buildCalendar(
+		"BEGIN:VTIMEZONE\nTZID:Venue\n"+buildObservance("STANDARD", "+0530", "+0530", rule)+"END:VTIMEZONE\n",
+		buildEvent("SUMMARY:Concert", "DTSTART;TZID=Venue:20270115T190000"),
+		buildEvent("SUMMARY:Play", "DTSTART:20270115")))
+
+	assert.Equal(t, []openapi.SkippedEvent{{Title: "Concert", Reason: "This event uses an unknown time zone (Venue)."}}, actual.SkippedEvents)
+}
+
+func TestCustomZoneMayNameItsSundayByAWeekOfDays(t *testing.T) {
+	actual := previewText(t, buildCalendar(
+		"BEGIN:VTIMEZONE\nTZID:Venue\n",
+		buildObservance("STANDARD", "-0400", "-0500", "RRULE:FREQ=YEARLY;BYMONTH=11;BYDAY=SU;BYMONTHDAY=1,2,3,4,5,6,7"),
+		buildObservance("DAYLIGHT", "-0500", "-0400", "RRULE:FREQ=YEARLY;BYMONTH=3;BYDAY=SU;BYMONTHDAY=8,9,10,11,12,13,14"),
+		"END:VTIMEZONE\n",
+		buildEvent("DTSTART;TZID=Venue:20270715T190000")))
+
+	assert.Equal(t, "America/New_York", actual[0].Time.Timezone)
+}

@@ -4,11 +4,16 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 
 	ics "github.com/arran4/golang-ical"
 	"github.com/teambition/rrule-go"
 )
+
+// maxRuleCommaCount admits the longest list of a real zone's rule, the seven days of a week.
+// rrule-go expands a year at once, and lists of hours, minutes and seconds would fill gigabytes.
+const maxRuleCommaCount = 6
 
 // transition is the instant from which a zone has an offset.
 type transition struct {
@@ -60,6 +65,9 @@ func listOnsets(observance propertyGetter, year int) ([]time.Time, error) {
 		return onsets, nil
 	}
 
+	if strings.Count(ruleText, ",") > maxRuleCommaCount {
+		return nil, fmt.Errorf("RRULE has more than %d commas", maxRuleCommaCount)
+	}
 	options, err := rrule.StrToROption(ruleText)
 	if err != nil || options.Freq != rrule.YEARLY {
 		return nil, fmt.Errorf("RRULE %q is not a yearly rule", ruleText)
