@@ -114,3 +114,15 @@ func TestServerRecoversAfterItsDatabaseConnectionsAreTerminated(t *testing.T) {
 
 	assert.Eventually(t, func() bool { return client.Sync(accountID).Status == http.StatusOK }, 10*time.Second, 50*time.Millisecond)
 }
+
+func TestLogOfARevokedAccountsRequestHoldsNoGoogleURL(t *testing.T) {
+	t.Parallel()
+	api := testserver.Start(t)
+	client, accountID := api.SignIn(workEmail)
+	request := newAccountRequests(accountID, testserver.GetCalendarID(workEmail, accountID))["/imports"]
+	require.NoError(t, api.Google.RevokeAccess(workEmail))
+
+	client.SendJSON(http.MethodPost, "/imports", request)
+
+	assert.Contains(t, api.GetLogs(), `"route":"/imports","error":"account_needs_reauth"`)
+}

@@ -10,6 +10,7 @@ import (
 	"github.com/gofiber/fiber/v2/middleware/recover"
 	"github.com/google/uuid"
 
+	"daybraid/server/internal/google"
 	"daybraid/server/internal/logging"
 )
 
@@ -41,12 +42,13 @@ func newRequestLogger(logger *slog.Logger) fiber.Handler {
 	}
 }
 
-// describeError reduces Fiber's errors to their code, because their messages quote the request.
+// describeError reduces Fiber's errors to their code, because their messages quote the request. It
+// also omits the URL of a failed request to Google, which holds calendar addresses and sync tokens.
 func describeError(err error) string {
 	if _, ok := errors.AsType[*fiber.Error](err); ok {
 		return toAPIError(err).Error()
 	}
-	return err.Error()
+	return google.DescribeError(err)
 }
 
 func newPanicRecovery(logger *slog.Logger) fiber.Handler {
