@@ -57,6 +57,13 @@ func RefuseConnections(ctx context.Context, databaseURL string) error {
 	return executeOnServer(ctx, databaseURL, "ALTER DATABASE %s ALLOW_CONNECTIONS false")
 }
 
+// TerminateConnections ends every connection to the database that databaseURL names, and waits up
+// to five seconds for each to release its locks.
+func TerminateConnections(ctx context.Context, databaseURL string) error {
+	return Execute(ctx, databaseURL,
+		"SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()")
+}
+
 // Execute runs statement in the database that databaseURL names.
 func Execute(ctx context.Context, databaseURL, statement string) error {
 	config, err := pgx.ParseConfig(databaseURL)

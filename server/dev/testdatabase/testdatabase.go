@@ -61,7 +61,7 @@ func CreateSession(t testing.TB, database *store.Store, accountIDs ...string) st
 			SessionID:             session.ID,
 			AccountID:             accountID,
 			Account:               store.Account{ID: accountID, Email: accountID + "@example.com"},
-			EncryptedRefreshToken: []byte("unused"),
+			EncryptedRefreshToken: []byte(uuid.NewString()),
 			Status:                store.AccountActive,
 		}, len(accountIDs)))
 	}

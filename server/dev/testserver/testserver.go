@@ -38,8 +38,9 @@ type Options struct {
 
 // Server is a running API. It stops when its test ends.
 type Server struct {
-	URL    string
-	Google *fakegoogle.Server
+	URL         string
+	DatabaseURL string
+	Google      *fakegoogle.Server
 	// RedisProxy is set by Options.UsesRedisProxy.
 	RedisProxy *Proxy
 	// Logger writes to GetLogs.
@@ -48,7 +49,6 @@ type Server struct {
 	Stop func()
 
 	t           *testing.T
-	databaseURL string
 	redis       localredis.Redis
 	googleURL   *url.URL
 	logs        logBuffer
@@ -75,7 +75,7 @@ func StartWithOptions(t *testing.T, options Options) *Server {
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, redis.Close()) })
 
-	s := &Server{Google: google, t: t, databaseURL: databaseURL, redis: redis, googleURL: googleURL}
+	s := &Server{Google: google, t: t, DatabaseURL: databaseURL, redis: redis, googleURL: googleURL}
 	s.serve(options)
 	return s
 }
@@ -83,7 +83,7 @@ func StartWithOptions(t *testing.T, options Options) *Server {
 // StartReplica runs another server on the same database, Redis and fake Google.
 func (s *Server) StartReplica(options Options) *Server {
 	s.t.Helper()
-	replica := &Server{Google: s.Google, t: s.t, databaseURL: s.databaseURL, redis: s.redis, googleURL: s.googleURL}
+	replica := &Server{Google: s.Google, t: s.t, DatabaseURL: s.DatabaseURL, redis: s.redis, googleURL: s.googleURL}
 	replica.serve(options)
 	return replica
 }
@@ -94,7 +94,7 @@ func (s *Server) serve(options Options) {
 	s.URL = "http://" + listener.Addr().String()
 
 	environment := map[string]string{
-		"DATABASE_URL":    s.databaseURL,
+		"DATABASE_URL":    s.DatabaseURL,
 		"REDIS_URL":       s.redis.URL,
 		"REDIS_NAMESPACE": s.redis.Namespace,
 		"PUBLIC_URL":      s.URL,
@@ -149,7 +149,7 @@ func (s *Server) GetLogs() string {
 // ConnectToDatabase returns a connection to the server's database.
 func (s *Server) ConnectToDatabase() *pgx.Conn {
 	s.t.Helper()
-	connection, err := pgx.Connect(s.t.Context(), s.databaseURL)
+	connection, err := pgx.Connect(s.t.Context(), s.DatabaseURL)
 	require.NoError(s.t, err)
 	s.t.Cleanup(func() { require.NoError(s.t, connection.Close(context.Background())) })
 	return connection

@@ -23,6 +23,7 @@ If you removed Daybraid's access yourself, there is nothing to do.
 // Service sends the reconnect mail.
 type Service struct {
 	store   *store.Store
+	locker  *store.Locker
 	send    Sender
 	enqueue job.Enqueue[reconnectPayload]
 }
@@ -33,9 +34,9 @@ type reconnectPayload struct {
 
 // NewService returns a Service and registers its jobs. With a nil send, mail is off.
 func NewService(database *store.Store, jobs *job.Queue, send Sender) *Service {
-	service := &Service{store: database, send: send}
+	service := &Service{store: database, locker: database.NewLocker(), send: send}
 	if send != nil {
-		service.enqueue = job.Register(jobs, "mail:reconnect", service.sendReconnectMail)
+		service.enqueue = job.Register(jobs, "mail:reconnect", service.runReconnectJob)
 		jobs.RegisterHourly("mail:sweep", service.requestDueMail)
 	}
 	return service
@@ -48,7 +49,7 @@ func (s *Service) RequestReconnectMail(ctx context.Context, accountID string) {
 	}
 }
 
-// requestDueMail makes up for jobs that Redis lost or that ran out of retries.
+// requestDueMail makes up for jobs that were lost or that ran out of retries.
 func (s *Service) requestDueMail(ctx context.Context) error {
 	accountIDs, err := s.store.ListAccountsAwaitingMail(ctx)
 	if err != nil {
@@ -60,17 +61,32 @@ func (s *Service) requestDueMail(ctx context.Context) error {
 	return nil
 }
 
-func (s *Service) sendReconnectMail(ctx context.Context, payload reconnectPayload) error {
-	account, err := s.store.ClaimReconnectMail(ctx, payload.AccountID)
+// runReconnectJob leaves an account that is locked already to the job that holds its lock.
+func (s *Service) runReconnectJob(ctx context.Context, payload reconnectPayload) (err error) {
+	lockedKeys, err := s.locker.TryLock(ctx, []string{"mail/" + payload.AccountID})
+	if err != nil || len(lockedKeys) == 0 {
+		return err
+	}
+	defer func() { err = errors.Join(err, s.locker.Unlock(ctx, lockedKeys)) }()
+	return s.sendDueMail(ctx, payload.AccountID)
+}
+
+// sendDueMail records the mail after sending it, so a crash in between repeats it and never loses it.
+func (s *Service) sendDueMail(ctx context.Context, accountID string) error {
+	dueMail, err := s.store.GetDueReconnectMail(ctx, accountID)
 	if errors.Is(err, store.ErrNotFound) {
 		return nil
 	}
 	if err != nil {
-		return fmt.Errorf("claim reconnect mail: %w", err)
+		return fmt.Errorf("get due reconnect mail: %w", err)
 	}
-	err = s.send(ctx, Message{To: account.Email, Subject: reconnectSubject, Body: fmt.Sprintf(reconnectBodyFormat, account.Email)})
-	if err == nil || errors.Is(err, ErrRecipientRefused) {
-		return err
+	email := dueMail.Account.Email
+	sendErr := s.send(ctx, Message{To: email, Subject: reconnectSubject, Body: fmt.Sprintf(reconnectBodyFormat, email)})
+	if sendErr != nil && !errors.Is(sendErr, ErrRecipientRefused) {
+		return sendErr
 	}
-	return errors.Join(err, s.store.ReleaseReconnectMail(context.WithoutCancel(ctx), account.ID))
+	if err := s.store.MarkReconnectMailSent(context.WithoutCancel(ctx), dueMail); err != nil {
+		return fmt.Errorf("mark reconnect mail as sent: %w", err)
+	}
+	return sendErr
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"daybraid/server/dev/localdatabase"
 	"daybraid/server/dev/testserver"
 	"daybraid/server/internal/mail"
 	"daybraid/server/internal/openapi"
@@ -75,4 +76,40 @@ func TestMailThatFailedIsSentByTheNextSweep(t *testing.T) {
 	api.StartReplica(withSender(messages.send))
 
 	assert.Equal(t, workEmail, messages.receive(t).To)
+}
+
+func TestMailInterruptedByACrashIsSentByTheNextSweep(t *testing.T) {
+	t.Parallel()
+	unsentMessages := newInbox()
+	options := withSender(func(_ context.Context, message mail.Message) error {
+		unsentMessages <- message
+		<-t.Context().Done()
+		return nil
+	})
+	options.UsesRedisProxy = true
+	api := testserver.StartWithOptions(t, options)
+	client, accountID := api.SignIn(workEmail)
+	revokeAndSync(t, api, client, accountID)
+	unsentMessages.receive(t)
+	// Other replicas know of a crash only by these connections ending.
+	api.RedisProxy.Disconnect()
+	require.NoError(t, localdatabase.TerminateConnections(t.Context(), api.DatabaseURL))
+	messages := newInbox()
+
+	api.StartReplica(withSender(messages.send))
+
+	assert.Equal(t, workEmail, messages.receive(t).To)
+}
+
+func TestMailToARefusedRecipientIsNoLongerDue(t *testing.T) {
+	t.Parallel()
+	api := testserver.StartWithOptions(t, withSender(func(context.Context, mail.Message) error { return mail.ErrRecipientRefused }))
+	client, accountID := api.SignIn(workEmail)
+
+	revokeAndSync(t, api, client, accountID)
+	testserver.WaitUntil(t, "the job fails", func() bool { return strings.Contains(api.GetLogs(), "refused the recipient") })
+
+	var isSent bool
+	require.NoError(t, api.ConnectToDatabase().QueryRow(t.Context(), "SELECT is_reconnect_mail_sent FROM session_accounts").Scan(&isSent))
+	assert.True(t, isSent)
 }

@@ -1,4 +1,4 @@
-// Package mail tells a user, once, that an account needs reconnecting.
+// Package mail tells a user that an account needs reconnecting.
 package mail
 
 import (

@@ -6,6 +6,12 @@ import (
 	"gorm.io/gorm"
 )
 
+// ReconnectMail covers all of an account's tokens, since one revocation ends them on every phone.
+type ReconnectMail struct {
+	Account                Account
+	encryptedRefreshTokens [][]byte
+}
+
 func (s *Store) selectUnreportedFailures(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx).Model(&SessionAccount{}).Where("status = ? AND NOT is_reconnect_mail_sent", AccountNeedsReauth)
 }
@@ -17,26 +23,29 @@ func (s *Store) ListAccountsAwaitingMail(ctx context.Context) ([]string, error) 
 	return accountIDs, err
 }
 
-// ClaimReconnectMail returns the account if its mail is due, and ErrNotFound otherwise. The mail
-// covers all of the account's current tokens, since one revocation ends them on every phone.
-func (s *Store) ClaimReconnectMail(ctx context.Context, accountID string) (Account, error) {
-	var account Account
-	if err := s.db.WithContext(ctx).Take(&account, "id = ?", accountID).Error; err != nil {
-		return Account{}, err
-	}
-	result := s.db.WithContext(ctx).Model(&SessionAccount{}).
-		Where("account_id = ? AND NOT is_reconnect_mail_sent", accountID).
+// GetDueReconnectMail returns the account's mail, or ErrNotFound when none is due.
+func (s *Store) GetDueReconnectMail(ctx context.Context, accountID string) (ReconnectMail, error) {
+	var rows []SessionAccount
+	err := s.db.WithContext(ctx).Joins("Account").
 		Where("EXISTS (?)", s.selectUnreportedFailures(ctx).Where("account_id = ?", accountID)).
-		Update("is_reconnect_mail_sent", true)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return Account{}, ErrNotFound
+		Find(&rows, "account_id = ?", accountID).Error
+	if err != nil {
+		return ReconnectMail{}, err
 	}
-	return account, result.Error
+	if len(rows) == 0 {
+		return ReconnectMail{}, ErrNotFound
+	}
+	mail := ReconnectMail{Account: rows[0].Account}
+	for _, row := range rows {
+		mail.encryptedRefreshTokens = append(mail.encryptedRefreshTokens, row.EncryptedRefreshToken)
+	}
+	return mail, nil
 }
 
-// ReleaseReconnectMail makes the account's mail due again, after it could not be sent.
-func (s *Store) ReleaseReconnectMail(ctx context.Context, accountID string) error {
+// MarkReconnectMailSent records that mail covers its tokens. A token from a later reconnect is not
+// among them, so its refusal gets a mail of its own.
+func (s *Store) MarkReconnectMailSent(ctx context.Context, mail ReconnectMail) error {
 	return s.db.WithContext(ctx).Model(&SessionAccount{}).
-		Where("account_id = ? AND status = ?", accountID, AccountNeedsReauth).
-		Update("is_reconnect_mail_sent", false).Error
+		Where("account_id = ? AND encrypted_refresh_token IN ?", mail.Account.ID, mail.encryptedRefreshTokens).
+		Update("is_reconnect_mail_sent", true).Error
 }
