@@ -8,6 +8,7 @@ import {
   inArray,
   isNull,
   lt,
+  not,
   or,
   type SQL,
   sql,
@@ -126,7 +127,25 @@ function touchesInterval({ start, end }: Interval): SQL | undefined {
   return and(lt(items.startAt, end), or(gt(items.endAt, start), gte(items.startAt, start)));
 }
 
-/** Includes declined events: the agenda needs one to hide other copies of that meeting. */
+/** The time blocks, on any date, of the open tasks that are due in `interval`. */
+function isBlockOfTaskDueIn({ start, end }: Interval): SQL | undefined {
+  const taskRemoteIds = sql`(
+    select remote_id from items task
+    where task.kind = 'task' and task.is_completed = 0
+      and task.start_at between ${start} and ${end - 1}
+  )`;
+  return and(inArray(items.relatedTaskRemoteId, taskRemoteIds), not(isTask));
+}
+
+const isUnsentBlock = and(
+  inArray(items.id, sql`(select item_id from operations)`),
+  sql`${items.pending} ->> 'linkedTaskId' is not null`,
+);
+
+/**
+ * Includes declined events, since the agenda needs one to hide other copies of that meeting, and
+ * time blocks outside `range`, since a blocked task counts in the workload of its block's day.
+ */
 export async function listItemsInRange(
   reader: Reader,
   range: DateRange,
@@ -142,18 +161,23 @@ export async function listItemsInRange(
   );
 
   // Each alternative is a range of one index, so the cost follows the size of the result.
-  const isCandidate = or(
-    and(eq(items.isLong, false), between(items.endAt, earliestEnd, latestShortEnd)),
-    and(eq(items.isLong, true), gte(items.endAt, earliestEnd)),
+  const isSelected = or(
+    and(eq(items.isLong, false), between(items.endAt, earliestEnd, latestShortEnd), touchesRange),
+    and(eq(items.isLong, true), gte(items.endAt, earliestEnd), touchesRange),
     and(
       isTask,
       inArray(items.isCompleted, [false, true]),
       between(items.startAt, utc.start, utc.end - 1),
     ),
     between(items.completedAt, local.start, local.end - 1),
-    between(items.focusDate, range.startDate, addDays(range.endDate, -1)),
+    and(
+      between(items.focusDate, range.startDate, addDays(range.endDate, -1)),
+      or(isTask, touchesRange),
+    ),
+    isBlockOfTaskDueIn(utc),
+    isUnsentBlock,
   );
-  const found = await selectItems(reader, and(isPresent, isCandidate, or(isTask, touchesRange)));
+  const found = await selectItems(reader, and(isPresent, isSelected));
   return {
     range,
     events: found.filter((item) => item.kind === 'event'),

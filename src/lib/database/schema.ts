@@ -78,6 +78,7 @@ export const items = sqliteTable(
     index('items_by_completion').on(table.completedAt),
     index('items_by_focus').on(table.focusDate),
     index('items_by_group').on(table.groupId),
+    index('items_by_related_task').on(table.relatedTaskRemoteId),
   ],
 );
 

@@ -1,0 +1,1 @@
+CREATE INDEX `items_by_related_task` ON `items` (`related_task_remote_id`);
