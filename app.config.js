@@ -90,7 +90,7 @@ module.exports = function createAppConfig({ projectRoot }) {
       ],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-font',
       // The text is English, so a phone set to a right-to-left language must not mirror it.
       ['expo-localization', { supportsRTL: false }],

@@ -8,6 +8,10 @@ const rootDirectory = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [rootDirectory];
 config.resolver.sourceExts.push('sql');
+// A module is evaluated on first use, so a launch runs only what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 
