@@ -2,14 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useAccounts } from '@/lib/planner';
+import { useAccountProfiles } from '@/lib/planner';
 import { setAccountFilter, useAccountFilter } from '@/lib/selection';
 
 import { FilterChip } from './FilterChip';
 
 /** One tap shows only an account and another clears it. Renders nothing for a single account. */
 export function AccountFilter({ className = '' }: { className?: string }): ReactElement | null {
-  const { data: accounts = [] } = useAccounts();
+  const accounts = useAccountProfiles();
   const filteredId = useAccountFilter();
   if (accounts.length < 2) return null;
 

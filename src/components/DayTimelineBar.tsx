@@ -4,7 +4,7 @@ import { type DimensionValue, View } from 'react-native';
 import { type DayAgenda, listAccountIntervals } from '@/lib/agenda';
 import { useNow } from '@/lib/clock';
 import type { Interval } from '@/lib/model';
-import { useAccounts } from '@/lib/planner';
+import { useAccountProfiles } from '@/lib/planner';
 import { useTheme } from '@/lib/theme';
 
 import { Text } from './Text';
@@ -25,7 +25,7 @@ type DayTimelineBarProps = {
 /** One lane of busy time for each account, over the agenda's daytime. */
 export function DayTimelineBar({ agenda, plannedIntervals }: DayTimelineBarProps): ReactElement {
   const { colors, getAccent } = useTheme();
-  const { data: accounts = [] } = useAccounts();
+  const accounts = useAccountProfiles();
   const formatter = useDateFormatter();
   const now = useNow();
   const bounds = agenda.daytimeBounds;

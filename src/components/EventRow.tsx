@@ -14,13 +14,13 @@ import { addDays, type DateFormatter, formatTimeUntil, getEventDateRange } from 
 import { getJoinUrl } from '@/lib/links';
 import type { CalendarEvent, EventTime, Instant } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
-import { useItem } from '@/lib/planner';
+import { useAccountProfile, useItem } from '@/lib/planner';
 
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { useShowsGroupChip } from './GroupChip';
 import { IconButton } from './IconButton';
-import { ItemMeta, MetaSeparator, useAccount } from './ItemMeta';
+import { ItemMeta, MetaSeparator } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
 import { Text } from './Text';
@@ -78,7 +78,7 @@ export const EventRow = memo(function EventRow({
   const { item: event } = entry;
   const now = useNow();
   const formatter = useDateFormatter();
-  const account = useAccount(event.accountId);
+  const account = useAccountProfile(event.accountId);
 
   const title = getDisplayTitle(event);
   const isSignedOut = account?.status === 'needs_reauth';

@@ -2,17 +2,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Account, Item } from '@/lib/model';
-import { useAccounts } from '@/lib/planner';
+import type { Item } from '@/lib/model';
+import { useAccountProfiles } from '@/lib/planner';
 
 import { AccountLabel } from './AccountLabel';
 import { GroupChip } from './GroupChip';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-export function useAccount(accountId: string | null): Account | undefined {
-  return useAccounts().data?.find(({ id }) => id === accountId);
-}
 
 type ItemMetaProps = {
   item: Item;
@@ -28,7 +24,7 @@ export function ItemMeta({
   accountIds = [item.accountId],
   children,
 }: ItemMetaProps): ReactElement {
-  const accounts = useAccounts().data?.filter(({ id }) => accountIds.includes(id)) ?? [];
+  const accounts = useAccountProfiles().filter(({ id }) => accountIds.includes(id));
   const isSignedOut = accounts.some(
     ({ id, status }) => id === item.accountId && status !== 'active',
   );

@@ -8,10 +8,11 @@ import { getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import type { PlainDate, Task } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
+import { useAccountProfile } from '@/lib/planner';
 
 import { useShowsGroupChip } from './GroupChip';
 import { Icon } from './Icon';
-import { ItemMeta, MetaSeparator, useAccount } from './ItemMeta';
+import { ItemMeta, MetaSeparator } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
 import { Text } from './Text';
@@ -36,7 +37,7 @@ export const TaskRow = memo(function TaskRow({
 }: TaskRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { toggleCompleted } = useTaskActions();
-  const isSignedOut = useAccount(task.accountId)?.status === 'needs_reauth';
+  const isSignedOut = useAccountProfile(task.accountId)?.status === 'needs_reauth';
   const showsGroupChip = useShowsGroupChip(task.groupId);
 
   function handleSwipe(): void {

@@ -1,3 +1,4 @@
+export * from './AccountProfilesProvider';
 export type { Planner } from './createPlanner';
 export { PlannerProvider, usePlanner } from './PlannerProvider';
 export * from './queries';

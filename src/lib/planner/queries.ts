@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { use } from 'react';
 import { useStore } from 'zustand';
 
 import type { Topic } from '@/lib/database/database';
@@ -22,6 +23,7 @@ import type {
   Source,
   Task,
 } from '@/lib/model';
+import { IsTabShownContext } from '@/lib/navigation/tabVisibility';
 import type { SyncStatus } from '@/lib/sync/status';
 
 import type { Planner } from './createPlanner';
@@ -46,6 +48,7 @@ export function usePlannerQuery<Data>(
     queryFn: () => read(planner),
     meta: { topics },
     enabled: isEnabled,
+    subscribed: use(IsTabShownContext),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

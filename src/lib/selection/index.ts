@@ -1,9 +1,10 @@
-import { useCallback } from 'react';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
 import { useToday } from '@/lib/clock';
 import type { PlainDate } from '@/lib/model';
-import { useAccounts } from '@/lib/planner';
+import { IsTabShownContext } from '@/lib/navigation/tabVisibility';
+import { useAccountProfiles } from '@/lib/planner';
 
 type Selection = {
   /** Null follows today, also across midnight. */
@@ -15,9 +16,18 @@ type Selection = {
 /** The day and the account filter that the Dashboard and the Calendar share. */
 export const useSelectionStore = create<Selection>(() => ({ date: null, accountId: null }));
 
+function ignoreChanges(): () => void {
+  return () => undefined;
+}
+
+function useSelection<Key extends keyof Selection>(key: Key): Selection[Key] {
+  const subscribe = use(IsTabShownContext) ? useSelectionStore.subscribe : ignoreChanges;
+  return useSyncExternalStore(subscribe, () => useSelectionStore.getState()[key]);
+}
+
 export function useSelectedDate(): [PlainDate, (date: PlainDate) => void] {
   const today = useToday();
-  const selectedDate = useSelectionStore((state) => state.date);
+  const selectedDate = useSelection('date');
   const selectDate = useCallback(
     (date: PlainDate) => useSelectionStore.setState({ date: date === today ? null : date }),
     [today],
@@ -31,7 +41,7 @@ export function setAccountFilter(accountId: string | null): void {
 
 /** Returns the filtered account's id, or null. A disconnect ends the filter. */
 export function useAccountFilter(): string | null {
-  const accountId = useSelectionStore((state) => state.accountId);
-  const { data: accounts = [] } = useAccounts();
+  const accountId = useSelection('accountId');
+  const accounts = useAccountProfiles();
   return accounts.length > 1 && accounts.some(({ id }) => id === accountId) ? accountId : null;
 }

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { List, type ListRef } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { StatusBanners } from '@/components/StatusBanners';
 import { useTabBarInset } from '@/components/useBottomInset';
@@ -28,16 +28,13 @@ import { buildDashboardRows, type DashboardRow } from './rows';
 /** The scroll offset at which the large date has left the screen. */
 const COLLAPSE_OFFSET = 44;
 
-// Rows that arrive above the first visible one must show, not push the header off screen.
-const VISIBLE_POSITION_OPTIONS = { disabled: true };
-
 export function DashboardScreen(): ReactElement {
   const { RefreshControl } = useServices();
   const planner = usePlanner();
   const { colors } = useTheme();
   const now = useNow();
   const bottomInset = useTabBarInset();
-  const listRef = useRef<FlashListRef<DashboardRow>>(null);
+  const listRef = useRef<ListRef<DashboardRow>>(null);
   useScrollToTop(listRef);
 
   const [date, selectDate] = useSelectedDate();
@@ -98,7 +95,7 @@ export function DashboardScreen(): ReactElement {
       <RowsContext value={rowsContext}>
         {/* The first reads take less time than drawing a list of placeholders would. */}
         {hasLoaded && (
-          <FlashList
+          <List
             ref={listRef}
             data={rows}
             keyExtractor={(row) => row.key}
@@ -107,7 +104,6 @@ export function DashboardScreen(): ReactElement {
             CellRendererComponent={RowCell}
             ListHeaderComponent={listHeader}
             contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 12 }}
-            maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
             onScroll={({ nativeEvent }) =>
               setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
             }

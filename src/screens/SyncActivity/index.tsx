@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, ErrorState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader, ScreenTitle } from '@/components/ScreenHeader';
 import { SkeletonRows } from '@/components/Skeleton';
@@ -13,9 +13,6 @@ import { useSyncActivity } from '@/lib/planner';
 
 import { ActivityRowView } from './components/ActivityRowView';
 import { buildActivityRows } from './rows';
-
-// An edit that fails while the screen is open must show, not be inserted above the viewport.
-const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
 export function SyncActivityScreen(): ReactElement {
   const bottomInset = useBottomInset();
@@ -42,7 +39,7 @@ export function SyncActivityScreen(): ReactElement {
 
   return (
     <Screen isScrollable={false} header={<ScreenHeader />}>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -55,7 +52,6 @@ export function SyncActivityScreen(): ReactElement {
         }
         ListEmptyComponent={renderPlaceholder()}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 16 }}
-        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       />
     </Screen>
   );

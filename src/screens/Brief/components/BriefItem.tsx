@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { ItemMeta, useAccount } from '@/components/ItemMeta';
+import { ItemMeta } from '@/components/ItemMeta';
 import { PriorityFlag } from '@/components/PriorityFlag';
 import { DueDate } from '@/components/TaskRow';
 import { Text } from '@/components/Text';
@@ -16,7 +16,7 @@ import { useToday } from '@/lib/clock';
 import { addDays } from '@/lib/date';
 import type { EventTime, Item } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
-import { usePlanner } from '@/lib/planner';
+import { useAccountProfile, usePlanner } from '@/lib/planner';
 import { reportFailure } from '@/lib/toast';
 
 import type { BriefEntry } from '../rows';
@@ -62,7 +62,7 @@ function ItemSummary({ entry }: { entry: BriefEntry }): ReactElement {
   const { item } = entry;
   const today = useToday();
   const formatter = useDateFormatter();
-  const isSignedOut = useAccount(item.accountId)?.status === 'needs_reauth';
+  const isSignedOut = useAccountProfile(item.accountId)?.status === 'needs_reauth';
 
   function formatTime(time: EventTime): string {
     const isMultiDay = 'dayCount' in entry && entry.dayCount !== 1;

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
@@ -6,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { CardSegment } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { Brief } from '@/lib/agenda';
 
@@ -13,9 +13,6 @@ import { type BriefRow, buildBriefRows } from '../rows';
 import { BriefItem } from './BriefItem';
 import { Greeting } from './Greeting';
 import { OverviewCard } from './OverviewCard';
-
-// Rows that a sync adds above the first visible one must not push the greeting off screen.
-const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
 function renderRow({ item: row }: { item: BriefRow }): ReactElement {
   if (row.type === 'header') return <SectionHeader title={row.title} detail={row.detail} />;
@@ -28,7 +25,7 @@ function renderRow({ item: row }: { item: BriefRow }): ReactElement {
 
 export function BriefList({ brief }: { brief: Brief }): ReactElement {
   return (
-    <FlashList
+    <List
       data={buildBriefRows(brief)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
@@ -48,7 +45,6 @@ export function BriefList({ brief }: { brief: Brief }): ReactElement {
         />
       }
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
     />
   );
 }

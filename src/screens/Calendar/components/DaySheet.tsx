@@ -11,7 +11,6 @@ import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { type EventEntry, EventRow } from '@/components/EventRow';
 import { IconButton } from '@/components/IconButton';
-import { useAccount } from '@/components/ItemMeta';
 import { Sheet } from '@/components/Sheet';
 import { TaskRow } from '@/components/TaskRow';
 import { Text } from '@/components/Text';
@@ -19,6 +18,7 @@ import { useDateFormatter } from '@/components/useDateFormatter';
 import { type DayAgenda, getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import type { Instant, Task } from '@/lib/model';
+import { useAccountProfile } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
 import { formatItemCounts } from '@/lib/text';
 
@@ -50,7 +50,7 @@ export function DaySheet({
   const formatter = useDateFormatter();
   const today = useToday();
   const blockTime = useBlockTime();
-  const filteredAccount = useAccount(useAccountFilter());
+  const filteredAccount = useAccountProfile(useAccountFilter());
   const tasks = [...openTasks, ...completedTasks];
 
   function addItem(): void {

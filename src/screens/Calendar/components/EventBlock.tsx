@@ -10,7 +10,7 @@ import { getDisplayTitle, type TimedEntry } from '@/lib/agenda';
 import { HOUR_MS } from '@/lib/date';
 import { READ_ONLY_EXPLANATIONS } from '@/lib/itemDetails';
 import { openItem } from '@/lib/navigation';
-import { useAccounts, useItem } from '@/lib/planner';
+import { useAccountProfiles, useItem } from '@/lib/planner';
 import { showToast } from '@/lib/toast';
 
 import { useEventColors } from '../hooks/useEventColors';
@@ -120,7 +120,7 @@ function TaskMark({ taskId }: { taskId: string }): ReactElement {
 function EventDetails({ entry }: { entry: TimedEntry }): ReactElement {
   const { item: event, accountIds, hasOverlap } = entry;
   const formatter = useDateFormatter();
-  const { data: accounts = [] } = useAccounts();
+  const accounts = useAccountProfiles();
   const details = [
     hasOverlap && 'Clash',
     ...accounts.filter(({ id }) => accountIds.includes(id)).map(({ label }) => label),

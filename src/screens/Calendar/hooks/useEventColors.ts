@@ -1,6 +1,6 @@
-import { useAccount } from '@/components/ItemMeta';
 import type { TextColor } from '@/components/Text';
 import type { CalendarEvent } from '@/lib/model';
+import { useAccountProfile } from '@/lib/planner';
 import { useTheme } from '@/lib/theme';
 
 type EventColors = { background: string; stripe: string; text: TextColor };
@@ -8,7 +8,7 @@ type EventColors = { background: string; stripe: string; text: TextColor };
 /** Grey for a signed-out account, green for a time block, and otherwise the account's color. */
 export function useEventColors(event: CalendarEvent): EventColors {
   const { colors, getAccent } = useTheme();
-  const account = useAccount(event.accountId);
+  const account = useAccountProfile(event.accountId);
 
   if (account?.status !== 'active') {
     return { background: colors.fill, stripe: colors.outline, text: 'muted' };

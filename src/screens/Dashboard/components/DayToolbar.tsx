@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AccountFilter } from '@/components/AccountFilter';
 import { Button } from '@/components/Button';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { useAccounts } from '@/lib/planner';
+import { useAccountProfiles } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
 
 import type { DashboardContent } from '../rows';
@@ -15,7 +15,7 @@ import type { DashboardContent } from '../rows';
 export function DayToolbar({ content }: { content: DashboardContent }): ReactElement {
   const { agenda, today, carriedOver } = content;
   const isNarrow = useIsNarrow();
-  const accountCount = useAccounts().data?.length ?? 0;
+  const accountCount = useAccountProfiles().length;
   const isFiltered = useAccountFilter() !== null;
   const hasFilter = accountCount > 1;
   // The short label leaves the width to the filter's chips.

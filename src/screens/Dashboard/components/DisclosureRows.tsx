@@ -11,7 +11,7 @@ import type { DayAgenda } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import { countDaysBetween } from '@/lib/date';
 import type { PlainDate } from '@/lib/model';
-import { useAccounts } from '@/lib/planner';
+import { useAccountProfiles } from '@/lib/planner';
 import { formatItemCounts } from '@/lib/text';
 
 import type { DayStatus } from '../rows';
@@ -103,7 +103,7 @@ export const UpcomingDayRow = memo(function UpcomingDayRow({
   const formatter = useDateFormatter();
   const today = useToday();
   const isAdjacentToToday = Math.abs(countDaysBetween(today, agenda.date)) <= 1;
-  const accounts = useAccounts().data?.filter(({ id }) => agenda.accountIds.includes(id)) ?? [];
+  const accounts = useAccountProfiles().filter(({ id }) => agenda.accountIds.includes(id));
   const counts = formatItemCounts(agenda.eventCount, agenda.openTasks.length);
 
   return (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { Card, CardSegment } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ItemRow } from '@/components/ItemRow';
+import { List } from '@/components/List';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { getDisplayTitle, type GroupSections } from '@/lib/agenda';
@@ -52,11 +52,12 @@ export function GroupItemList({ sections }: { sections: GroupSections }): ReactE
   }
 
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.type === 'item' ? row.entry.item.kind : row.type)}
       renderItem={renderRow}
+      maintainVisibleContentPosition={{ disabled: false }}
       initialScrollIndex={initialIndex}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
     />

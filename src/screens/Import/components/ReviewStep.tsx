@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
@@ -6,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CardSegment, ListCard } from '@/components/Card';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader, ScreenTitle } from '@/components/ScreenHeader';
@@ -71,7 +71,7 @@ export function ReviewStep({ file, onChangeFile, onImport }: ReviewStepProps): R
         </>
       }
     >
-      <FlashList
+      <List
         data={rows}
         keyExtractor={(row, index) => ('uid' in row ? row.uid : `skipped:${index}`)}
         renderItem={({ item: row, index }) => (

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { CardSegment } from '@/components/Card';
+import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -33,7 +33,7 @@ export function RunStep({ target, events, onRestart }: RunStepProps): ReactEleme
       footer={<RunButtons run={run} eventCount={events.length} onRestart={onRestart} />}
     >
       <StatusBanners accountId={target.account.id} className="px-4" />
-      <FlashList
+      <List
         data={rejectedEvents}
         keyExtractor={(event) => event.uid}
         renderItem={({ item: event, index }) => (

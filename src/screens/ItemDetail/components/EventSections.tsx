@@ -8,7 +8,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card, ListCard } from '@/components/Card';
-import { useAccount } from '@/components/ItemMeta';
 import { ListRow } from '@/components/ListRow';
 import { OverlapBanner } from '@/components/OverlapBanner';
 import { TaskRow } from '@/components/TaskRow';
@@ -21,7 +20,7 @@ import { canReply, READ_ONLY_EXPLANATIONS, REPEATING_EVENT_NOTE } from '@/lib/it
 import { getJoinUrl, getLocationUrl } from '@/lib/links';
 import type { CalendarEvent } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
-import { useItem, useItemsInRange } from '@/lib/planner';
+import { useAccountProfile, useItem, useItemsInRange } from '@/lib/planner';
 
 import { useOpenItemLink } from '../hooks/useOpenItemLink';
 import { GuestsRow } from './GuestsRow';
@@ -33,7 +32,7 @@ type EventProps = { event: CalendarEvent };
 
 export function EventSections({ event }: EventProps): ReactElement {
   const openUrl = useOpenUrl();
-  const account = useAccount(event.accountId);
+  const account = useAccountProfile(event.accountId);
   const joinUrl = account ? getJoinUrl(event, account.email) : null;
 
   return (

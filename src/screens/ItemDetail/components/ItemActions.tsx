@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { useAccount } from '@/components/ItemMeta';
 import { useOpenUrl } from '@/components/useOpenUrl';
 import { describeDeletion, isDeletable } from '@/lib/itemDetails';
 import { getGoogleUrl } from '@/lib/links';
 import type { Item } from '@/lib/model';
 import { goBack } from '@/lib/navigation';
-import { usePlanner } from '@/lib/planner';
+import { useAccountProfile, usePlanner } from '@/lib/planner';
 import { useServices } from '@/lib/services';
 import { reportFailure, showToast } from '@/lib/toast';
 
@@ -18,7 +17,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const { items } = usePlanner();
   const services = useServices();
   const openUrl = useOpenUrl();
-  const account = useAccount(item.accountId);
+  const account = useAccountProfile(item.accountId);
   const googleUrl = account ? getGoogleUrl(item, account.email) : null;
 
   async function confirmDelete(): Promise<void> {

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AccountLabel } from '@/components/AccountLabel';
 import { Chip } from '@/components/Chip';
-import { useAccount } from '@/components/ItemMeta';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
 import { getSourceName } from '@/lib/accounts/sourceNames';
@@ -12,14 +11,14 @@ import { useLocale, useNow, useTimezone, useToday } from '@/lib/clock';
 import { countDaysBetween, toPlainDate } from '@/lib/date';
 import { describeDuration, describeForeignTime } from '@/lib/itemDetails';
 import type { EventTime, Item, Task } from '@/lib/model';
-import { useSources } from '@/lib/planner';
+import { useAccountProfile, useSources } from '@/lib/planner';
 import { formatCount } from '@/lib/text';
 
 /** A longer title is set smaller, so that it leaves room for the details. */
 const MAX_LARGE_TITLE_LENGTH = 60;
 
 export function ItemHeading({ item }: { item: Item }): ReactElement {
-  const account = useAccount(item.accountId);
+  const account = useAccountProfile(item.accountId);
   const source = useSources().data?.find(({ id }) => id === item.sourceId);
   const title = getDisplayTitle(item);
   const isMuted = account?.status !== 'active' || (item.kind === 'task' && item.completed);

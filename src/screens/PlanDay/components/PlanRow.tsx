@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { ItemMeta, useAccount } from '@/components/ItemMeta';
+import { ItemMeta } from '@/components/ItemMeta';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Text } from '@/components/Text';
 import { TimeColumn } from '@/components/TimeColumn';
@@ -12,6 +12,7 @@ import { useDateFormatter } from '@/components/useDateFormatter';
 import { getDisplayTitle } from '@/lib/agenda';
 import { formatDuration, MINUTE_MS } from '@/lib/date';
 import type { Interval, Task } from '@/lib/model';
+import { useAccountProfile } from '@/lib/planner';
 
 const DURATION_OPTIONS = [15, 30, 45, 60, 90, 120].map((minutes) => ({
   value: minutes,
@@ -35,7 +36,7 @@ export function PlanRow({
   onRemove,
 }: PlanRowProps): ReactElement {
   const formatter = useDateFormatter();
-  const account = useAccount(task.accountId);
+  const account = useAccountProfile(task.accountId);
   const [isChoosingDuration, setIsChoosingDuration] = useState(false);
   const title = getDisplayTitle(task);
   const duration = formatDuration(durationMinutes * MINUTE_MS);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SyncToasts } from '@/components/SyncToasts';
 import { ToastHost } from '@/components/ToastHost';
-import { useAccounts, useSettings } from '@/lib/planner';
+import { AccountProfilesProvider, useAccounts, useSettings } from '@/lib/planner';
 import { useServices } from '@/lib/services';
 import { ThemeProvider } from '@/lib/theme';
 
@@ -31,9 +31,11 @@ export function AppFrame({
 
   return (
     <ThemeProvider appearance={settings.data.appearance}>
-      <BottomSheetModalProvider>
-        <RootNavigator hasAccounts={accounts.data.length > 0} />
-      </BottomSheetModalProvider>
+      <AccountProfilesProvider accounts={accounts.data}>
+        <BottomSheetModalProvider>
+          <RootNavigator hasAccounts={accounts.data.length > 0} />
+        </BottomSheetModalProvider>
+      </AccountProfilesProvider>
       <ToastHost />
       <DialogHost />
       <SyncToasts />

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { useTheme } from '@/lib/theme';
 
@@ -9,7 +9,11 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
-export function RootNavigator({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
+export const RootNavigator = memo(function RootNavigator({
+  hasAccounts,
+}: {
+  hasAccounts: boolean;
+}): ReactElement {
   const { scheme, colors } = useTheme();
 
   // The navigator's own background shows during transitions.
@@ -42,4 +46,4 @@ export function RootNavigator({ hasAccounts }: { hasAccounts: boolean }): ReactE
       </Stack>
     </ThemeProvider>
   );
-}
+});

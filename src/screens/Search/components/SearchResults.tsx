@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useCallback, useEffect, useRef } from 'react';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { CardSegment } from '@/components/Card';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
 import { ItemRow } from '@/components/ItemRow';
+import { List, type ListRef } from '@/components/List';
 import { SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useTabBarInset } from '@/components/useBottomInset';
@@ -17,9 +17,6 @@ import { hasFilters, NO_FILTERS, type SearchFilters } from '../filters';
 import { useSearchResults } from '../hooks/useSearchResults';
 import { CoverageNote } from './CoverageNote';
 import { SearchMessage } from './SearchMessage';
-
-// A new search must show its first result, not keep the previous one's rows in view.
-const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
 type SearchResultsProps = {
   text: string;
@@ -34,7 +31,7 @@ export const SearchResults = memo(function SearchResults({
 }: SearchResultsProps): ReactElement {
   const { entries, hasMore, isError, loadMore, retry } = useSearchResults(text, filters);
   const bottomInset = useTabBarInset();
-  const listRef = useRef<FlashListRef<Entry>>(null);
+  const listRef = useRef<ListRef<Entry>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -82,7 +79,7 @@ export const SearchResults = memo(function SearchResults({
   }
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={entries}
       keyExtractor={({ item }) => item.id}
@@ -100,7 +97,6 @@ export const SearchResults = memo(function SearchResults({
       onEndReached={loadMore}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 12 }}
     />
   );

@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AccountLabel } from '@/components/AccountLabel';
-import { useAccount } from '@/components/ItemMeta';
 import { PRIORITY_LABELS } from '@/components/PriorityFlag';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
 import { formatTitle } from '@/lib/agenda';
 import { useNow, useToday } from '@/lib/clock';
 import { formatTimeSince } from '@/lib/date';
-import { type ActivityEntry, useGroups } from '@/lib/planner';
+import { type ActivityEntry, useAccountProfile, useGroups } from '@/lib/planner';
 
 import { describeOperation, listChangeLines } from '../entryText';
 
 /** What was changed, in which account and when. */
 export function EntrySummary({ entry }: { entry: ActivityEntry }): ReactElement {
-  const account = useAccount(entry.accountId);
+  const account = useAccountProfile(entry.accountId);
   const now = useNow();
   const lines = listChangeLines(entry, {
     formatter: useDateFormatter(),
