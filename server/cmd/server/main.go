@@ -8,7 +8,6 @@ import (
 	"net"
 	"os"
 	"os/signal"
-	"strings"
 	"syscall"
 	"time"
 
@@ -47,7 +46,7 @@ func run() error {
 	}
 	consentURLs := account.ConsentURLs{
 		ConsentPage: google.Endpoint.AuthURL,
-		Callback:    strings.TrimSuffix(settings.PublicURL, "/") + account.CallbackPath,
+		Callback:    settings.BuildPublicURL(account.CallbackPath),
 	}
 	apiServer, err := server.New(ctx, settings, server.Dependencies{
 		Logger:             logger,

@@ -3,6 +3,7 @@ package demodata_test
 import (
 	"net/http"
 	"net/http/httptest"
+	"net/url"
 	"strings"
 	"testing"
 	"time"
@@ -14,13 +15,12 @@ import (
 
 	"daybraid/server/dev/demodata"
 	"daybraid/server/dev/fakegoogle"
+	"daybraid/server/dev/testgoogle"
 )
 
-func listTimedTitles(t *testing.T, google *fakegoogle.Server, email string, day time.Time) []string {
+func listTimedTitles(t *testing.T, googleURL *url.URL, email string, day time.Time) []string {
 	t.Helper()
-	server := httptest.NewServer(google)
-	defer server.Close()
-	service, err := calendar.NewService(t.Context(), option.WithEndpoint(server.URL+fakegoogle.CalendarPath), option.WithHTTPClient(fakegoogle.NewClient(email)))
+	service, err := calendar.NewService(t.Context(), option.WithHTTPClient(fakegoogle.NewClient(googleURL, email)))
 	require.NoError(t, err)
 	events, err := service.Events.List("primary").SingleEvents(true).OrderBy("startTime").
 		TimeMin(day.Format(time.RFC3339)).TimeMax(day.AddDate(0, 0, 1).Format(time.RFC3339)).Do()
@@ -46,11 +46,11 @@ func TestTodayHasTheSameMeetingsOnEveryWeekday(t *testing.T) {
 	for dayOfMonth := 11; dayOfMonth <= 17; dayOfMonth++ { // Daylight saving time starts on the 14th.
 		today := time.Date(2027, time.March, dayOfMonth, 0, 0, 0, 0, location)
 		t.Run(today.Weekday().String(), func(t *testing.T) {
-			google := fakegoogle.New()
+			google, googleURL := testgoogle.Start(t)
 			require.NoError(t, demodata.SeedLogins(google, today))
 
-			assert.Equal(t, []string{"09:00 Stand-up", "11:00 Design review", "15:00 Budget sync"}, listTimedTitles(t, google, "work@example.com", today))
-			assert.Equal(t, []string{"15:00 School pickup"}, listTimedTitles(t, google, "personal@example.com", today))
+			assert.Equal(t, []string{"09:00 Stand-up", "11:00 Design review", "15:00 Budget sync"}, listTimedTitles(t, googleURL, "work@example.com", today))
+			assert.Equal(t, []string{"15:00 School pickup"}, listTimedTitles(t, googleURL, "personal@example.com", today))
 		})
 	}
 }

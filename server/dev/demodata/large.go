@@ -47,7 +47,7 @@ type generator struct {
 
 // NewLargeUser returns a user of that size. The same seed gives the same titles and times.
 func NewLargeUser(email string, size Size, today time.Time) fakegoogle.User {
-	g := generator{newBuilder(email, today), rand.New(rand.NewPCG(size.Seed, 0))} //nolint:gosec // The data must be reproducible.
+	g := generator{newBuilder(email, today), rand.New(rand.NewPCG(size.Seed, 0))}
 	user := fakegoogle.User{Email: email, TimeZone: g.timeZone}
 	for index := range max(size.Calendars, 1) {
 		entry := &calendar.CalendarListEntry{Primary: index == 0, Summary: fmt.Sprintf("Calendar %d", index+1)}

@@ -6,7 +6,6 @@ import (
 	"log/slog"
 	"maps"
 	"net"
-	"net/http"
 	"net/netip"
 	"net/url"
 	"slices"
@@ -52,7 +51,7 @@ func NewDependencies(logger *slog.Logger, googleURL *url.URL, publicHost string)
 	return server.Dependencies{
 		Logger:          logger,
 		Now:             time.Now,
-		GoogleTransport: &rewritingTransport{target: googleURL, base: server.NewPooledTransport()},
+		GoogleTransport: fakegoogle.NewTransport(googleURL, server.NewPooledTransport()),
 		GetConsentURLs: func(host string) account.ConsentURLs {
 			apiURL := url.URL{Scheme: "http", Host: host}
 			if publicHost != "" {
@@ -95,18 +94,4 @@ func isOwnAddress(hostname string) bool {
 		network, isNetwork := address.(*net.IPNet)
 		return isNetwork && network.IP.String() == hostname
 	})
-}
-
-// rewritingTransport sends every request to target, whichever of Google's hosts it names.
-type rewritingTransport struct {
-	target *url.URL
-	base   http.RoundTripper
-}
-
-func (t *rewritingTransport) RoundTrip(request *http.Request) (*http.Response, error) {
-	rewritten := request.Clone(request.Context())
-	rewritten.URL.Scheme = t.target.Scheme
-	rewritten.URL.Host = t.target.Host
-	rewritten.Host = t.target.Host
-	return t.base.RoundTrip(rewritten)
 }

@@ -25,7 +25,7 @@ func (d *userData) newCalendarState(seed Calendar, seededAt time.Time) (*calenda
 	if entry.Primary = d.isPrimaryEntry(&entry); entry.Primary {
 		entry.Id = d.email
 	}
-	entry.Kind, entry.Etag = "calendar#calendarListEntry", formatEtag(nextVersion())
+	entry.Kind, entry.Etag = "calendar#calendarListEntry", formatEtag(generateVersion())
 	entry.Id = cmp.Or(entry.Id, newEventID()+"@group.calendar.google.com")
 	entry.Summary = cmp.Or(entry.Summary, entry.Id)
 	entry.TimeZone = cmp.Or(entry.TimeZone, d.timeZone)
@@ -70,9 +70,9 @@ func (c *call) findCalendar() (*calendarState, error) {
 	return c.user.findCalendar(c.request.PathValue("calendar"))
 }
 
-// findWritableCalendar lets a request with bypassHeader write to any calendar, as its owner would.
-func (c *call) findWritableCalendar(id string) (*calendarState, error) {
-	cal, err := c.user.findCalendar(id)
+// findWritableCalendar lets a request with BypassHeader write to any calendar, as its owner would.
+func (c *call) findWritableCalendar() (*calendarState, error) {
+	cal, err := c.findCalendar()
 	if err != nil {
 		return nil, err
 	}
@@ -124,27 +124,9 @@ func patchCalendarEntry(c *call) (any, error) {
 		return nil, err
 	}
 	entry.Id, entry.Primary, entry.TimeZone = cal.entry.Id, cal.entry.Primary, cal.entry.TimeZone
-	entry.Etag = formatEtag(nextVersion())
+	entry.Etag = formatEtag(generateVersion())
 	cal.entry = entry
 	return entry, nil
-}
-
-func insertCalendar(c *call) (any, error) {
-	var created calendar.Calendar
-	if err := c.decodeBody(&created); err != nil {
-		return nil, err
-	}
-	if created.Summary == "" {
-		return nil, newRequiredError("Missing title.")
-	}
-	entry := &calendar.CalendarListEntry{Summary: created.Summary, TimeZone: created.TimeZone}
-	cal, err := c.user.newCalendarState(Calendar{Entry: entry}, time.Now())
-	if err != nil {
-		return nil, err
-	}
-	c.user.calendars = append(c.user.calendars, cal)
-	created.Kind, created.Id, created.TimeZone = "calendar#calendar", cal.entry.Id, cal.entry.TimeZone
-	return &created, nil
 }
 
 func deleteCalendar(c *call) (any, error) {

@@ -12,9 +12,9 @@ import (
 	"time"
 )
 
-// bypassHeader marks a request of a test itself. It is exempt from latency, faults, quotas, page
-// settings and the request log, and may write what only an owner or organizer could.
-const bypassHeader = "X-Bypass-Faults"
+// BypassHeader marks a request of a test itself. It is exempt from latency, faults, page settings
+// and the request log, and may write what only an owner or organizer could.
+const BypassHeader = "X-Bypass-Faults"
 
 // call is one request on behalf of a user.
 type call struct {
@@ -65,9 +65,6 @@ func (s *Server) serveAPI(w http.ResponseWriter, r *http.Request, scopes []strin
 				return nil, err
 			}
 		}
-		if err := s.consumeQuota(c); err != nil {
-			return nil, err
-		}
 		return handler(c)
 	})
 }
@@ -77,7 +74,7 @@ func readCall(r *http.Request) (*call, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &call{request: r, query: r.URL.Query(), body: body, isBypass: r.Header.Get(bypassHeader) != ""}, nil
+	return &call{request: r, query: r.URL.Query(), body: body, isBypass: r.Header.Get(BypassHeader) != ""}, nil
 }
 
 // serveCall runs handler halfway through the latency. The time that it takes counts towards the
@@ -91,7 +88,7 @@ func (s *Server) serveCall(w http.ResponseWriter, c *call, handler apiHandler) {
 	w.Header().Set("Date", time.Now().UTC().Format(http.TimeFormat))
 	result, err := c.execute(handler)
 	reply := newResponse(c, result, err)
-	c.log(receivedAt, reply.status)
+	c.logRequest(receivedAt, reply.status)
 	sleepUntil(c.request.Context(), receivedAt.Add(latency))
 	reply.write(w)
 }

@@ -19,7 +19,7 @@ func (f *fixture) openChannel(t *testing.T) (*calendar.Channel, func() string) {
 		notifications <- r.Header.Get("X-Goog-Message-Number") + " " + r.Header.Get("X-Goog-Resource-State") + " " + r.Header.Get("X-Goog-Channel-Token")
 	}))
 	t.Cleanup(receiver.Close)
-	channel := do(t, f.events.Watch("primary", &calendar.Channel{Id: "channel", Type: "web_hook", Address: receiver.URL, Token: "token"}).Do)
+	channel := requireResult(t, f.events.Watch("primary", &calendar.Channel{Id: "channel", Type: "web_hook", Address: receiver.URL, Token: "token"}).Do)
 	return channel, func() string {
 		select {
 		case notification := <-notifications:
@@ -35,7 +35,7 @@ func TestAChannelSendsSyncAndThenEachChange(t *testing.T) {
 	_, receiveNotification := f.openChannel(t)
 	assert.Equal(t, "1 sync token", receiveNotification())
 
-	do(t, f.events.Insert("primary", newEvent("first")).Do)
+	requireResult(t, f.events.Insert("primary", newEvent("first")).Do)
 
 	assert.Equal(t, "2 exists token", receiveNotification())
 }

@@ -59,20 +59,6 @@ func listEvents(c *call) (any, error) {
 	return list, nil
 }
 
-func listInstances(c *call) (any, error) {
-	cal, series, err := c.findEvent()
-	if err != nil {
-		return nil, err
-	}
-	filter, err := parseEventFilter(c, cal)
-	if err != nil {
-		return nil, err
-	}
-	filter.expandsSeries = true
-	list, _, err := cal.selectEventsPage(c, series.instances, filter)
-	return list, err
-}
-
 // selectEventsPage also returns the calendar's version at the listing's first page.
 func (cal *calendarState) selectEventsPage(c *call, records []*eventRecord, filter eventFilter) (*calendar.Events, int64, error) {
 	pager, err := newPager(c, 250, 2500, cal.version)
@@ -201,11 +187,6 @@ func (f eventFilter) matchesContent(event *calendar.Event) bool {
 	}
 	if !f.updatedMin.IsZero() && event.Updated < formatTimestamp(f.updatedMin) {
 		return false
-	}
-	for term := range strings.FieldsSeq(strings.ToLower(f.query.Get("q"))) {
-		if !strings.Contains(strings.ToLower(event.Summary+" "+event.Description+" "+event.Location), term) {
-			return false
-		}
 	}
 	properties := cmp.Or(event.ExtendedProperties, &calendar.EventExtendedProperties{})
 	return hasProperties(properties.Private, f.query["privateExtendedProperty"]) &&

@@ -34,31 +34,31 @@ func TestPagesCanBeEmptyAndOnlyTheLastHasASyncToken(t *testing.T) {
 
 func TestAChangeBetweenPagesIsInTheNextIncrement(t *testing.T) {
 	f := newEventFixture(t, newEvent("first"), newEvent("second"))
-	firstPage := do(t, f.listInstances().MaxResults(1).Do)
-	do(t, f.events.Patch("primary", "first", &calendar.Event{Summary: "Renamed"}).Do)
-	lastPage := do(t, f.listInstances().PageToken(firstPage.NextPageToken).Do)
+	firstPage := requireResult(t, f.listInstances().MaxResults(1).Do)
+	requireResult(t, f.events.Patch("primary", "first", &calendar.Event{Summary: "Renamed"}).Do)
+	lastPage := requireResult(t, f.listInstances().PageToken(firstPage.NextPageToken).Do)
 
-	increment := do(t, f.listInstances().SyncToken(lastPage.NextSyncToken).Do)
+	increment := requireResult(t, f.listInstances().SyncToken(lastPage.NextSyncToken).Do)
 
 	assert.Equal(t, []string{"first confirmed"}, describeEvents(increment))
 }
 
 func TestADeletedEventIsAStubInTheIncrement(t *testing.T) {
 	f := newEventFixture(t, newEvent("first"), newEvent("second"))
-	token := do(t, f.listInstances().Do).NextSyncToken
+	token := requireResult(t, f.listInstances().Do).NextSyncToken
 	require.NoError(t, f.events.Delete("primary", "first").Do())
 
-	increment := do(t, f.listInstances().SyncToken(token).Do)
+	increment := requireResult(t, f.listInstances().SyncToken(token).Do)
 
 	assert.Equal(t, []*calendar.Event{{Kind: "calendar#event", Id: "first", Status: "cancelled"}}, increment.Items)
 }
 
 func TestAnIncrementIgnoresTheInitialWindow(t *testing.T) {
 	f := newEventFixture(t, newEvent("first"))
-	initial := do(t, f.listInstances().TimeMax("2027-01-01T00:00:00Z").Do)
-	do(t, f.events.Patch("primary", "first", &calendar.Event{Summary: "Renamed"}).Do)
+	initial := requireResult(t, f.listInstances().TimeMax("2027-01-01T00:00:00Z").Do)
+	requireResult(t, f.events.Patch("primary", "first", &calendar.Event{Summary: "Renamed"}).Do)
 
-	increment := do(t, f.listInstances().SyncToken(initial.NextSyncToken).Do)
+	increment := requireResult(t, f.listInstances().SyncToken(initial.NextSyncToken).Do)
 
 	assert.Empty(t, initial.Items)
 	assert.Equal(t, []string{"first confirmed"}, describeEvents(increment))
@@ -66,7 +66,7 @@ func TestAnIncrementIgnoresTheInitialWindow(t *testing.T) {
 
 func TestASyncTokenRefusesOtherRestrictions(t *testing.T) {
 	f := newEventFixture(t)
-	token := do(t, f.listInstances().Do).NextSyncToken
+	token := requireResult(t, f.listInstances().Do).NextSyncToken
 	for name, call := range map[string]*calendar.EventsListCall{
 		"timeMin":              f.listInstances().TimeMin("2027-01-01T00:00:00Z"),
 		"showDeleted=false":    f.listInstances().ShowDeleted(false),
@@ -79,12 +79,12 @@ func TestASyncTokenRefusesOtherRestrictions(t *testing.T) {
 func TestAnOrderedListingHasNoSyncToken(t *testing.T) {
 	f := newEventFixture(t, newEvent("first"))
 
-	assert.Empty(t, do(t, f.listInstances().OrderBy("startTime").Do).NextSyncToken)
+	assert.Empty(t, requireResult(t, f.listInstances().OrderBy("startTime").Do).NextSyncToken)
 }
 
 func TestAnExpiredSyncTokenRequiresAFullSync(t *testing.T) {
 	f := newEventFixture(t)
-	token := do(t, f.listInstances().Do).NextSyncToken
+	token := requireResult(t, f.listInstances().Do).NextSyncToken
 
 	require.NoError(t, f.google.ExpireSyncTokens(email))
 
@@ -99,16 +99,16 @@ func TestASeriesKeepsItsLocalTimeAcrossDaylightSaving(t *testing.T) {
 		Recurrence: []string{"RRULE:FREQ=WEEKLY;COUNT=3", "EXDATE;TZID=Europe/Berlin:20270329T100000"},
 	})
 
-	actual := describeEvents(do(t, f.listInstances().Do))
+	actual := describeEvents(requireResult(t, f.listInstances().Do))
 
 	assert.Equal(t, []string{"series_20270322T090000Z confirmed", "series_20270405T080000Z confirmed"}, actual)
 }
 
 func TestAMovedInstanceKeepsItsIDAndOriginalStart(t *testing.T) {
 	f := newEventFixture(t, newSeries("RRULE:FREQ=WEEKLY;COUNT=2"))
-	do(t, f.events.Patch("primary", "series_20270208T100000Z", &calendar.Event{Start: &calendar.EventDateTime{DateTime: "2027-02-08T08:00:00Z"}}).Do)
+	requireResult(t, f.events.Patch("primary", "series_20270208T100000Z", &calendar.Event{Start: &calendar.EventDateTime{DateTime: "2027-02-08T08:00:00Z"}}).Do)
 
-	instances := do(t, f.events.Instances("primary", "series").Do).Items
+	instances := requireResult(t, f.listInstances().Do).Items
 
 	require.Len(t, instances, 2)
 	assert.Equal(t, "2027-02-08T08:00:00Z", instances[0].Start.DateTime)
@@ -120,17 +120,17 @@ func TestADeletedInstanceStaysDeletedWhenItsSeriesIsRenamed(t *testing.T) {
 	f := newEventFixture(t, newSeries("RRULE:FREQ=WEEKLY;COUNT=2"))
 	require.NoError(t, f.events.Delete("primary", "series_20270208T100000Z").Do())
 
-	do(t, f.events.Patch("primary", "series", &calendar.Event{Summary: "Renamed"}).Do)
+	requireResult(t, f.events.Patch("primary", "series", &calendar.Event{Summary: "Renamed"}).Do)
 
-	assert.Equal(t, []string{"series_20270215T100000Z confirmed"}, describeEvents(do(t, f.listInstances().Do)))
+	assert.Equal(t, []string{"series_20270215T100000Z confirmed"}, describeEvents(requireResult(t, f.listInstances().Do)))
 }
 
 func TestRetimingASeriesCancelsItsOldInstanceIDs(t *testing.T) {
 	f := newEventFixture(t, newSeries("RRULE:FREQ=WEEKLY;COUNT=1"))
-	token := do(t, f.listInstances().Do).NextSyncToken
-	do(t, f.events.Patch("primary", "series", &calendar.Event{Start: &calendar.EventDateTime{DateTime: "2027-02-08T09:00:00Z"}}).Do)
+	token := requireResult(t, f.listInstances().Do).NextSyncToken
+	requireResult(t, f.events.Patch("primary", "series", &calendar.Event{Start: &calendar.EventDateTime{DateTime: "2027-02-08T09:00:00Z"}}).Do)
 
-	actual := describeEvents(do(t, f.listInstances().SyncToken(token).Do))
+	actual := describeEvents(requireResult(t, f.listInstances().SyncToken(token).Do))
 
 	assert.Equal(t, []string{"series_20270208T100000Z cancelled", "series_20270208T090000Z confirmed"}, actual)
 }
@@ -138,10 +138,10 @@ func TestRetimingASeriesCancelsItsOldInstanceIDs(t *testing.T) {
 func TestDeletingAnEndlessSeriesReportsOnlySixMonthsOfItsInstances(t *testing.T) {
 	tomorrow := &calendar.EventDateTime{Date: time.Now().UTC().AddDate(0, 0, 1).Format(time.DateOnly)}
 	f := newEventFixture(t, &calendar.Event{Id: "series", Start: tomorrow, End: tomorrow, Recurrence: []string{"RRULE:FREQ=DAILY"}})
-	initial := do(t, f.listInstances().MaxResults(2500).Do)
+	initial := requireResult(t, f.listInstances().MaxResults(2500).Do)
 	require.NoError(t, f.events.Delete("primary", "series").Do())
 
-	increment := do(t, f.listInstances().SyncToken(initial.NextSyncToken).Do)
+	increment := requireResult(t, f.listInstances().SyncToken(initial.NextSyncToken).Do)
 
 	assert.Len(t, initial.Items, 730)
 	assert.InDelta(t, 183, len(increment.Items), 3)
@@ -154,7 +154,7 @@ func TestAReaderGetsNoDetailsOfAPrivateEvent(t *testing.T) {
 		{Entry: &calendar.CalendarListEntry{Id: "tomas@example.com", AccessRole: "reader"}, Events: []*calendar.Event{event}},
 	}})
 
-	actual := do(t, f.events.List("tomas@example.com").Do).Items[0]
+	actual := requireResult(t, f.events.List("tomas@example.com").Do).Items[0]
 
 	assert.Empty(t, actual.Summary)
 	assert.Equal(t, "2027-02-08T10:00:00Z", actual.Start.DateTime)
@@ -163,7 +163,7 @@ func TestAReaderGetsNoDetailsOfAPrivateEvent(t *testing.T) {
 func TestFieldsSelectsNestedValues(t *testing.T) {
 	f := newEventFixture(t, newEvent("first"))
 
-	actual := do(t, f.listInstances().Fields("items(id,organizer/self)").Do)
+	actual := requireResult(t, f.listInstances().Fields("items(id,organizer/self)").Do)
 
 	assert.Empty(t, actual.NextSyncToken)
 	assert.Equal(t, []*calendar.Event{{Id: "first", Organizer: &calendar.EventOrganizer{Self: true}}}, actual.Items)
@@ -180,7 +180,7 @@ func TestAPrivatePropertyFiltersEvents(t *testing.T) {
 	grouped.ExtendedProperties = &calendar.EventExtendedProperties{Private: map[string]string{"group": "launch"}}
 	f := newEventFixture(t, newEvent("first"), grouped)
 
-	actual := describeEvents(do(t, f.listInstances().PrivateExtendedProperty("group=launch").Do))
+	actual := describeEvents(requireResult(t, f.listInstances().PrivateExtendedProperty("group=launch").Do))
 
 	assert.Equal(t, []string{"second confirmed"}, actual)
 }
@@ -188,6 +188,6 @@ func TestAPrivatePropertyFiltersEvents(t *testing.T) {
 func TestAHiddenCalendarNeedsShowHidden(t *testing.T) {
 	f := newFixture(t, fakegoogle.User{Calendars: []fakegoogle.Calendar{{Entry: &calendar.CalendarListEntry{Hidden: true}}}})
 
-	assert.Len(t, do(t, f.calendar.CalendarList.List().Do).Items, 1)
-	assert.Len(t, do(t, f.calendar.CalendarList.List().ShowHidden(true).Do).Items, 2)
+	assert.Len(t, requireResult(t, f.calendar.CalendarList.List().Do).Items, 1)
+	assert.Len(t, requireResult(t, f.calendar.CalendarList.List().ShowHidden(true).Do).Items, 2)
 }

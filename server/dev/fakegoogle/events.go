@@ -28,7 +28,7 @@ func (c *call) findEvent() (*calendarState, *eventRecord, error) {
 
 // findWritableEvent checks the user's role and the request's sendUpdates.
 func (c *call) findWritableEvent() (*calendarState, *eventRecord, error) {
-	if _, err := c.findWritableCalendar(c.request.PathValue("calendar")); err != nil {
+	if _, err := c.findWritableCalendar(); err != nil {
 		return nil, nil, err
 	}
 	cal, record, err := c.findEvent()
@@ -43,7 +43,7 @@ func (c *call) findWritableEvent() (*calendarState, *eventRecord, error) {
 
 // decodeNewEvent returns the calendar to add the body's event to, and that event.
 func (c *call) decodeNewEvent() (*calendarState, *calendar.Event, error) {
-	cal, err := c.findWritableCalendar(c.request.PathValue("calendar"))
+	cal, err := c.findWritableCalendar()
 	if err != nil {
 		return nil, nil, err
 	}
@@ -82,7 +82,7 @@ func insertEvent(c *call) (any, error) {
 	if cal.recordsByID[event.Id] != nil || cal.recordsByUID[event.ICalUID] != nil {
 		return nil, errDuplicate
 	}
-	// With bypassHeader, these read-only fields stand for an invitation or a message arriving.
+	// With BypassHeader, these read-only fields stand for an invitation or a message arriving.
 	if !c.isBypass {
 		if event.EventType == "fromGmail" {
 			return nil, errEventTypeRestriction
@@ -178,51 +178,4 @@ func deleteEvent(c *call) (any, error) {
 	}
 	c.emailGuests(record.toEvent())
 	return nil, cal.cancelEvent(record)
-}
-
-// moveEvent answers with the source's copy, which is cancelled.
-func moveEvent(c *call) (any, error) {
-	source, record, err := c.findWritableEvent()
-	if err != nil {
-		return nil, err
-	}
-	destination, err := c.findWritableCalendar(c.query.Get("destination"))
-	if err != nil {
-		return nil, err
-	}
-	if err := c.checkMovable(record); err != nil {
-		return nil, err
-	}
-	if destination == source {
-		return source.viewEvent(record, source.location), nil
-	}
-	for _, moved := range slices.Concat([]*eventRecord{record}, record.instances) {
-		if moved.event == nil {
-			continue
-		}
-		event := moved.toEvent()
-		event.Organizer = nil
-		if _, err := destination.saveAndViewEvent(event); err != nil {
-			return nil, err
-		}
-	}
-	c.emailGuests(record.toEvent())
-	if err := source.cancelEvent(record); err != nil {
-		return nil, err
-	}
-	return source.viewEvent(record, source.location), nil
-}
-
-func (c *call) checkMovable(record *eventRecord) error {
-	switch {
-	case record.series != nil:
-		return newError(http.StatusBadRequest, "cannotChangeOrganizerOfInstance", "Cannot change the organizer of an instance.")
-	case record.isCancelled:
-		return errNotFound
-	case record.event.EventType != eventTypeDefault:
-		return errEventTypeRestriction
-	case !record.event.Organizer.Self:
-		return errNotOrganizer
-	}
-	return c.checkIfMatch(formatEtag(record.version))
 }

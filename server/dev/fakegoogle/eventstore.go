@@ -140,7 +140,7 @@ func (cal *calendarState) saveEvent(event *calendar.Event, updated string) (*eve
 		return nil, err
 	}
 
-	cal.version = nextVersion()
+	cal.version = generateVersion()
 	record := cal.findOrAddRecord(event.Id)
 	record.event, record.interval, record.version = event, eventInterval, cal.version
 	record.isCancelled = event.Status == statusCancelled

@@ -6,25 +6,7 @@ import (
 	"net/http"
 	"slices"
 	"strings"
-	"time"
-
-	"golang.org/x/time/rate"
 )
-
-// Settings change how the fake answers one user. The zero value is Google's usual behavior.
-type Settings struct {
-	LatencyMs int `json:"latencyMs"`
-	// PageSize caps every page, whatever maxResults asks for.
-	PageSize int `json:"pageSize"`
-	// EmptyPages puts a page with a token and no items before each page.
-	EmptyPages bool `json:"emptyPages"`
-	// OmitSyncTokens leaves nextSyncToken out of a listing that has timeMax.
-	OmitSyncTokens bool `json:"omitSyncTokens"`
-	// Quotas enforces Calendar's limits per minute and the daily limit of Tasks.
-	Quotas bool `json:"quotas"`
-	// IDTokenIssuer replaces the iss claim of the user's ID tokens.
-	IDTokenIssuer string `json:"idTokenIssuer"`
-}
 
 // Fault replaces the response to a user's matching requests.
 type Fault struct {
@@ -52,14 +34,6 @@ var defaultReasons = map[int]string{
 	http.StatusGone:               errFullSyncRequired.reason,
 	http.StatusPreconditionFailed: errConditionNotMet.reason,
 	http.StatusTooManyRequests:    "rateLimitExceeded",
-}
-
-// Configure replaces the user's settings.
-func (s *Server) Configure(email string, settings Settings) error {
-	if settings.LatencyMs < 0 || settings.PageSize < 0 {
-		return fmt.Errorf("latencyMs %d and pageSize %d must not be negative", settings.LatencyMs, settings.PageSize)
-	}
-	return s.withUser(email, func(u *user) { u.settings = settings })
 }
 
 // AddFault queues a fault. A request takes the earliest one that matches.
@@ -103,50 +77,4 @@ func (f Fault) toError() *apiError {
 		message:           http.StatusText(f.Status),
 		retryAfterSeconds: f.RetryAfterSeconds,
 	}
-}
-
-const (
-	calendarUnitsPerUserMinute    = 600
-	calendarUnitsPerProjectMinute = 10_000
-	calendarUnitsPerPatch         = 3
-	tasksRequestsPerProjectDay    = 50_000
-)
-
-// projectQuota is shared by the users whose Settings.Quotas is on.
-type projectQuota struct {
-	calendar, tasks *rate.Limiter
-}
-
-func newProjectQuota() projectQuota {
-	return projectQuota{
-		calendar: newQuota(calendarUnitsPerProjectMinute, time.Minute),
-		tasks:    newQuota(tasksRequestsPerProjectDay, 24*time.Hour),
-	}
-}
-
-func newQuota(unitCount int, period time.Duration) *rate.Limiter {
-	return rate.NewLimiter(rate.Every(period/time.Duration(unitCount)), unitCount)
-}
-
-func (s *Server) consumeQuota(c *call) error {
-	if !c.user.settings.Quotas || c.isBypass {
-		return nil
-	}
-	if !strings.HasPrefix(c.request.URL.Path, CalendarPath) {
-		if !s.projectQuota.tasks.Allow() {
-			return newError(http.StatusForbidden, "quotaExceeded", "Quota Exceeded")
-		}
-		return nil
-	}
-	unitCount := 1
-	if c.request.Method == http.MethodPatch {
-		unitCount = calendarUnitsPerPatch
-	}
-	if !c.user.calendarQuota.AllowN(time.Now(), unitCount) {
-		return newError(http.StatusForbidden, "userRateLimitExceeded", "User Rate Limit Exceeded")
-	}
-	if !s.projectQuota.calendar.AllowN(time.Now(), unitCount) {
-		return newError(http.StatusTooManyRequests, "rateLimitExceeded", "Rate Limit Exceeded")
-	}
-	return nil
 }

@@ -3,7 +3,6 @@ package fakegoogle_test
 import (
 	"fmt"
 	"net/http"
-	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -13,6 +12,7 @@ import (
 	"google.golang.org/api/tasks/v1"
 
 	"daybraid/server/dev/fakegoogle"
+	"daybraid/server/dev/testgoogle"
 )
 
 const email = "noor@example.com"
@@ -27,14 +27,10 @@ type fixture struct {
 
 func newFixture(t *testing.T, user fakegoogle.User) *fixture {
 	t.Helper()
-	google := fakegoogle.New()
 	user.Email = email
-	_, err := google.CreateUser(user)
-	require.NoError(t, err)
-	server := httptest.NewServer(google)
-	t.Cleanup(server.Close)
-	f := &fixture{google: google, origin: server.URL}
-	f.useClient(t, fakegoogle.NewClient(email))
+	google, origin := testgoogle.Start(t, user)
+	f := &fixture{google: google, origin: origin.String()}
+	f.useClient(t, fakegoogle.NewClient(origin, email))
 	return f
 }
 
@@ -48,12 +44,11 @@ func (f *fixture) useClient(t *testing.T, client *http.Client) {
 	require.NoError(t, err)
 }
 
-// newEventFixture has events in the primary calendar, and an empty calendar with the id "other".
+// newEventFixture has events in the primary calendar.
 func newEventFixture(t *testing.T, events ...*calendar.Event) *fixture {
 	t.Helper()
 	return newFixture(t, fakegoogle.User{Calendars: []fakegoogle.Calendar{
 		{Entry: &calendar.CalendarListEntry{Primary: true}, Events: events},
-		{Entry: &calendar.CalendarListEntry{Id: "other"}},
 	}})
 }
 
@@ -73,8 +68,8 @@ func newSeries(rule string) *calendar.Event {
 	return event
 }
 
-// do runs a client call that must succeed.
-func do[T any](t *testing.T, call func(...googleapi.CallOption) (T, error)) T {
+// requireResult runs a client call that must succeed.
+func requireResult[T any](t *testing.T, call func(...googleapi.CallOption) (T, error)) T {
 	t.Helper()
 	result, err := call()
 	require.NoError(t, err)

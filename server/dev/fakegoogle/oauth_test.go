@@ -121,7 +121,7 @@ func TestAnUntickedScopeFailsOnlyItsService(t *testing.T) {
 
 	assert.NotContains(t, token.Extra("scope"), fakegoogle.ScopeTasks)
 	assert.Equal(t, "403 insufficientPermissions", getRefusal(t, f.tasks.Tasklists.List().Do))
-	assert.Equal(t, "owner", do(t, f.events.List("primary").Do).AccessRole)
+	assert.Equal(t, "owner", requireResult(t, f.events.List("primary").Do).AccessRole)
 }
 
 func TestAnExpiredAccessTokenCanBeRefreshed(t *testing.T) {
@@ -134,7 +134,7 @@ func TestAnExpiredAccessTokenCanBeRefreshed(t *testing.T) {
 
 	require.NoError(t, err)
 	f.useClient(t, oauth2.NewClient(t.Context(), oauth2.StaticTokenSource(refreshed)))
-	assert.Len(t, do(t, f.tasks.Tasklists.List().Do).Items, 1)
+	assert.Len(t, requireResult(t, f.tasks.Tasklists.List().Do).Items, 1)
 }
 
 func TestRevocationInvalidatesTheRefreshToken(t *testing.T) {

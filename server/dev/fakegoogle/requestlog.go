@@ -19,8 +19,7 @@ type Request struct {
 	IfMatch string     `json:"ifMatch"`
 	Body    string     `json:"body"`
 	// Status is 0 when a fault dropped the connection.
-	Status     int  `json:"status"`
-	IsDevToken bool `json:"isDevToken"`
+	Status int `json:"status"`
 }
 
 // ListRequests returns the user's latest 500 requests, oldest first.
@@ -35,19 +34,18 @@ func (s *Server) ClearRequests(email string) error {
 	return s.withUser(email, func(u *user) { u.requests = nil })
 }
 
-func (c *call) log(receivedAt time.Time, status int) {
+func (c *call) logRequest(receivedAt time.Time, status int) {
 	if c.isBypass {
 		return
 	}
 	entry := Request{
-		Time:       receivedAt,
-		Method:     c.request.Method,
-		Path:       c.request.URL.Path,
-		Query:      c.query,
-		IfMatch:    c.request.Header.Get("If-Match"),
-		Body:       string(c.body[:min(len(c.body), maxLoggedBodyLength)]),
-		Status:     status,
-		IsDevToken: c.isDevToken,
+		Time:    receivedAt,
+		Method:  c.request.Method,
+		Path:    c.request.URL.Path,
+		Query:   c.query,
+		IfMatch: c.request.Header.Get("If-Match"),
+		Body:    string(c.body[:min(len(c.body), maxLoggedBodyLength)]),
+		Status:  status,
 	}
 	c.user.mutex.Lock()
 	defer c.user.mutex.Unlock()

@@ -13,14 +13,12 @@ import (
 	"sync"
 	"sync/atomic"
 	"time"
-
-	"golang.org/x/oauth2"
 )
 
 // Credentials of the only registered OAuth client.
 const (
 	ClientID     = "daybraid-dev.apps.googleusercontent.com"
-	ClientSecret = "daybraid-dev-secret" //nolint:gosec // Accepted only by this fake.
+	ClientSecret = "daybraid-dev-secret"
 )
 
 // Paths under the server's origin. The Tasks client takes the origin itself as its endpoint.
@@ -47,27 +45,19 @@ var ErrUnknownUser = errors.New("unknown user")
 
 // Server is the fake. It is safe for concurrent use.
 type Server struct {
-	mux          *http.ServeMux
-	users        sync.Map // Lowercase email to *user.
-	latency      atomic.Int64
-	projectQuota projectQuota
+	mux     *http.ServeMux
+	users   sync.Map // Lowercase email to *user.
+	latency atomic.Int64
 }
 
 // New returns a server without users.
 func New() *Server {
-	server := &Server{mux: http.NewServeMux(), projectQuota: newProjectQuota()}
+	server := &Server{mux: http.NewServeMux()}
 	server.registerOAuthRoutes()
 	server.registerCalendarRoutes()
 	server.registerTasksRoutes()
 	server.registerControlRoutes()
 	return server
-}
-
-// NewClient returns an HTTP client that acts as the user in Google's own apps: it has every
-// scope and outlasts revocation.
-func NewClient(email string) *http.Client {
-	source := oauth2.StaticTokenSource(&oauth2.Token{AccessToken: devTokenPrefix + email})
-	return &http.Client{Transport: &oauth2.Transport{Source: source}}
 }
 
 func (s *Server) ServeHTTP(w http.ResponseWriter, r *http.Request) {
@@ -99,7 +89,6 @@ func (s *Server) registerCalendarRoutes() {
 	s.registerAPI([]string{scopeCalendar}, map[string]apiHandler{
 		"PATCH " + entries + "/{calendar}":    patchCalendarEntry,
 		"DELETE " + entries + "/{calendar}":   deleteCalendar,
-		"POST " + calendars:                   insertCalendar,
 		"DELETE " + calendars + "/{calendar}": deleteCalendar,
 	})
 	s.registerAPI([]string{ScopeEvents, scopeCalendar}, map[string]apiHandler{
@@ -110,8 +99,6 @@ func (s *Server) registerCalendarRoutes() {
 		"GET " + events + "/{event}":             getEvent,
 		"PATCH " + events + "/{event}":           patchEvent,
 		"DELETE " + events + "/{event}":          deleteEvent,
-		"GET " + events + "/{event}/instances":   listInstances,
-		"POST " + events + "/{event}/move":       moveEvent,
 		"POST " + CalendarPath + "channels/stop": stopChannel,
 	})
 }
@@ -122,17 +109,14 @@ func (s *Server) registerTasksRoutes() {
 		tasks = "/tasks/v1/lists/{list}/tasks"
 	)
 	s.registerAPI([]string{ScopeTasks}, map[string]apiHandler{
-		"GET " + lists:                   listTaskLists,
-		"POST " + lists:                  insertTaskList,
-		"GET " + lists + "/{list}":       getTaskList,
-		"PATCH " + lists + "/{list}":     patchTaskList,
-		"DELETE " + lists + "/{list}":    deleteTaskList,
-		"GET " + tasks:                   listTasks,
-		"POST " + tasks:                  insertTask,
-		"GET " + tasks + "/{task}":       getTask,
-		"PATCH " + tasks + "/{task}":     patchTask,
-		"DELETE " + tasks + "/{task}":    deleteTask,
-		"POST " + tasks + "/{task}/move": moveTask,
+		"GET " + lists:                listTaskLists,
+		"GET " + lists + "/{list}":    getTaskList,
+		"DELETE " + lists + "/{list}": deleteTaskList,
+		"GET " + tasks:                listTasks,
+		"POST " + tasks:               insertTask,
+		"GET " + tasks + "/{task}":    getTask,
+		"PATCH " + tasks + "/{task}":  patchTask,
+		"DELETE " + tasks + "/{task}": deleteTask,
 	})
 }
 

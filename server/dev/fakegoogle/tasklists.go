@@ -20,8 +20,9 @@ type taskListState struct {
 func newTaskListState(seed TaskList, seededAt time.Time) (*taskListState, error) {
 	list := *cmp.Or(seed.List, &tasks.TaskList{})
 	list.Id, list.Title = cmp.Or(list.Id, newOpaqueID()), cmp.Or(list.Title, "My Tasks")
-	state := &taskListState{indexesByID: map[string]int{}}
-	state.saveList(list, seededAt)
+	list.Kind, list.Etag, list.Updated = "tasks#taskList", formatEtag(generateVersion()), formatTimestamp(seededAt)
+	list.SelfLink = "https://www.googleapis.com/tasks/v1/users/@me/lists/" + list.Id
+	state := &taskListState{list: &list, indexesByID: map[string]int{}}
 	for index, original := range seed.Tasks {
 		task := *cmp.Or(original, &tasks.Task{})
 		if err := state.saveTask(&task, cmp.Or(task.Updated, formatTimestamp(seededAt))); err != nil {
@@ -29,12 +30,6 @@ func newTaskListState(seed TaskList, seededAt time.Time) (*taskListState, error)
 		}
 	}
 	return state, nil
-}
-
-func (l *taskListState) saveList(list tasks.TaskList, updatedAt time.Time) {
-	list.Kind, list.Etag, list.Updated = "tasks#taskList", formatEtag(nextVersion()), formatTimestamp(updatedAt)
-	list.SelfLink = "https://www.googleapis.com/tasks/v1/users/@me/lists/" + list.Id
-	l.list = &list
 }
 
 func (d *userData) findTaskList(id string) (*taskListState, error) {
@@ -68,33 +63,6 @@ func getTaskList(c *call) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	return list.list, nil
-}
-
-func insertTaskList(c *call) (any, error) {
-	var requested tasks.TaskList
-	if err := c.decodeBody(&requested); err != nil {
-		return nil, err
-	}
-	list, err := newTaskListState(TaskList{List: &tasks.TaskList{Title: requested.Title}}, time.Now())
-	if err != nil {
-		return nil, err
-	}
-	c.user.taskLists = append(c.user.taskLists, list)
-	return list.list, nil
-}
-
-// patchTaskList ignores If-Match, as Google does for lists.
-func patchTaskList(c *call) (any, error) {
-	list, err := c.findTaskList()
-	if err != nil {
-		return nil, err
-	}
-	patched, _, err := applyPatch(c, list.list)
-	if err != nil {
-		return nil, err
-	}
-	list.saveList(tasks.TaskList{Id: list.list.Id, Title: patched.Title}, time.Now())
 	return list.list, nil
 }
 

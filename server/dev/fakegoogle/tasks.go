@@ -3,7 +3,6 @@ package fakegoogle
 import (
 	"cmp"
 	"regexp"
-	"slices"
 	"time"
 
 	"google.golang.org/api/tasks/v1"
@@ -87,7 +86,7 @@ func insertTask(c *call) (any, error) {
 		return nil, err
 	}
 	task := tasks.Task{Parent: c.query.Get("parent")}
-	if err := list.checkParent(task.Parent, ""); err != nil {
+	if err := list.checkParent(task.Parent); err != nil {
 		return nil, err
 	}
 	copyWritableTaskFields(&task, &requested)
@@ -138,35 +137,4 @@ func deleteTask(c *call) (any, error) {
 		return nil, err
 	}
 	return nil, list.deleteTask(*task)
-}
-
-// moveTask keeps ids, takes subtasks along, and leaves tombstones in the source list.
-func moveTask(c *call) (any, error) {
-	source, current, err := c.findTask()
-	if err != nil {
-		return nil, err
-	}
-	if current.Deleted {
-		return nil, errNotFound
-	}
-	destination, err := c.user.findTaskList(cmp.Or(c.query.Get("destinationTasklist"), source.list.Id))
-	if err != nil {
-		return nil, err
-	}
-	moved := *current
-	moved.Parent = c.query.Get("parent")
-	if err := destination.checkParent(moved.Parent, moved.Id); err != nil {
-		return nil, err
-	}
-	for _, task := range slices.Concat([]*tasks.Task{&moved}, source.listSubtasks(moved.Id)) {
-		if err := destination.saveTask(new(*task), formatTimestamp(time.Now())); err != nil {
-			return nil, err
-		}
-	}
-	if destination != source {
-		if err := source.deleteTask(*current); err != nil {
-			return nil, err
-		}
-	}
-	return destination.findTask(moved.Id), nil
 }

@@ -39,7 +39,7 @@ func (l *taskListState) saveTask(task *tasks.Task, updated string) error {
 		l.indexesByID[task.Id] = index
 		l.tasks = append(l.tasks, nil)
 	}
-	task.Kind, task.Etag, task.Updated = "tasks#task", formatEtag(nextVersion()), updated
+	task.Kind, task.Etag, task.Updated = "tasks#task", formatEtag(generateVersion()), updated
 	task.Position = fmt.Sprintf("%020d", index)
 	task.SelfLink = "https://www.googleapis.com/tasks/v1/lists/" + l.list.Id + "/tasks/" + task.Id
 	task.WebViewLink = "https://tasks.google.com/task/" + task.Id
@@ -115,12 +115,12 @@ func (l *taskListState) deleteTask(task tasks.Task) error {
 }
 
 // checkParent accepts an empty parentID, which means the top level.
-func (l *taskListState) checkParent(parentID, childID string) error {
+func (l *taskListState) checkParent(parentID string) error {
 	if parentID == "" {
 		return nil
 	}
 	parent := l.findTask(parentID)
-	if parent == nil || parent.Deleted || parent.Parent != "" || parent.AssignmentInfo != nil || parentID == childID {
+	if parent == nil || parent.Deleted || parent.Parent != "" || parent.AssignmentInfo != nil {
 		return newInvalidError("Invalid value for parent: %q", parentID)
 	}
 	return nil

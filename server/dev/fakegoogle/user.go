@@ -9,7 +9,6 @@ import (
 	"sync"
 	"time"
 
-	"golang.org/x/time/rate"
 	"google.golang.org/api/calendar/v3"
 	"google.golang.org/api/tasks/v1"
 )
@@ -53,11 +52,10 @@ type TaskList struct {
 type user struct {
 	mutex sync.Mutex
 	userData
-	grant         grant
-	settings      Settings
-	faults        []Fault
-	requests      []Request
-	calendarQuota *rate.Limiter
+	grant    grant
+	settings Settings
+	faults   []Fault
+	requests []Request
 }
 
 // userData is the part of a user that CreateUser replaces.
@@ -78,10 +76,7 @@ func (s *Server) CreateUser(seed User) (User, error) {
 		return User{}, fmt.Errorf("create user %q: %w", seed.Email, err)
 	}
 	created := data.toUser()
-	stored, exists := s.users.LoadOrStore(data.email, &user{
-		userData:      data,
-		calendarQuota: newQuota(calendarUnitsPerUserMinute, time.Minute),
-	})
+	stored, exists := s.users.LoadOrStore(data.email, &user{userData: data})
 	if exists {
 		u := stored.(*user)
 		u.mutex.Lock()

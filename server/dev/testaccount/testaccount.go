@@ -4,7 +4,6 @@ package testaccount
 
 import (
 	"net/http"
-	"net/http/httptest"
 	"slices"
 	"strings"
 	"testing"
@@ -16,6 +15,7 @@ import (
 
 	"daybraid/server/dev/fakegoogle"
 	"daybraid/server/dev/testdatabase"
+	"daybraid/server/dev/testgoogle"
 	"daybraid/server/internal/account"
 	"daybraid/server/internal/google"
 	"daybraid/server/internal/group"
@@ -59,30 +59,26 @@ type Account struct {
 // Create returns an account with the calendars and task lists of user.
 func Create(t *testing.T, user fakegoogle.User) *Account {
 	t.Helper()
-	fake := fakegoogle.New()
 	user.Email = Email
-	_, err := fake.CreateUser(user)
-	require.NoError(t, err)
-	server := httptest.NewServer(fake)
-	t.Cleanup(server.Close)
-
+	fake, googleURL := testgoogle.Start(t, user)
 	database := testdatabase.OpenStore(t)
 	a := &Account{
 		Connection: account.Connection{
 			SessionID:  testdatabase.CreateSession(t, database, ID),
 			AccountID:  ID,
 			Email:      Email,
-			HTTPClient: fakegoogle.NewClient(Email),
+			HTTPClient: fakegoogle.NewClient(googleURL, Email),
 		},
 		Google:  fake,
 		Store:   database,
-		Clients: google.NewClientFactory(google.Config{BaseURL: server.URL}),
+		Clients: google.NewClientFactory(testgoogle.MaxConcurrentRequests),
 		Groups:  group.NewService(database, time.Now),
 		Today:   "2027-02-08",
 		t:       t,
 	}
 	a.Sync = itemsync.NewService(a.Clients, database, func() time.Time { return time.Now().Add(a.ClockOffset) })
 	a.Operations = operation.NewService(a.Clients, database, a.Groups)
+	var err error
 	a.Remote, err = a.Clients.NewClient(t.Context(), "remote",
 		&http.Client{Transport: bypassTransport{a.Connection.HTTPClient.Transport}})
 	require.NoError(t, err)
@@ -165,6 +161,6 @@ type bypassTransport struct {
 
 func (b bypassTransport) RoundTrip(request *http.Request) (*http.Response, error) {
 	request = request.Clone(request.Context())
-	request.Header.Set("X-Bypass-Faults", "1")
+	request.Header.Set(fakegoogle.BypassHeader, "1")
 	return b.base.RoundTrip(request)
 }

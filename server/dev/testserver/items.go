@@ -11,16 +11,16 @@ import (
 	"daybraid/server/internal/openapi"
 )
 
-// GetTaskListID returns the source id of the default task list of email.
-func (s *Server) GetTaskListID(email, accountID string) string {
+// GetTaskListSourceID returns the source id of the default task list of email.
+func (s *Server) GetTaskListSourceID(email, accountID string) string {
 	s.t.Helper()
 	user, err := s.Google.GetUser(email)
 	require.NoError(s.t, err)
 	return google.Source{AccountID: accountID, Kind: openapi.SourceKindTasklist, RemoteID: user.TaskLists[0].List.Id}.ID()
 }
 
-// GetCalendarID returns the source id of the primary calendar of email.
-func GetCalendarID(email, accountID string) string {
+// GetCalendarSourceID returns the source id of the primary calendar of email.
+func GetCalendarSourceID(email, accountID string) string {
 	return google.Source{AccountID: accountID, Kind: openapi.SourceKindCalendar, RemoteID: email}.ID()
 }
 
@@ -33,7 +33,7 @@ func NewTaskCreate(accountID, sourceID string, changes map[string]any) map[strin
 // CreateTask creates a task with changes in the default list of email.
 func (c *Client) CreateTask(email, accountID string, changes map[string]any) {
 	c.t.Helper()
-	request := NewTaskCreate(accountID, c.server.GetTaskListID(email, accountID), changes)
+	request := NewTaskCreate(accountID, c.server.GetTaskListSourceID(email, accountID), changes)
 	response := Decode[openapi.OperationsResponse](c.SendJSON(http.MethodPost, "/ops", request))
 	require.Equal(c.t, openapi.OperationStatusOk, response.Results[0].Status)
 }

@@ -3,7 +3,6 @@ package testserver
 import (
 	"context"
 	"testing"
-	"time"
 
 	"github.com/coder/websocket"
 	"github.com/coder/websocket/wsjson"
@@ -12,9 +11,6 @@ import (
 	"daybraid/server/internal/live"
 	"daybraid/server/internal/openapi"
 )
-
-// WaitTimeout limits a test's wait for background work.
-const WaitTimeout = 20 * time.Second
 
 // Socket is a phone's WebSocket. It answers pings only while a method reads from it.
 type Socket struct {
@@ -63,18 +59,9 @@ func (s *Socket) WaitForClose() int {
 }
 
 func (s *Socket) read() (openapi.LiveMessage, error) {
-	ctx, cancel := context.WithTimeout(s.t.Context(), WaitTimeout)
+	ctx, cancel := context.WithTimeout(s.t.Context(), waitTimeout)
 	defer cancel()
 	var message openapi.LiveMessage
 	err := wsjson.Read(ctx, s.connection, &message)
 	return message, err
-}
-
-// WaitUntil fails the test unless isSatisfied returns true within WaitTimeout.
-func WaitUntil(t *testing.T, description string, isSatisfied func() bool) {
-	t.Helper()
-	const pollInterval = 20 * time.Millisecond
-	for deadline := time.Now().Add(WaitTimeout); !isSatisfied(); time.Sleep(pollInterval) {
-		require.True(t, time.Now().Before(deadline), "timed out waiting until %s", description)
-	}
 }

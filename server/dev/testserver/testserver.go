@@ -8,7 +8,7 @@ import (
 	"log/slog"
 	"maps"
 	"net"
-	"net/http/httptest"
+	"net/http"
 	"net/url"
 	"sync"
 	"sync/atomic"
@@ -22,6 +22,7 @@ import (
 	"daybraid/server/dev/fakegoogle"
 	"daybraid/server/dev/localredis"
 	"daybraid/server/dev/testdatabase"
+	"daybraid/server/dev/testgoogle"
 	"daybraid/server/internal/logging"
 	"daybraid/server/internal/server"
 )
@@ -64,12 +65,7 @@ func Start(t *testing.T) *Server {
 // StartWithOptions runs a server with options applied.
 func StartWithOptions(t *testing.T, options Options) *Server {
 	t.Helper()
-	google := fakegoogle.New()
-	googleServer := httptest.NewServer(google)
-	t.Cleanup(googleServer.Close)
-	googleURL, err := url.Parse(googleServer.URL)
-	require.NoError(t, err)
-
+	google, googleURL := testgoogle.Start(t)
 	databaseURL := testdatabase.CreateDatabase(t)
 	redis, err := localredis.Open(databaseURL)
 	require.NoError(t, err)
@@ -134,9 +130,9 @@ func (s *Server) AdvanceClock(duration time.Duration) {
 	s.clockOffset.Add(int64(duration))
 }
 
-// GetGoogleURL returns the origin of the fake Google.
-func (s *Server) GetGoogleURL() string {
-	return s.googleURL.String()
+// NewGoogleClient returns a client that acts as email in Google's own apps.
+func (s *Server) NewGoogleClient(email string) *http.Client {
+	return fakegoogle.NewClient(s.googleURL, email)
 }
 
 // GetLogs returns the log so far, as JSON lines.

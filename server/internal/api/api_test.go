@@ -119,7 +119,7 @@ func TestLogOfARevokedAccountsRequestHoldsNoGoogleURL(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	client, accountID := api.SignIn(workEmail)
-	request := newAccountRequests(accountID, testserver.GetCalendarID(workEmail, accountID))["/imports"]
+	request := newAccountRequests(accountID, testserver.GetCalendarSourceID(workEmail, accountID))["/imports"]
 	require.NoError(t, api.Google.RevokeAccess(workEmail))
 
 	client.SendJSON(http.MethodPost, "/imports", request)

@@ -77,7 +77,7 @@ func TestBatchOf26OperationsIsTooLarge(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	client, accountID := api.SignIn(workEmail)
-	request := testserver.NewTaskCreate(accountID, api.GetTaskListID(workEmail, accountID), map[string]any{"title": "Pay rent"})
+	request := testserver.NewTaskCreate(accountID, api.GetTaskListSourceID(workEmail, accountID), map[string]any{"title": "Pay rent"})
 	request["operations"] = slices.Repeat(request["operations"].([]any), 26)
 
 	actual := client.SendJSON(http.MethodPost, "/ops", request)

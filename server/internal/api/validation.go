@@ -1,10 +1,8 @@
 package api
 
 import (
-	"context"
 	"errors"
 	"fmt"
-	"io"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -20,11 +18,6 @@ import (
 // validatedBodyKey is the c.Locals key that oapi-codegen's handlers read a validated body from.
 // They otherwise parse the body again, ignoring the case of keys as the validator does not.
 const validatedBodyKey = "x-oapi-codegen-validated-body"
-
-type upload struct {
-	file     io.Reader
-	timezone string
-}
 
 // newValidator checks a request's parameters and JSON body against route.
 func newValidator(route *routers.Route) fiber.Handler {
@@ -60,27 +53,4 @@ func getValidationErrorCode(err error) openapi.ErrorCode {
 		return openapi.ErrorCodeRequestTooLarge
 	}
 	return openapi.ErrorCodeRequestInvalid
-}
-
-// readUpload checks the multipart form in place of the validator, which refuses a file part whose
-// media type it cannot decode.
-func readUpload(c *fiber.Ctx) error {
-	header, err := c.FormFile("file")
-	timezone := c.FormValue("timezone")
-	if err != nil || timezone == "" {
-		return apierror.New(openapi.ErrorCodeRequestInvalid, "the body must be a multipart form with file and timezone")
-	}
-	file, err := header.Open()
-	if err != nil {
-		return fmt.Errorf("open uploaded file: %w", err)
-	}
-	defer func() { _ = file.Close() }()
-
-	c.SetUserContext(context.WithValue(c.UserContext(), uploadKey{}, upload{file: file, timezone: timezone}))
-	return c.Next()
-}
-
-func getUpload(ctx context.Context) upload {
-	uploaded, _ := ctx.Value(uploadKey{}).(upload)
-	return uploaded
 }

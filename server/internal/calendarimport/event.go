@@ -188,16 +188,3 @@ func (e *fileEvent) toImportEvent() openapi.ImportEvent {
 		Recurrence: append([]string{}, e.recurrence...),
 	}
 }
-
-type propertyGetter interface {
-	GetProperty(name ics.ComponentProperty) *ics.IANAProperty
-}
-
-// getValue returns the unescaped value of a property, or "" when the component lacks it.
-func getValue(component propertyGetter, name ics.ComponentProperty) string {
-	property := component.GetProperty(name)
-	if property == nil {
-		return ""
-	}
-	return property.Value
-}

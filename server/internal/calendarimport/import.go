@@ -11,9 +11,9 @@ import (
 	"google.golang.org/api/calendar/v3"
 
 	"daybraid/server/internal/account"
-	"daybraid/server/internal/apierror"
 	"daybraid/server/internal/google"
 	"daybraid/server/internal/openapi"
+	"daybraid/server/internal/remoteitem"
 )
 
 // Service imports previewed events.
@@ -31,12 +31,9 @@ func NewService(clients *google.ClientFactory) *Service {
 func (s *Service) Import(
 	ctx context.Context, connection account.Connection, request openapi.ImportRequest,
 ) (openapi.ImportResponse, error) {
-	source, err := google.ParseSource(connection.AccountID, request.SourceID)
+	source, err := google.ParseCalendarSource(connection.AccountID, request.SourceID)
 	if err != nil {
 		return openapi.ImportResponse{}, err
-	}
-	if source.Kind != openapi.SourceKindCalendar {
-		return openapi.ImportResponse{}, apierror.New(openapi.ErrorCodeRequestInvalid, "sourceId must name a calendar")
 	}
 	client, err := s.clients.NewClient(ctx, connection.AccountID, connection.HTTPClient)
 	if err != nil {
@@ -120,19 +117,15 @@ func (c targetCalendar) hasEvent(ctx context.Context, uid string) (bool, error) 
 
 // listActiveEvents returns the event with uid and, for a series, its changed occurrences.
 func (c targetCalendar) listActiveEvents(ctx context.Context, uid string) ([]*calendar.Event, error) {
-	var events []*calendar.Event
-	call := c.events.List(c.calendarID).ICalUID(uid).Context(ctx)
-	for {
-		page, err := google.Retry(ctx, call.Do)
-		if err != nil {
-			return nil, err
-		}
-		events = append(events, page.Items...)
-		if page.NextPageToken == "" {
-			return slices.DeleteFunc(events, func(event *calendar.Event) bool { return event.Status == "cancelled" }), nil
-		}
-		call.PageToken(page.NextPageToken)
+	pages, err := google.ReadAllPages(ctx, c.events.List(c.calendarID).ICalUID(uid).Pages)
+	if err != nil {
+		return nil, err
 	}
+	var events []*calendar.Event
+	for _, page := range pages {
+		events = append(events, page.Items...)
+	}
+	return slices.DeleteFunc(events, remoteitem.IsCancelled), nil
 }
 
 // formatOriginalStart writes an occurrence's original start as its uid does, or "" for other events.

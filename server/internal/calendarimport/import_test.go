@@ -2,7 +2,6 @@ package calendarimport_test
 
 import (
 	"net/http"
-	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -10,6 +9,7 @@ import (
 	"google.golang.org/api/calendar/v3"
 
 	"daybraid/server/dev/fakegoogle"
+	"daybraid/server/dev/testgoogle"
 	"daybraid/server/internal/account"
 	"daybraid/server/internal/apierror"
 	"daybraid/server/internal/calendarimport"
@@ -31,14 +31,9 @@ type importFixture struct {
 
 func startImportFixture(t *testing.T) importFixture {
 	t.Helper()
-	fake := fakegoogle.New()
-	_, err := fake.CreateUser(fakegoogle.User{Email: email, TimeZone: "Europe/Berlin"})
-	require.NoError(t, err)
-	server := httptest.NewServer(fake)
-	t.Cleanup(server.Close)
-
-	clients := google.NewClientFactory(google.Config{BaseURL: server.URL})
-	connection := account.Connection{AccountID: accountID, Email: email, HTTPClient: fakegoogle.NewClient(email)}
+	fake, googleURL := testgoogle.Start(t, fakegoogle.User{Email: email, TimeZone: "Europe/Berlin"})
+	clients := google.NewClientFactory(testgoogle.MaxConcurrentRequests)
+	connection := account.Connection{AccountID: accountID, Email: email, HTTPClient: fakegoogle.NewClient(googleURL, email)}
 	client, err := clients.NewClient(t.Context(), accountID, connection.HTTPClient)
 	require.NoError(t, err)
 	return importFixture{fake, calendarimport.NewService(clients), connection, client.Calendar.Events}

@@ -114,8 +114,3 @@ func readStatedEnd(component *ics.VEvent, start dateTime, zones *zoneResolver) (
 	clockLength := duration.Duration{Hours: length.Hours, Minutes: length.Minutes, Seconds: length.Seconds}
 	return dateTime{Time: endDay.Add(clockLength.ToTimeDuration())}, nil
 }
-
-// getParameter rejoins a value that the parser split at its commas, as in "Amsterdam, Berlin".
-func getParameter(property *ics.IANAProperty, name ics.Parameter) string {
-	return strings.Join(property.ICalParameters[string(name)], ",")
-}

@@ -16,7 +16,6 @@ import (
 	"github.com/caarlos0/env/v11"
 	"github.com/redis/go-redis/v9"
 
-	"daybraid/server/internal/google"
 	"daybraid/server/internal/mail"
 )
 
@@ -42,8 +41,9 @@ type Config struct {
 
 	GoogleClientID     string `env:"GOOGLE_CLIENT_ID"`
 	GoogleClientSecret string `env:"GOOGLE_CLIENT_SECRET"`
-	// GoogleMaxConcurrentRequests applies to each account, and defaults as in package google.
-	GoogleMaxConcurrentRequests int `env:"GOOGLE_MAX_CONCURRENT_REQUESTS"`
+	// GoogleMaxConcurrentRequests applies to each account. The default lets one with ten sources sync
+	// them, and list its calendars and task lists, in one round trip.
+	GoogleMaxConcurrentRequests int `env:"GOOGLE_MAX_CONCURRENT_REQUESTS" envDefault:"12"`
 	// IsGooglePushEnabled opens watch channels, for which Google must reach PublicURL.
 	IsGooglePushEnabled bool `env:"GOOGLE_PUSH_ENABLED" envDefault:"true"`
 
@@ -76,7 +76,7 @@ func Load(environment map[string]string) (Config, error) {
 
 // Parse applies defaults and converts types, without the checks that production requires.
 func Parse(environment map[string]string) (Config, error) {
-	config := Config{GoogleMaxConcurrentRequests: google.DefaultMaxConcurrentRequests}
+	var config Config
 	err := env.ParseWithOptions(&config, env.Options{Environment: environment})
 	aggregate, ok := errors.AsType[env.AggregateError](err)
 	if !ok {
@@ -90,6 +90,11 @@ func Parse(environment map[string]string) (Config, error) {
 		}
 	}
 	return config, errors.Join(aggregate.Errors...)
+}
+
+// BuildPublicURL returns the address of path, which starts with a slash, under PublicURL.
+func (c Config) BuildPublicURL(path string) string {
+	return strings.TrimSuffix(c.PublicURL, "/") + path
 }
 
 // GetSMTPConfig returns the settings of package mail.

@@ -3,12 +3,12 @@ package google
 import (
 	"sync"
 	"time"
-	_ "time/tzdata" // Zone names must resolve on hosts without a zone database.
 
 	"google.golang.org/api/calendar/v3"
 
 	"daybraid/server/internal/apierror"
 	"daybraid/server/internal/openapi"
+	"daybraid/server/internal/timezone"
 )
 
 // knownZones caches valid zone names, since time.LoadLocation parses a file on every call.
@@ -74,7 +74,7 @@ func filterZone(name string) string {
 	if _, ok := knownZones.Load(name); ok {
 		return name
 	}
-	if _, err := time.LoadLocation(name); err != nil {
+	if _, err := timezone.LoadLocation(name); err != nil {
 		return ""
 	}
 	knownZones.Store(name, struct{}{})

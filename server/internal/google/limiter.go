@@ -24,9 +24,6 @@ func newAccountLimiter(limit int) *accountLimiter {
 }
 
 func (l *accountLimiter) wrapTransport(accountID string, base http.RoundTripper) http.RoundTripper {
-	if base == nil {
-		base = http.DefaultTransport
-	}
 	return &limitedTransport{limiter: l, accountID: accountID, base: base}
 }
 

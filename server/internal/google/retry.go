@@ -49,3 +49,16 @@ func RetryWithoutResult(ctx context.Context, call func(...googleapi.CallOption) 
 	})
 	return err
 }
+
+// ReadAllPages returns every page of a listing, whose Pages method is readPages. After a transient
+// error it starts again from the first page, so it suits short listings.
+func ReadAllPages[Page any](ctx context.Context, readPages func(context.Context, func(Page) error) error) ([]Page, error) {
+	return Retry(ctx, func(...googleapi.CallOption) ([]Page, error) {
+		var pages []Page
+		err := readPages(ctx, func(page Page) error {
+			pages = append(pages, page)
+			return nil
+		})
+		return pages, err
+	})
+}

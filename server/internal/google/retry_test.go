@@ -2,6 +2,7 @@ package google
 
 import (
 	"context"
+	"errors"
 	"testing"
 	"testing/synctest"
 	"time"
@@ -71,5 +72,21 @@ func TestRetryReturnsAtOnceWhenRetryAfterExceedsTheDeadline(t *testing.T) {
 
 		assert.Equal(t, 2, GetRetryAfterSeconds(err))
 		assert.Zero(t, time.Since(start))
+	})
+}
+
+func TestReadAllPagesReturnsEachPageOnceAfterATransientError(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		secondRequest := failingCall{err: buildError(503, "backendError"), failureCount: 1}
+
+		actual, err := ReadAllPages(t.Context(), func(_ context.Context, addPage func(string) error) error {
+			if err := errors.Join(addPage("first"), secondRequest.do()); err != nil {
+				return err
+			}
+			return addPage("second")
+		})
+
+		require.NoError(t, err)
+		assert.Equal(t, []string{"first", "second"}, actual)
 	})
 }

@@ -39,6 +39,15 @@ func ParseSource(accountID, sourceID string) (Source, error) {
 		"sourceId %q is not a source of account %s", sourceID, accountID)
 }
 
+// ParseCalendarSource is ParseSource for a source that must be a calendar.
+func ParseCalendarSource(accountID, sourceID string) (Source, error) {
+	source, err := ParseSource(accountID, sourceID)
+	if err == nil && source.Kind != openapi.SourceKindCalendar {
+		return Source{}, apierror.New(openapi.ErrorCodeRequestInvalid, "sourceId %q is not a calendar", sourceID)
+	}
+	return source, err
+}
+
 func buildIDPrefix(accountID string, kind openapi.SourceKind) string {
 	return accountID + "_" + kindCodes[kind] + "_"
 }

@@ -11,8 +11,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
-
 	"daybraid/server/internal/apierror"
 	"daybraid/server/internal/openapi"
 	"daybraid/server/internal/store"
@@ -77,11 +75,8 @@ func (s *Service) SaveGroups(ctx context.Context, sessionID string, groups []ope
 }
 
 // GrantGroup records that the session assigned groupID to an item in accountID. It is idempotent,
-// and grants nothing when groupID is malformed or is a group that the session cannot see.
+// and grants nothing when the session cannot see the group.
 func (s *Service) GrantGroup(ctx context.Context, sessionID, accountID, groupID string) error {
-	if isWellFormed := uuid.Validate(groupID) == nil; !isWellFormed {
-		return nil
-	}
 	if err := s.store.GrantGroup(ctx, sessionID, accountID, groupID, s.now()); err != nil {
 		return fmt.Errorf("grant group: %w", err)
 	}

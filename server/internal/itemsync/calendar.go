@@ -42,7 +42,7 @@ func (r *accountReader) startCalendarListing(ctx context.Context, request pageRe
 		Phase:        phaseFull,
 		IsRestart:    isRestart,
 		ListedAt:     r.now,
-		MetadataHash: hashMetadata(r.stored[request.source.ID()]),
+		MetadataHash: hashMetadata(r.metadataBySourceID[request.source.ID()]),
 		Window:       buildWindow(request.today),
 	}
 	return r.readCalendarListing(ctx, request)
@@ -86,7 +86,7 @@ func (r *accountReader) readCalendarListing(ctx context.Context, request pageReq
 
 func (r *accountReader) readCalendarIncrement(ctx context.Context, request pageRequest) (pageResult, error) {
 	token := request.token
-	if !isWindowCurrent(token.Window, request.today) || token.MetadataHash != hashMetadata(r.stored[request.source.ID()]) {
+	if !isWindowCurrent(token.Window, request.today) || token.MetadataHash != hashMetadata(r.metadataBySourceID[request.source.ID()]) {
 		return r.startCalendarListing(ctx, request, false)
 	}
 	if token.GoogleSyncToken == "" {

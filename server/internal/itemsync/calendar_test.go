@@ -28,7 +28,7 @@ func patchEvent(t *testing.T, account *testaccount.Account, eventID string, patc
 
 func createWithTokenRejection(t *testing.T) *testaccount.Account {
 	t.Helper()
-	entry := &calendar.CalendarListEntry{Id: fixturesID, AccessRole: "reader"}
+	entry := &calendar.CalendarListEntry{Id: sharedCalendarID, AccessRole: "reader"}
 	return testaccount.Create(t, fakegoogle.User{Calendars: []fakegoogle.Calendar{{Entry: entry, RejectsSyncTokens: true}}})
 }
 
@@ -36,7 +36,7 @@ func TestTheFirstPageHoldsOnlyTheDaysAroundToday(t *testing.T) {
 	account := testaccount.CreateWithEvents(t,
 		testaccount.BuildEvent("event1", "Today", "2027-02-08"), testaccount.BuildEvent("event2", "Later", "2027-04-01"))
 
-	page := account.ReadPage(primary, "")
+	page := account.ReadPage(primarySourceID, "")
 
 	require.Len(t, page.Events, 1)
 	assert.Equal(t, "Today", page.Events[0].Title)
@@ -50,23 +50,23 @@ func TestAFullListingCoversTheWindow(t *testing.T) {
 		testaccount.BuildEvent("event3", "365 days ahead", "2028-02-08"),
 		testaccount.BuildEvent("event4", "400 days ahead", "2028-03-14"))
 
-	assert.Equal(t, []string{"event2", "event3"}, listIDs(account.PullSource(primary, "").Events))
+	assert.Equal(t, []string{"event2", "event3"}, listIDs(account.PullSource(primarySourceID, "").Events))
 }
 
 func TestAFullListingContinuesPastEmptyPages(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
 	account.Configure(fakegoogle.Settings{PageSize: 1, EmptyPages: true})
 
-	assert.Len(t, account.PullSource(primary, "").Events, 3)
+	assert.Len(t, account.PullSource(primarySourceID, "").Events, 3)
 }
 
 func TestARejectedPageTokenRestartsTheListing(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
 	account.Configure(fakegoogle.Settings{PageSize: 1})
-	firstPage := account.ReadPage(primary, account.ReadPage(primary, "").SyncToken)
+	firstPage := account.ReadPage(primarySourceID, account.ReadPage(primarySourceID, "").SyncToken)
 	account.AddFault(fakegoogle.Fault{Status: 410})
 
-	assert.Len(t, account.PullSource(primary, firstPage.SyncToken).Events, 3)
+	assert.Len(t, account.PullSource(primarySourceID, firstPage.SyncToken).Events, 3)
 }
 
 func TestAnAllDayEventKeepsItsPlainDates(t *testing.T) {
@@ -74,7 +74,7 @@ func TestAnAllDayEventKeepsItsPlainDates(t *testing.T) {
 		Id: "event1", Start: &calendar.EventDateTime{Date: "2027-02-06"}, End: &calendar.EventDateTime{Date: "2027-02-07"},
 	})
 
-	actual := account.PullSource(primary, "").Events["event1"].Time
+	actual := account.PullSource(primarySourceID, "").Events["event1"].Time
 
 	assert.Equal(t, openapi.EventTime{AllDay: true, Start: "2027-02-06", End: "2027-02-07"}, actual)
 }
@@ -84,7 +84,7 @@ func TestAnAllDayEventThatEndsOnItsStartDateLastsOneDay(t *testing.T) {
 		Id: "event1", Start: &calendar.EventDateTime{Date: "2027-02-06"}, End: &calendar.EventDateTime{Date: "2027-02-06"},
 	})
 
-	actual := account.PullSource(primary, "").Events["event1"].Time
+	actual := account.PullSource(primarySourceID, "").Events["event1"].Time
 
 	assert.Equal(t, openapi.EventTime{AllDay: true, Start: "2027-02-06", End: "2027-02-07"}, actual)
 }
@@ -93,7 +93,7 @@ func TestAWorkingLocationIsDropped(t *testing.T) {
 	entry := testaccount.BuildEvent("event1", "Annex", "2027-02-08")
 	entry.EventType = "workingLocation"
 
-	assert.Empty(t, testaccount.CreateWithEvents(t, entry).PullSource(primary, "").Events)
+	assert.Empty(t, testaccount.CreateWithEvents(t, entry).PullSource(primarySourceID, "").Events)
 }
 
 func TestADeclinedInvitationArrivesWithItsReplyAndCallLink(t *testing.T) {
@@ -102,7 +102,7 @@ func TestADeclinedInvitationArrivesWithItsReplyAndCallLink(t *testing.T) {
 	invitation.Attendees = []*calendar.EventAttendee{{Email: testaccount.Email, ResponseStatus: "declined"}}
 	invitation.HangoutLink = "https://meet.google.com/abc-defg-hij"
 
-	actual := testaccount.CreateWithEvents(t, invitation).PullSource(primary, "").Events["event1"]
+	actual := testaccount.CreateWithEvents(t, invitation).PullSource(primarySourceID, "").Events["event1"]
 
 	assert.Equal(t, openapi.ReplyDeclined, actual.Reply)
 	assert.Equal(t, openapi.ReadOnlyReasonNotOrganizer, actual.ReadOnlyReason)
@@ -112,18 +112,18 @@ func TestADeclinedInvitationArrivesWithItsReplyAndCallLink(t *testing.T) {
 func TestAnIncrementReturnsAnEventThatMovedOutOfTheWindow(t *testing.T) {
 	account := testaccount.CreateWithEvents(t,
 		testaccount.BuildEvent("event1", "Moved", "2027-02-08"), testaccount.BuildEvent("event2", "Unchanged", "2027-02-08"))
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	patchEvent(t, account, "event1", testaccount.BuildEvent("", "", "2031-01-01"))
 
-	assert.Equal(t, []string{"event1"}, listIDs(account.PullSource(primary, token).Events))
+	assert.Equal(t, []string{"event1"}, listIDs(account.PullSource(primarySourceID, token).Events))
 }
 
 func TestDeletingASingleEventIsAnIncrement(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, testaccount.BuildEvent("event1", "Standup", "2027-02-08"))
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "event1").Do())
 
-	pull := account.PullSource(primary, token)
+	pull := account.PullSource(primarySourceID, token)
 
 	assert.False(t, pull.IsFull)
 	assert.Equal(t, []string{"event1"}, pull.DeletedRemoteIDs)
@@ -131,10 +131,10 @@ func TestDeletingASingleEventIsAnIncrement(t *testing.T) {
 
 func TestMovingOneOccurrenceIsAnIncrement(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	patchEvent(t, account, "series1_20270208T100000Z", testaccount.BuildEvent("", "", "2027-02-09"))
 
-	pull := account.PullSource(primary, token)
+	pull := account.PullSource(primarySourceID, token)
 
 	assert.False(t, pull.IsFull)
 	assert.Equal(t, []string{"series1_20270208T100000Z"}, listIDs(pull.Events))
@@ -142,10 +142,10 @@ func TestMovingOneOccurrenceIsAnIncrement(t *testing.T) {
 
 func TestDeletingOneOccurrenceKeepsTheOthers(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "series1_20270208T100000Z").Do())
 
-	pull := account.PullSource(primary, token)
+	pull := account.PullSource(primarySourceID, token)
 
 	assert.True(t, pull.IsFull)
 	assert.Equal(t, []string{"series1_20270215T100000Z", "series1_20270222T100000Z"}, listIDs(pull.Events))
@@ -158,10 +158,10 @@ func TestDeletingASeriesRemovesTheOccurrencesThatGoogleDoesNotReport(t *testing.
 	series.Recurrence = []string{"RRULE:FREQ=DAILY;INTERVAL=300;COUNT=2"}
 	account := testaccount.CreateWithEvents(t, series)
 	account.Today = today
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "series1").Do())
 
-	pull := account.PullSource(primary, token)
+	pull := account.PullSource(primarySourceID, token)
 
 	assert.True(t, pull.IsFull)
 	assert.Empty(t, pull.Events)
@@ -169,10 +169,10 @@ func TestDeletingASeriesRemovesTheOccurrencesThatGoogleDoesNotReport(t *testing.
 
 func TestDeletingASeriesListsTheWindowAgain(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	require.NoError(t, account.Remote.Calendar.Events.Delete(testaccount.Email, "series1").Do())
 
-	pull := account.PullSource(primary, token)
+	pull := account.PullSource(primarySourceID, token)
 
 	assert.True(t, pull.IsFull)
 	assert.Empty(t, pull.Events)
@@ -180,54 +180,54 @@ func TestDeletingASeriesListsTheWindowAgain(t *testing.T) {
 
 func TestASeriesChangeIsDetectedAcrossPages(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildWeeklySeries())
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	patchEvent(t, account, "series1", &calendar.Event{Summary: "Design review"})
 	account.Configure(fakegoogle.Settings{PageSize: 1})
 
-	assert.True(t, account.PullSource(primary, token).IsFull)
+	assert.True(t, account.PullSource(primarySourceID, token).IsFull)
 }
 
 func TestTheWindowIsListedAgainAfterAWeek(t *testing.T) {
 	account := testaccount.CreateWithEvents(t)
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 
 	for today, expected := range map[string]bool{"2027-02-07": false, "2027-02-15": false, "2027-02-16": true} {
 		account.Today = today
 
-		assert.Equal(t, expected, account.PullSource(primary, token).IsFull, today)
+		assert.Equal(t, expected, account.PullSource(primarySourceID, token).IsFull, today)
 	}
 }
 
 func TestARejectedSyncTokenCausesAFullSync(t *testing.T) {
 	for _, status := range []int{http.StatusGone, http.StatusBadRequest} {
 		account := testaccount.CreateWithEvents(t)
-		token := account.PullSource(primary, "").Token
+		token := account.PullSource(primarySourceID, "").Token
 		account.AddFault(fakegoogle.Fault{Status: status})
 
-		assert.True(t, account.PullSource(primary, token).IsFull, status)
+		assert.True(t, account.PullSource(primarySourceID, token).IsFull, status)
 	}
 }
 
 func TestACalendarThatRejectsFreshTokensIsNotListedOnEverySync(t *testing.T) {
 	account := createWithTokenRejection(t)
-	resync := account.PullSource(fixtures, account.PullSource(fixtures, "").Token)
+	resync := account.PullSource(sharedSourceID, account.PullSource(sharedSourceID, "").Token)
 
-	assert.False(t, account.PullSource(fixtures, resync.Token).IsFull)
+	assert.False(t, account.PullSource(sharedSourceID, resync.Token).IsFull)
 }
 
 func TestACalendarThatRejectsFreshTokensIsListedAfterHalfAnHour(t *testing.T) {
 	account := createWithTokenRejection(t)
-	resync := account.PullSource(fixtures, account.PullSource(fixtures, "").Token)
+	resync := account.PullSource(sharedSourceID, account.PullSource(sharedSourceID, "").Token)
 	account.ClockOffset = 30 * time.Minute
 
-	assert.True(t, account.PullSource(fixtures, resync.Token).IsFull)
+	assert.True(t, account.PullSource(sharedSourceID, resync.Token).IsFull)
 }
 
 func TestAWritableCalendarWithoutSyncTokensStillReportsChanges(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, testaccount.BuildEvent("event1", "Standup", "2027-02-08"))
 	account.Configure(fakegoogle.Settings{OmitSyncTokens: true})
-	token := account.PullSource(primary, "").Token
+	token := account.PullSource(primarySourceID, "").Token
 	patchEvent(t, account, "event1", &calendar.Event{Summary: "Renamed"})
 
-	assert.Equal(t, "Renamed", account.PullSource(primary, token).Events["event1"].Title)
+	assert.Equal(t, "Renamed", account.PullSource(primarySourceID, token).Events["event1"].Title)
 }

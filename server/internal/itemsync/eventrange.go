@@ -20,13 +20,9 @@ func (s *Service) ListEventsInRange(ctx context.Context, connection account.Conn
 	}
 	sources := make([]google.Source, len(request.SourceIds))
 	for index, sourceID := range request.SourceIds {
-		source, err := google.ParseSource(connection.AccountID, sourceID)
+		source, err := google.ParseCalendarSource(connection.AccountID, sourceID)
 		if err != nil {
 			return openapi.EventRangeResponse{}, err
-		}
-		if source.Kind != openapi.SourceKindCalendar {
-			return openapi.EventRangeResponse{}, apierror.New(openapi.ErrorCodeRequestInvalid,
-				"sourceId %q is not a calendar", sourceID)
 		}
 		sources[index] = source
 	}

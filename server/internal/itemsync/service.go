@@ -32,11 +32,10 @@ func NewService(clients *google.ClientFactory, database *store.Store, now func()
 
 // accountReader reads from Google for one request. It is safe for concurrent use.
 type accountReader struct {
-	connection account.Connection
-	client     *google.Client
-	// stored is keyed by source id.
-	stored map[string]remoteitem.StoredMetadata
-	now    time.Time
+	connection         account.Connection
+	client             *google.Client
+	metadataBySourceID map[string]remoteitem.StoredMetadata
+	now                time.Time
 }
 
 func (s *Service) newAccountReader(ctx context.Context, connection account.Connection) (*accountReader, error) {
@@ -48,8 +47,12 @@ func (s *Service) newAccountReader(ctx context.Context, connection account.Conne
 	if err != nil {
 		return nil, err
 	}
-	stored := remoteitem.IndexStoredMetadata(rows)
-	return &accountReader{connection: connection, client: client, stored: stored, now: s.now()}, nil
+	return &accountReader{
+		connection:         connection,
+		client:             client,
+		metadataBySourceID: remoteitem.IndexStoredMetadata(rows),
+		now:                s.now(),
+	}, nil
 }
 
 func (r *accountReader) buildCalendar(source google.Source, role remoteitem.AccessRole) remoteitem.Calendar {
@@ -57,7 +60,7 @@ func (r *accountReader) buildCalendar(source google.Source, role remoteitem.Acce
 		Source:       source,
 		AccountEmail: r.connection.Email,
 		Role:         role,
-		Stored:       r.stored[source.ID()],
+		Stored:       r.metadataBySourceID[source.ID()],
 	}
 }
 

@@ -56,22 +56,18 @@ func (r *accountReader) listSources(ctx context.Context) ([]openapi.Source, []op
 }
 
 func (r *accountReader) listCalendars(ctx context.Context) ([]openapi.Source, error) {
-	call := r.client.Calendar.CalendarList.List().
-		ShowHidden(true).MaxResults(calendarListPageSize).Fields(calendarListFields).Context(ctx)
+	call := r.client.Calendar.CalendarList.List().ShowHidden(true).MaxResults(calendarListPageSize).Fields(calendarListFields)
+	pages, err := google.ReadAllPages(ctx, call.Pages)
+	if err != nil {
+		return nil, err
+	}
 	var sources []openapi.Source
-	for {
-		page, err := google.Retry(ctx, call.Do)
-		if err != nil {
-			return nil, err
-		}
+	for _, page := range pages {
 		for _, entry := range page.Items {
 			sources = append(sources, r.convertCalendarEntry(entry))
 		}
-		if page.NextPageToken == "" {
-			return sources, nil
-		}
-		call.PageToken(page.NextPageToken)
 	}
+	return sources, nil
 }
 
 func (r *accountReader) convertCalendarEntry(entry *calendar.CalendarListEntry) openapi.Source {
@@ -93,13 +89,13 @@ func (r *accountReader) convertCalendarEntry(entry *calendar.CalendarListEntry) 
 }
 
 func (r *accountReader) listTaskLists(ctx context.Context) ([]openapi.Source, error) {
-	call := r.client.Tasks.Tasklists.List().MaxResults(taskListsPageSize).Fields(taskListsFields).Context(ctx)
+	call := r.client.Tasks.Tasklists.List().MaxResults(taskListsPageSize).Fields(taskListsFields)
+	pages, err := google.ReadAllPages(ctx, call.Pages)
+	if err != nil {
+		return nil, err
+	}
 	var sources []openapi.Source
-	for {
-		page, err := google.Retry(ctx, call.Do)
-		if err != nil {
-			return nil, err
-		}
+	for _, page := range pages {
 		for _, list := range page.Items {
 			sources = append(sources, openapi.Source{
 				ID:         r.buildSource(openapi.SourceKindTasklist, list.Id).ID(),
@@ -113,11 +109,8 @@ func (r *accountReader) listTaskLists(ctx context.Context) ([]openapi.Source, er
 				IsVisibleByDefault: true,
 			})
 		}
-		if page.NextPageToken == "" {
-			return sources, nil
-		}
-		call.PageToken(page.NextPageToken)
 	}
+	return sources, nil
 }
 
 func (r *accountReader) buildSource(kind openapi.SourceKind, remoteID string) google.Source {

@@ -20,14 +20,14 @@ import (
 )
 
 const (
-	groupID    = "11111111-2222-4333-8444-555555555555"
-	fixturesID = "fixtures@group.calendar.google.com"
+	groupID          = "11111111-2222-4333-8444-555555555555"
+	sharedCalendarID = "club@group.calendar.google.com"
 )
 
 var (
-	primary  = testaccount.PrimarySourceID
-	inbox    = testaccount.TaskListSourceID
-	fixtures = testaccount.BuildCalendarSourceID(fixturesID)
+	primarySourceID  = testaccount.PrimarySourceID
+	taskListSourceID = testaccount.TaskListSourceID
+	sharedSourceID   = testaccount.BuildCalendarSourceID(sharedCalendarID)
 )
 
 func listIDs[T any](items map[string]T) []string {
@@ -55,11 +55,11 @@ func TestSourceListDescribesEachKindOfCalendar(t *testing.T) {
 			openapi.Source{Title: "Tomas", IsWritable: true},
 		},
 		"subscribed and renamed": {
-			calendar.CalendarListEntry{Id: fixturesID, Summary: "Club", SummaryOverride: "Fixtures", AccessRole: "reader"},
-			openapi.Source{Title: "Fixtures", IsVisibleByDefault: true},
+			calendar.CalendarListEntry{Id: sharedCalendarID, Summary: "Club", SummaryOverride: "Matches", AccessRole: "reader"},
+			openapi.Source{Title: "Matches", IsVisibleByDefault: true},
 		},
 		"hidden": {
-			calendar.CalendarListEntry{Id: fixturesID, Summary: "Old", Hidden: true},
+			calendar.CalendarListEntry{Id: sharedCalendarID, Summary: "Old", Hidden: true},
 			openapi.Source{Title: "Old", IsWritable: true, IsOwned: true},
 		},
 	}
@@ -75,18 +75,18 @@ func TestSourceListDescribesEachKindOfCalendar(t *testing.T) {
 }
 
 func TestSourceListReadsEveryPage(t *testing.T) {
-	account := testaccount.CreateWithCalendar(t, &calendar.CalendarListEntry{Id: fixturesID})
+	account := testaccount.CreateWithCalendar(t, &calendar.CalendarListEntry{Id: sharedCalendarID})
 	account.Configure(fakegoogle.Settings{PageSize: 1, EmptyPages: true})
 
 	assert.Len(t, account.SendSync(openapi.SyncRequest{}).Sources, 3)
 }
 
 func TestFirstSyncReadsNoHiddenCalendar(t *testing.T) {
-	account := testaccount.CreateWithCalendar(t, &calendar.CalendarListEntry{Id: fixturesID, Hidden: true})
+	account := testaccount.CreateWithCalendar(t, &calendar.CalendarListEntry{Id: sharedCalendarID, Hidden: true})
 
 	account.SendSync(openapi.SyncRequest{})
 
-	assert.Empty(t, account.ListRequests(http.MethodGet, fixturesID))
+	assert.Empty(t, account.ListRequests(http.MethodGet, sharedCalendarID))
 }
 
 func TestAnEmptySourceSelectionSyncsNothing(t *testing.T) {
@@ -109,7 +109,7 @@ func TestAFailingSourceFailsAlone(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 	account.AddFault(fakegoogle.Fault{Status: 429, Path: "/events", RetryAfterSeconds: 30})
 
-	pages := account.SendSync(openapi.SyncRequest{Sources: []openapi.SourceCursor{{ID: primary}, {ID: inbox}}}).Pages
+	pages := account.SendSync(openapi.SyncRequest{Sources: []openapi.SourceCursor{{ID: primarySourceID}, {ID: taskListSourceID}}}).Pages
 
 	assert.Equal(t, openapi.SourceErrorRateLimited, pages[0].Error)
 	assert.Equal(t, 30, pages[0].RetryAfterSeconds)
@@ -119,7 +119,7 @@ func TestAFailingSourceFailsAlone(t *testing.T) {
 func TestADeletedSourceAnswersNotFound(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 
-	assert.Equal(t, openapi.SourceErrorNotFound, account.ReadPage(fixtures, "").Error)
+	assert.Equal(t, openapi.SourceErrorNotFound, account.ReadPage(sharedSourceID, "").Error)
 }
 
 func TestASourceOfAnotherAccountIsRefused(t *testing.T) {
@@ -135,7 +135,7 @@ func TestASourceOfAnotherAccountIsRefused(t *testing.T) {
 func TestACorruptTokenStartsAFullSync(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, testaccount.BuildEvent("event1", "Standup", "2027-02-08"))
 
-	pull := account.PullSource(primary, "not a token")
+	pull := account.PullSource(primarySourceID, "not a token")
 
 	assert.True(t, pull.IsFull)
 	assert.Equal(t, []string{"event1"}, listIDs(pull.Events))
@@ -144,8 +144,8 @@ func TestACorruptTokenStartsAFullSync(t *testing.T) {
 func TestAnUnchangedSyncSendsOneRequestPerSource(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 	cursors := []openapi.SourceCursor{
-		{ID: primary, SyncToken: account.PullSource(primary, "").Token},
-		{ID: inbox, SyncToken: account.PullSource(inbox, "").Token},
+		{ID: primarySourceID, SyncToken: account.PullSource(primarySourceID, "").Token},
+		{ID: taskListSourceID, SyncToken: account.PullSource(taskListSourceID, "").Token},
 	}
 	account.ClearRequests()
 

@@ -37,7 +37,7 @@ func (r *accountReader) readTaskListPage(ctx context.Context, request pageReques
 		return r.readTaskPreview(ctx, request)
 	}
 	isFirstPage := token.PageToken == ""
-	metadataHash := hashMetadata(r.stored[request.source.ID()])
+	metadataHash := hashMetadata(r.metadataBySourceID[request.source.ID()])
 	isOutdated := r.now.Sub(token.ListedAt) >= reconciliationInterval || token.MetadataHash != metadataHash
 	if isFirstPage && (token.Phase == phaseFull || isOutdated) {
 		token = syncToken{Phase: phaseFull, IsRestart: token.IsRestart, ListedAt: r.now, MetadataHash: metadataHash}
@@ -108,7 +108,7 @@ func (r *accountReader) readTaskPreview(ctx context.Context, request pageRequest
 }
 
 func (r *accountReader) buildTaskPage(source google.Source, items []*tasks.Task) openapi.SourcePage {
-	stored := r.stored[source.ID()]
+	stored := r.metadataBySourceID[source.ID()]
 	var page openapi.SourcePage
 	for _, task := range keepLastByID(items, func(task *tasks.Task) string { return task.Id }) {
 		if task.Deleted {

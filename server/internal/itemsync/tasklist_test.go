@@ -18,7 +18,7 @@ func TestTheFirstPageHoldsTodaysTaskOfALongList(t *testing.T) {
 		&tasks.Task{Id: "undated1"}, &tasks.Task{Id: "today", Due: "2027-02-08T00:00:00.000Z"}, &tasks.Task{Id: "undated2"})
 	account.Configure(fakegoogle.Settings{PageSize: 1})
 
-	page := account.ReadPage(inbox, "")
+	page := account.ReadPage(taskListSourceID, "")
 
 	require.Len(t, page.Tasks, 2)
 	assert.Equal(t, "2027-02-08", page.Tasks[1].Due)
@@ -29,7 +29,7 @@ func TestAFullListingIncludesHiddenAndAssignedTasks(t *testing.T) {
 		&tasks.Task{Id: "hidden", Status: "completed", Hidden: true},
 		&tasks.Task{Id: "assigned", AssignmentInfo: &tasks.AssignmentInfo{SurfaceType: "DOCUMENT"}})
 
-	pull := account.PullSource(inbox, "")
+	pull := account.PullSource(taskListSourceID, "")
 
 	assert.True(t, pull.Tasks["hidden"].Completed)
 	assert.True(t, pull.Tasks["assigned"].IsAssigned)
@@ -37,12 +37,12 @@ func TestAFullListingIncludesHiddenAndAssignedTasks(t *testing.T) {
 
 func TestAnIncrementReportsARemoteCompletionAndDeletion(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "receipts"}, &tasks.Task{Id: "drill"})
-	token := account.PullSource(inbox, "").Token
+	token := account.PullSource(taskListSourceID, "").Token
 	_, err := account.Remote.Tasks.Tasks.Patch(testaccount.TaskListID, "receipts", &tasks.Task{Status: "completed"}).Do()
 	require.NoError(t, err)
 	require.NoError(t, account.Remote.Tasks.Tasks.Delete(testaccount.TaskListID, "drill").Do())
 
-	pull := account.PullSource(inbox, token)
+	pull := account.PullSource(taskListSourceID, token)
 
 	assert.True(t, pull.Tasks["receipts"].Completed)
 	assert.Equal(t, []string{"drill"}, pull.DeletedRemoteIDs)
@@ -50,10 +50,10 @@ func TestAnIncrementReportsARemoteCompletionAndDeletion(t *testing.T) {
 
 func TestAnIncrementSetsEveryShowFlag(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
-	token := account.PullSource(inbox, "").Token
+	token := account.PullSource(taskListSourceID, "").Token
 	account.ClearRequests()
 
-	account.ReadPage(inbox, token)
+	account.ReadPage(taskListSourceID, token)
 
 	query := account.GetOnlyRequest(http.MethodGet).Query
 	for _, flag := range []string{"showCompleted", "showHidden", "showDeleted", "showAssigned"} {
@@ -64,10 +64,10 @@ func TestAnIncrementSetsEveryShowFlag(t *testing.T) {
 func TestUpdatedMinFollowsGooglesClockWithAnOverlap(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 	account.ClockOffset = time.Hour
-	token := account.PullSource(inbox, "").Token
+	token := account.PullSource(taskListSourceID, "").Token
 	account.ClearRequests()
 
-	account.ReadPage(inbox, token)
+	account.ReadPage(taskListSourceID, token)
 
 	updatedMin, err := time.Parse(time.RFC3339, account.GetOnlyRequest(http.MethodGet).Query.Get("updatedMin"))
 	require.NoError(t, err)
@@ -76,19 +76,19 @@ func TestUpdatedMinFollowsGooglesClockWithAnOverlap(t *testing.T) {
 
 func TestATaskListIsReconciledAfterSixHours(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
-	token := account.PullSource(inbox, "").Token
+	token := account.PullSource(taskListSourceID, "").Token
 
 	for offset, expected := range map[time.Duration]bool{5 * time.Hour: false, 6 * time.Hour: true} {
 		account.ClockOffset = offset
 
-		assert.Equal(t, expected, account.PullSource(inbox, token).IsFull, offset)
+		assert.Equal(t, expected, account.PullSource(taskListSourceID, token).IsFull, offset)
 	}
 }
 
 func TestTheTagLineBecomesGroupAndPriority(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1", Notes: "before\n[grp:" + groupID + " p:2]\nafter"})
 
-	task := account.PullSource(inbox, "").Tasks["task1"]
+	task := account.PullSource(taskListSourceID, "").Tasks["task1"]
 
 	assert.Equal(t, "before\nafter", task.Notes)
 	assert.Equal(t, groupID, task.GroupID)

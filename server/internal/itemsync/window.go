@@ -12,8 +12,8 @@ const (
 	previewFutureDayCount = 16
 	windowPastDayCount    = 61
 	windowFutureDayCount  = 367
-	// windowSlackDayCount is how far today can advance before a calendar is listed again.
-	windowSlackDayCount = 7
+	// windowMarginDayCount is how far today can advance before a calendar is listed again.
+	windowMarginDayCount = 7
 )
 
 func buildPreviewRange(today time.Time) openapi.DateRange {
@@ -22,7 +22,7 @@ func buildPreviewRange(today time.Time) openapi.DateRange {
 
 // buildWindow has a spare day at the start, because today moves back when the user travels west.
 func buildWindow(today time.Time) openapi.DateRange {
-	return buildRange(today, windowPastDayCount+1, windowFutureDayCount+windowSlackDayCount)
+	return buildRange(today, windowPastDayCount+1, windowFutureDayCount+windowMarginDayCount)
 }
 
 func isWindowCurrent(window openapi.DateRange, today time.Time) bool {

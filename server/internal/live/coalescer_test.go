@@ -12,20 +12,20 @@ import (
 // startCoalescer returns a coalescer with an interval of a second, which has just sent "first".
 func startCoalescer(t *testing.T) (*coalescer[string], chan []string) {
 	sent := make(chan []string, 10)
-	merger := newCoalescer(time.Second, func(_ context.Context, _ string, ids []string) { sent <- ids })
-	merger.add(t.Context(), "work", []string{"first"})
+	changes := newCoalescer(time.Second, func(_ context.Context, _ string, ids []string) { sent <- ids })
+	changes.add(t.Context(), "work", []string{"first"})
 	<-sent
-	return merger, sent
+	return changes, sent
 }
 
 func TestBurstIsMergedIntoOneSendAfterTheInterval(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		startedAt := time.Now()
-		merger, sent := startCoalescer(t)
-		defer merger.close()
+		changes, sent := startCoalescer(t)
+		defer changes.close()
 
 		for _, id := range []string{"b", "a", "b"} {
-			merger.add(t.Context(), "work", []string{id})
+			changes.add(t.Context(), "work", []string{id})
 		}
 
 		assert.Equal(t, []string{"a", "b"}, <-sent)
@@ -36,10 +36,10 @@ func TestBurstIsMergedIntoOneSendAfterTheInterval(t *testing.T) {
 func TestFirstChangeOfAnotherKeyIsSentAtOnce(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		startedAt := time.Now()
-		merger, sent := startCoalescer(t)
-		defer merger.close()
+		changes, sent := startCoalescer(t)
+		defer changes.close()
 
-		merger.add(t.Context(), "personal", []string{"a"})
+		changes.add(t.Context(), "personal", []string{"a"})
 
 		assert.Equal(t, []string{"a"}, <-sent)
 		assert.Zero(t, time.Since(startedAt))
@@ -49,10 +49,10 @@ func TestFirstChangeOfAnotherKeyIsSentAtOnce(t *testing.T) {
 func TestCloseSendsPendingIDsAtOnce(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		startedAt := time.Now()
-		merger, sent := startCoalescer(t)
-		merger.add(t.Context(), "work", []string{"a"})
+		changes, sent := startCoalescer(t)
+		changes.add(t.Context(), "work", []string{"a"})
 
-		merger.close()
+		changes.close()
 
 		assert.Equal(t, []string{"a"}, <-sent)
 		assert.Zero(t, time.Since(startedAt))

@@ -27,7 +27,7 @@ func newTaskListChanged(api *testserver.Server, email, accountID string) openapi
 	return openapi.LiveMessage{
 		Type:      openapi.LiveMessageTypeSourcesChanged,
 		AccountID: accountID,
-		SourceIds: []string{api.GetTaskListID(email, accountID)},
+		SourceIds: []string{api.GetTaskListSourceID(email, accountID)},
 	}
 }
 
@@ -83,7 +83,7 @@ func TestImportReachesAnotherPhoneOfTheAccount(t *testing.T) {
 	editor, accountID := api.SignIn(workEmail)
 	recipient, _ := api.SignIn(workEmail)
 	socket := api.OpenSocket(recipient)
-	calendarID := testserver.GetCalendarID(workEmail, accountID)
+	calendarID := testserver.GetCalendarSourceID(workEmail, accountID)
 	event := openapi.ImportEvent{UID: "ticket", Time: openapi.EventTime{AllDay: true, Start: "2027-01-15", End: "2027-01-16"}, Recurrence: []string{}}
 
 	editor.SendJSON(http.MethodPost, "/imports", openapi.ImportRequest{AccountID: accountID, SourceID: calendarID, Events: []openapi.ImportEvent{event}})

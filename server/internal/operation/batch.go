@@ -21,15 +21,14 @@ const lockedRetrySeconds = 1
 
 // batch holds what the operations of one request share. It is safe for concurrent use.
 type batch struct {
-	store      *store.Store
-	groups     *group.Service
-	connection account.Connection
-	client     *google.Client
-	operations []openapi.Operation
-	lockedKeys []string
-	// records is keyed by operation id, and stored by source id.
-	records map[string]store.OperationRecord
-	stored  map[string]remoteitem.StoredMetadata
+	store              *store.Store
+	groups             *group.Service
+	connection         account.Connection
+	client             *google.Client
+	operations         []openapi.Operation
+	lockedKeys         []string
+	recordsByID        map[string]store.OperationRecord
+	metadataBySourceID map[string]remoteitem.StoredMetadata
 
 	roleMutex sync.Mutex
 	// roleGetters is keyed by calendar id. Each asks Google once.
@@ -58,15 +57,15 @@ func (s *Service) newBatch(ctx context.Context, connection account.Connection, o
 		return nil, err
 	}
 	return &batch{
-		store:       s.store,
-		groups:      s.groups,
-		connection:  connection,
-		client:      client,
-		operations:  operations,
-		lockedKeys:  lockedKeys,
-		records:     recordsByID,
-		stored:      remoteitem.IndexStoredMetadata(rows),
-		roleGetters: map[string]func() (remoteitem.AccessRole, error){},
+		store:              s.store,
+		groups:             s.groups,
+		connection:         connection,
+		client:             client,
+		operations:         operations,
+		lockedKeys:         lockedKeys,
+		recordsByID:        recordsByID,
+		metadataBySourceID: remoteitem.IndexStoredMetadata(rows),
+		roleGetters:        map[string]func() (remoteitem.AccessRole, error){},
 	}, nil
 }
 
@@ -91,14 +90,14 @@ func (b *batch) runOnce(ctx context.Context, operation openapi.Operation) (opena
 		return buildRejectedResult(openapi.RejectionReasonSourceNotFound), nil
 	}
 	items := b.openCollection(source)
-	if record := b.records[operation.ID]; record.Status != "" {
-		return replay(ctx, items, operation, record)
+	if record := b.recordsByID[operation.ID]; record.Status != "" {
+		return replayOperation(ctx, items, operation, record)
 	}
 	if !slices.Contains(b.lockedKeys, buildLockKey(b.connection.AccountID, operation.ID)) {
 		return buildRetryResult(lockedRetrySeconds), nil
 	}
 
-	result, err := execute(ctx, items, operation)
+	result, err := executeOperation(ctx, items, operation)
 	if reason := getRejectionReason(err); reason != "" {
 		result = buildRejectedResult(reason)
 	} else if err != nil {
@@ -112,8 +111,8 @@ func (b *batch) runOnce(ctx context.Context, operation openapi.Operation) (opena
 	return result, b.saveRecord(ctx, operation, result)
 }
 
-// replay answers with the recorded outcome and the item's current version.
-func replay(ctx context.Context, items collection, operation openapi.Operation, record store.OperationRecord) (openapi.OperationResult, error) {
+// replayOperation answers with the recorded outcome and the item's current version.
+func replayOperation(ctx context.Context, items collection, operation openapi.Operation, record store.OperationRecord) (openapi.OperationResult, error) {
 	status := openapi.OperationStatus(record.Status)
 	if status == openapi.OperationStatusRejected {
 		return buildRejectedResult(openapi.RejectionReason(record.Reason)), nil
@@ -159,7 +158,7 @@ func (b *batch) storeMetadata(ctx context.Context, source google.Source, remoteI
 
 // deleteStoredMetadata follows a write that mirrored the item's metadata or deleted the item.
 func (b *batch) deleteStoredMetadata(ctx context.Context, source google.Source, remoteID string) error {
-	if _, isStored := b.stored[source.ID()][remoteID]; !isStored {
+	if _, isStored := b.metadataBySourceID[source.ID()][remoteID]; !isStored {
 		return nil
 	}
 	return b.store.DeleteItemMetadata(ctx, source.AccountID, source.ID(), remoteID)

@@ -38,7 +38,7 @@ func (c *eventCollection) get(ctx context.Context, remoteID string) (item, error
 	if err != nil {
 		return nil, mapMissingItem(err)
 	}
-	return c.newItem(event, role, c.stored[c.source.ID()])
+	return c.newItem(event, role, c.metadataBySourceID[c.source.ID()])
 }
 
 func (c *eventCollection) getRole(ctx context.Context) (remoteitem.AccessRole, error) {

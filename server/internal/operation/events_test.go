@@ -35,7 +35,7 @@ func buildInvitation() *calendar.Event {
 func buildEventCreate() openapi.Operation {
 	eventTime := &openapi.EventTime{Start: "2027-02-12T14:00:00.000Z", End: "2027-02-12T15:00:00.000Z", Timezone: "Europe/Berlin"}
 	changes := openapi.ItemFields{Title: new("Dentist"), Time: eventTime}
-	return openapi.Operation{Type: "create", SourceID: primary, RemoteID: "created1", Changes: changes}
+	return openapi.Operation{Type: "create", SourceID: primarySourceID, RemoteID: "created1", Changes: changes}
 }
 
 func TestAnEventCreateWhoseResponseIsLostMakesOneEvent(t *testing.T) {
@@ -43,7 +43,7 @@ func TestAnEventCreateWhoseResponseIsLostMakesOneEvent(t *testing.T) {
 	account.AddFault(fakegoogle.Fault{Method: http.MethodPost, AfterWrite: true})
 
 	assert.Equal(t, "created1", account.Apply(buildEventCreate()).Event.RemoteID)
-	assert.Len(t, account.PullSource(primary, "").Events, 1)
+	assert.Len(t, account.PullSource(primarySourceID, "").Events, 1)
 }
 
 func TestARepeatedEventCreateDoesNotRestoreTheDeletedEvent(t *testing.T) {
@@ -77,7 +77,7 @@ func TestARenamePatchesOnlyTheTitleAndTellsGuests(t *testing.T) {
 	event.Organizer = nil
 	account := testaccount.CreateWithEvents(t, event)
 
-	account.Apply(buildUpdate(primary, "event1", buildTitle("Renamed")))
+	account.Apply(buildUpdate(primarySourceID, "event1", buildTitleChange("Renamed")))
 
 	request := account.GetOnlyRequest(http.MethodPatch)
 	assert.JSONEq(t, `{"summary": "Renamed"}`, request.Body)
@@ -89,7 +89,7 @@ func TestClearedTextFieldsAreSent(t *testing.T) {
 	event.Description, event.Location = "<b>Agenda</b>", "Room 2"
 	account := testaccount.CreateWithEvents(t, event)
 
-	account.Apply(buildUpdate(primary, "event1", openapi.ItemFields{Notes: new(""), Location: new("")}))
+	account.Apply(buildUpdate(primarySourceID, "event1", openapi.ItemFields{Notes: new(""), Location: new("")}))
 
 	assert.JSONEq(t, `{"description": "", "location": ""}`, account.GetOnlyRequest(http.MethodPatch).Body)
 }
@@ -99,7 +99,7 @@ func TestAMovedEventKeepsItsZone(t *testing.T) {
 	event.Start.TimeZone, event.End.TimeZone = "Australia/Sydney", "Australia/Sydney"
 	account := testaccount.CreateWithEvents(t, event)
 
-	result := account.Apply(buildUpdate(primary, "event1", openapi.ItemFields{Time: buildEventCreate().Changes.Time}))
+	result := account.Apply(buildUpdate(primarySourceID, "event1", openapi.ItemFields{Time: buildEventCreate().Changes.Time}))
 
 	assert.Equal(t, "Australia/Sydney", result.Event.Time.Timezone)
 }
@@ -107,7 +107,7 @@ func TestAMovedEventKeepsItsZone(t *testing.T) {
 func TestSwitchingToAllDayNullsTheTimes(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildEvent())
 
-	account.Apply(buildUpdate(primary, "event1", openapi.ItemFields{Time: &openapi.EventTime{AllDay: true, Start: "2027-02-08", End: "2027-02-09"}}))
+	account.Apply(buildUpdate(primarySourceID, "event1", openapi.ItemFields{Time: &openapi.EventTime{AllDay: true, Start: "2027-02-08", End: "2027-02-09"}}))
 
 	assert.JSONEq(t, `{
 		"start": {"date": "2027-02-08", "dateTime": null, "timeZone": null},
@@ -120,7 +120,7 @@ func TestAnAllDayEventCanBecomeTimed(t *testing.T) {
 		Id: "event1", Start: &calendar.EventDateTime{Date: "2027-02-08"}, End: &calendar.EventDateTime{Date: "2027-02-09"},
 	})
 
-	result := account.Apply(buildUpdate(primary, "event1", openapi.ItemFields{Time: buildEventCreate().Changes.Time}))
+	result := account.Apply(buildUpdate(primarySourceID, "event1", openapi.ItemFields{Time: buildEventCreate().Changes.Time}))
 
 	assert.Equal(t, "Europe/Berlin", result.Event.Time.Timezone)
 }
@@ -128,13 +128,13 @@ func TestAnAllDayEventCanBecomeTimed(t *testing.T) {
 func TestAGuestCannotRenameAnEvent(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildInvitation())
 
-	assert.Equal(t, openapi.RejectionReasonForbidden, account.Apply(buildUpdate(primary, "event1", buildTitle("A"))).Reason)
+	assert.Equal(t, openapi.RejectionReasonForbidden, account.Apply(buildUpdate(primarySourceID, "event1", buildTitleChange("A"))).Reason)
 }
 
 func TestAReplyChangesOnlyTheUsersAttendee(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildInvitation())
 
-	account.Apply(buildUpdate(primary, "event1", openapi.ItemFields{Reply: "tentative"}))
+	account.Apply(buildUpdate(primarySourceID, "event1", openapi.ItemFields{Reply: "tentative"}))
 
 	assert.JSONEq(t, `{"attendees": [
 		{"email": "tomas@example.com", "responseStatus": "accepted", "comment": "Running late", "organizer": true},
@@ -155,16 +155,16 @@ func TestDeletingAnOccurrenceKeepsTheRestOfItsSeries(t *testing.T) {
 	series.Recurrence = []string{"RRULE:FREQ=WEEKLY;COUNT=3"}
 	account := testaccount.CreateWithEvents(t, series)
 
-	account.Apply(openapi.Operation{Type: "delete", SourceID: primary, RemoteID: "event1_20270208T100000Z"})
+	account.Apply(openapi.Operation{Type: "delete", SourceID: primarySourceID, RemoteID: "event1_20270208T100000Z"})
 
-	actual := slices.Sorted(maps.Keys(account.PullSource(primary, "").Events))
+	actual := slices.Sorted(maps.Keys(account.PullSource(primarySourceID, "").Events))
 	assert.Equal(t, []string{"event1_20270215T100000Z", "event1_20270222T100000Z"}, actual)
 }
 
 func TestGroupingAnInvitationPatchesOnlyPropertiesAndTellsNoOne(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildInvitation())
 
-	account.Apply(buildUpdate(primary, "event1", assignGroup))
+	account.Apply(buildUpdate(primarySourceID, "event1", groupChange))
 
 	request := account.GetOnlyRequest(http.MethodPatch)
 	assert.JSONEq(t, `{"extendedProperties": {"private": {
@@ -175,10 +175,10 @@ func TestGroupingAnInvitationPatchesOnlyPropertiesAndTellsNoOne(t *testing.T) {
 
 func TestUngroupingAnEventNullsItsProperties(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildEvent())
-	account.Apply(buildUpdate(primary, "event1", assignGroup))
+	account.Apply(buildUpdate(primarySourceID, "event1", groupChange))
 	account.ClearRequests()
 
-	account.Apply(buildUpdate(primary, "event1", openapi.ItemFields{GroupID: nullable.NewNullNullable[string]()}))
+	account.Apply(buildUpdate(primarySourceID, "event1", openapi.ItemFields{GroupID: nullable.NewNullNullable[string]()}))
 
 	assert.JSONEq(t, `{"extendedProperties": {"private": {
 		"`+keyPrefix+`_g": null, "`+keyPrefix+`_m": null, "`+keyPrefix+`_p": null
@@ -189,7 +189,7 @@ func TestTheServerStoresTheGroupOfAnEventThatCannotHoldIt(t *testing.T) {
 	birthday := buildEvent()
 	birthday.EventType = "birthday"
 	cases := map[string]fakegoogle.Calendar{
-		"read-only calendar":   {Entry: &calendar.CalendarListEntry{Id: fixturesID, AccessRole: "reader"}, Events: []*calendar.Event{buildEvent()}},
+		"read-only calendar":   {Entry: &calendar.CalendarListEntry{Id: sharedCalendarID, AccessRole: "reader"}, Events: []*calendar.Event{buildEvent()}},
 		"colleague's calendar": {Entry: &calendar.CalendarListEntry{Id: "tomas@example.com", AccessRole: "writer"}, Events: []*calendar.Event{buildEvent()}},
 		"birthday":             {Entry: &calendar.CalendarListEntry{Id: testaccount.Email, Primary: true}, Events: []*calendar.Event{birthday}},
 	}
@@ -198,7 +198,7 @@ func TestTheServerStoresTheGroupOfAnEventThatCannotHoldIt(t *testing.T) {
 			account := testaccount.CreateWithCalendar(t, seed.Entry, seed.Events...)
 			sourceID := testaccount.BuildCalendarSourceID(seed.Entry.Id)
 
-			account.Apply(buildUpdate(sourceID, "event1", assignGroup))
+			account.Apply(buildUpdate(sourceID, "event1", groupChange))
 
 			assert.Empty(t, account.ListRequests(http.MethodPatch, ""))
 			assert.Equal(t, groupID, account.PullSource(sourceID, "").Events["event1"].GroupID)
@@ -210,7 +210,7 @@ func TestTheServerStoresAGroupThatGoogleRefuses(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildEvent())
 	account.AddFault(fakegoogle.Fault{Status: 403, Method: http.MethodPatch})
 
-	account.Apply(buildUpdate(primary, "event1", assignGroup))
+	account.Apply(buildUpdate(primarySourceID, "event1", groupChange))
 
-	assert.Equal(t, groupID, account.PullSource(primary, "").Events["event1"].GroupID)
+	assert.Equal(t, groupID, account.PullSource(primarySourceID, "").Events["event1"].GroupID)
 }

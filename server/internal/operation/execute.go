@@ -34,14 +34,14 @@ type item interface {
 	delete(ctx context.Context) error
 }
 
-func execute(ctx context.Context, items collection, operation openapi.Operation) (openapi.OperationResult, error) {
+func executeOperation(ctx context.Context, items collection, operation openapi.Operation) (openapi.OperationResult, error) {
 	if err := validateIdentifiers(operation); err != nil {
 		return openapi.OperationResult{}, err
 	}
 	var result openapi.OperationResult
 	var err error
 	for range maxWriteAttemptCount {
-		if result, err = attempt(ctx, items, operation); google.Classify(err) != google.ErrorStale {
+		if result, err = attemptOperation(ctx, items, operation); google.Classify(err) != google.ErrorStale {
 			break
 		}
 	}
@@ -55,9 +55,9 @@ func execute(ctx context.Context, items collection, operation openapi.Operation)
 	}
 }
 
-func attempt(ctx context.Context, items collection, operation openapi.Operation) (openapi.OperationResult, error) {
+func attemptOperation(ctx context.Context, items collection, operation openapi.Operation) (openapi.OperationResult, error) {
 	if operation.Type == openapi.OperationTypeCreate {
-		return create(ctx, items, operation)
+		return createItem(ctx, items, operation)
 	}
 	current, err := items.get(ctx, operation.RemoteID)
 	if err != nil {
@@ -67,7 +67,7 @@ func attempt(ctx context.Context, items collection, operation openapi.Operation)
 		hasNewerChange(current.getContent(), buildContent(operation.Base), buildContent(operation.Changes))
 	switch {
 	case operation.Type == openapi.OperationTypeUpdate:
-		return update(ctx, current, operation.Changes, isOutdated)
+		return updateItem(ctx, current, operation.Changes, isOutdated)
 	case isOutdated:
 		return current.buildResult(openapi.OperationStatusConflict), nil
 	default:
@@ -75,7 +75,7 @@ func attempt(ctx context.Context, items collection, operation openapi.Operation)
 	}
 }
 
-func create(ctx context.Context, items collection, operation openapi.Operation) (openapi.OperationResult, error) {
+func createItem(ctx context.Context, items collection, operation openapi.Operation) (openapi.OperationResult, error) {
 	if err := validateContent(operation.Changes); err != nil {
 		return openapi.OperationResult{}, err
 	}
@@ -86,8 +86,8 @@ func create(ctx context.Context, items collection, operation openapi.Operation) 
 	return created.buildResult(openapi.OperationStatusOk), nil
 }
 
-// update applies group and priority on top of any version, and content unless current is newer.
-func update(ctx context.Context, current item, requested openapi.ItemFields, isOutdated bool) (openapi.OperationResult, error) {
+// updateItem applies group and priority on top of any version, and content unless current is newer.
+func updateItem(ctx context.Context, current item, requested openapi.ItemFields, isOutdated bool) (openapi.OperationResult, error) {
 	status := openapi.OperationStatusOk
 	changes := selectChanges(current.getContent(), requested)
 	if isOutdated && hasContent(changes) {

@@ -18,13 +18,13 @@ import (
 func createWithNewerNotes(t *testing.T, changes openapi.ItemFields) (*testaccount.Account, openapi.Operation) {
 	t.Helper()
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1", Title: "Send quote", Notes: "add freight"})
-	update := buildUpdate(inbox, "task1", changes)
+	update := buildUpdate(taskListSourceID, "task1", changes)
 	update.Etag, update.Base = `"outdated"`, openapi.ItemFields{Title: new("Send quote"), Notes: new("")}
 	return account, update
 }
 
 func TestANewerRemoteChangeWins(t *testing.T) {
-	account, update := createWithNewerNotes(t, buildTitle("Send revised quote"))
+	account, update := createWithNewerNotes(t, buildTitleChange("Send revised quote"))
 
 	result := account.Apply(update)
 
@@ -33,7 +33,7 @@ func TestANewerRemoteChangeWins(t *testing.T) {
 }
 
 func TestARestoredEditKeepsTheRemoteChange(t *testing.T) {
-	account, update := createWithNewerNotes(t, buildTitle("Send revised quote"))
+	account, update := createWithNewerNotes(t, buildTitleChange("Send revised quote"))
 	update.Etag = account.Apply(update).Task.Etag
 
 	task := account.Apply(update).Task
@@ -43,7 +43,7 @@ func TestARestoredEditKeepsTheRemoteChange(t *testing.T) {
 }
 
 func TestAReplayedConflictStaysAConflict(t *testing.T) {
-	account, update := createWithNewerNotes(t, buildTitle("Send revised quote"))
+	account, update := createWithNewerNotes(t, buildTitleChange("Send revised quote"))
 	update.ID = operationID
 	account.Apply(update)
 
@@ -58,7 +58,7 @@ func TestARemoteVersionThatEqualsTheEditIsNoConflict(t *testing.T) {
 }
 
 func TestAGroupAppliesOnTopOfANewerVersion(t *testing.T) {
-	account, update := createWithNewerNotes(t, assignGroup)
+	account, update := createWithNewerNotes(t, groupChange)
 
 	assert.Equal(t, openapi.OperationStatusOk, account.Apply(update).Status)
 	assert.JSONEq(t, `{"notes": "add freight\n[grp:`+groupID+` p:0]"}`, account.GetOnlyRequest(http.MethodPatch).Body)
@@ -83,7 +83,7 @@ func TestDeletingAChangedItemIsAConflict(t *testing.T) {
 
 func TestANewEtagWithEqualContentIsNoConflict(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildEvent())
-	update := buildUpdate(primary, "event1", buildTitle("Renamed"))
+	update := buildUpdate(primarySourceID, "event1", buildTitleChange("Renamed"))
 	update.Etag = `"outdated"`
 	update.Base = openapi.ItemFields{
 		Title: new("Budget review"),
@@ -97,7 +97,7 @@ func TestANewLocationConflictsOnlyWithAnEditOfTheLocation(t *testing.T) {
 	event := buildEvent()
 	event.Location = "Room 2"
 	account := testaccount.CreateWithEvents(t, event)
-	rename, move := buildUpdate(primary, "event1", buildTitle("A")), buildUpdate(primary, "event1", openapi.ItemFields{Location: new("Room 3")})
+	rename, move := buildUpdate(primarySourceID, "event1", buildTitleChange("A")), buildUpdate(primarySourceID, "event1", openapi.ItemFields{Location: new("Room 3")})
 	rename.Base.Location, move.Base.Location = new("Room 1"), new("Room 1")
 
 	assert.Equal(t, openapi.OperationStatusOk, account.Apply(rename).Status)
@@ -106,9 +106,9 @@ func TestANewLocationConflictsOnlyWithAnEditOfTheLocation(t *testing.T) {
 
 func TestAWriteIsConditionalOnTheVersionThatWasRead(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildEvent())
-	expected := account.PullSource(primary, "").Events["event1"].Etag
+	expected := account.PullSource(primarySourceID, "").Events["event1"].Etag
 
-	account.Apply(buildUpdate(primary, "event1", buildTitle("Renamed")))
+	account.Apply(buildUpdate(primarySourceID, "event1", buildTitleChange("Renamed")))
 
 	assert.Equal(t, expected, account.GetOnlyRequest(http.MethodPatch).IfMatch)
 }
@@ -116,8 +116,8 @@ func TestAWriteIsConditionalOnTheVersionThatWasRead(t *testing.T) {
 func TestAPatchWhoseResponseIsLostAnswersOk(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildEvent())
 	account.AddFault(fakegoogle.Fault{Method: http.MethodPatch, AfterWrite: true})
-	update := buildUpdate(primary, "event1", buildTitle("Renamed"))
-	update.Base = buildTitle("Budget review")
+	update := buildUpdate(primarySourceID, "event1", buildTitleChange("Renamed"))
+	update.Base = buildTitleChange("Budget review")
 
 	assert.Equal(t, openapi.OperationStatusOk, account.Apply(update).Status)
 }
@@ -135,9 +135,9 @@ func createWithDeletedItems(t *testing.T) *testaccount.Account {
 
 func TestUpdatingADeletedItemIsAConflictWithoutAVersion(t *testing.T) {
 	results := createWithDeletedItems(t).ApplyAll(
-		buildUpdate(primary, "event1", buildTitle("A")),
-		buildUpdate(inbox, "task1", buildTitle("A")),
-		buildUpdate(inbox, "unknown", buildTitle("A")))
+		buildUpdate(primarySourceID, "event1", buildTitleChange("A")),
+		buildUpdate(taskListSourceID, "task1", buildTitleChange("A")),
+		buildUpdate(taskListSourceID, "unknown", buildTitleChange("A")))
 
 	for _, result := range results {
 		assert.Equal(t, openapi.OperationResult{OperationID: result.OperationID, Status: "conflict"}, result)
@@ -146,8 +146,8 @@ func TestUpdatingADeletedItemIsAConflictWithoutAVersion(t *testing.T) {
 
 func TestDeletingADeletedItemSucceeds(t *testing.T) {
 	results := createWithDeletedItems(t).ApplyAll(
-		openapi.Operation{Type: "delete", SourceID: primary, RemoteID: "event1"},
-		openapi.Operation{Type: "delete", SourceID: inbox, RemoteID: "task1"})
+		openapi.Operation{Type: "delete", SourceID: primarySourceID, RemoteID: "event1"},
+		openapi.Operation{Type: "delete", SourceID: taskListSourceID, RemoteID: "task1"})
 
 	for _, result := range results {
 		assert.Equal(t, openapi.OperationStatusOk, result.Status)
@@ -156,7 +156,7 @@ func TestDeletingADeletedItemSucceeds(t *testing.T) {
 
 func TestAnUpdateInAMissingSourceIsRejected(t *testing.T) {
 	results := testaccount.CreateWithEvents(t).ApplyAll(
-		buildUpdate(fixtures, "event1", buildTitle("A")), buildUpdate(inbox, "task1", buildTitle("A")))
+		buildUpdate(sharedSourceID, "event1", buildTitleChange("A")), buildUpdate(taskListSourceID, "task1", buildTitleChange("A")))
 
 	for _, result := range results {
 		assert.Equal(t, openapi.RejectionReasonSourceNotFound, result.Reason)

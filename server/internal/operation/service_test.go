@@ -23,24 +23,24 @@ import (
 )
 
 const (
-	operationID = "aaaaaaaa-bbbb-4ccc-8ddd-eeeeeeeeeeee"
-	groupID     = "11111111-2222-4333-8444-555555555555"
-	fixturesID  = "fixtures@group.calendar.google.com"
+	operationID      = "aaaaaaaa-bbbb-4ccc-8ddd-eeeeeeeeeeee"
+	groupID          = "11111111-2222-4333-8444-555555555555"
+	sharedCalendarID = "club@group.calendar.google.com"
 )
 
 var (
-	primary  = testaccount.PrimarySourceID
-	inbox    = testaccount.TaskListSourceID
-	fixtures = testaccount.BuildCalendarSourceID(fixturesID)
+	primarySourceID  = testaccount.PrimarySourceID
+	taskListSourceID = testaccount.TaskListSourceID
+	sharedSourceID   = testaccount.BuildCalendarSourceID(sharedCalendarID)
 
-	assignGroup = openapi.ItemFields{GroupID: nullable.NewNullableWithValue(groupID)}
+	groupChange = openapi.ItemFields{GroupID: nullable.NewNullableWithValue(groupID)}
 )
 
 func buildUpdate(sourceID, remoteID string, changes openapi.ItemFields) openapi.Operation {
 	return openapi.Operation{Type: "update", SourceID: sourceID, RemoteID: remoteID, Changes: changes}
 }
 
-func buildTitle(title string) openapi.ItemFields {
+func buildTitleChange(title string) openapi.ItemFields {
 	return openapi.ItemFields{Title: &title}
 }
 
@@ -48,7 +48,7 @@ func createWithReadOnlyEvent(t *testing.T) *testaccount.Account {
 	t.Helper()
 	return testaccount.Create(t, fakegoogle.User{Calendars: []fakegoogle.Calendar{
 		{Entry: &calendar.CalendarListEntry{Primary: true}, Events: []*calendar.Event{buildEvent()}},
-		{Entry: &calendar.CalendarListEntry{Id: fixturesID, AccessRole: "reader"}, Events: []*calendar.Event{buildEvent()}},
+		{Entry: &calendar.CalendarListEntry{Id: sharedCalendarID, AccessRole: "reader"}, Events: []*calendar.Event{buildEvent()}},
 	}})
 }
 
@@ -56,7 +56,7 @@ func TestARejectedOperationDoesNotBlockARateLimitedOne(t *testing.T) {
 	account := createWithReadOnlyEvent(t)
 	account.AddFault(fakegoogle.Fault{Status: 403, Reason: "rateLimitExceeded", Method: http.MethodPatch})
 
-	results := account.ApplyAll(buildUpdate(fixtures, "event1", buildTitle("A")), buildUpdate(primary, "event1", buildTitle("B")))
+	results := account.ApplyAll(buildUpdate(sharedSourceID, "event1", buildTitleChange("A")), buildUpdate(primarySourceID, "event1", buildTitleChange("B")))
 
 	assert.Equal(t, openapi.RejectionReasonForbidden, results[0].Reason)
 	assert.Equal(t, openapi.OperationStatusOk, results[1].Status)
@@ -65,7 +65,7 @@ func TestARejectedOperationDoesNotBlockARateLimitedOne(t *testing.T) {
 func TestALongRetryAfterIsPassedToThePhone(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
 	account.AddFault(fakegoogle.Fault{Status: 429, RetryAfterSeconds: 30})
-	update := buildUpdate(inbox, "task1", buildTitle("A"))
+	update := buildUpdate(taskListSourceID, "task1", buildTitleChange("A"))
 	update.ID = operationID
 
 	assert.Equal(t, openapi.OperationResult{OperationID: operationID, Status: "retry", RetryAfterSeconds: 30}, account.Apply(update))
@@ -75,7 +75,7 @@ func TestASourceOfAnotherAccountIsRejected(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
 	foreign := google.Source{AccountID: "ffffffffffffffffffffffffffffffff", Kind: "tasklist", RemoteID: testaccount.TaskListID}
 
-	result := account.Apply(buildUpdate(foreign.ID(), "task1", buildTitle("A")))
+	result := account.Apply(buildUpdate(foreign.ID(), "task1", buildTitleChange("A")))
 
 	assert.Equal(t, openapi.RejectionReasonSourceNotFound, result.Reason)
 }
@@ -91,10 +91,10 @@ func TestARepeatedOperationIDInOneRequestIsRefused(t *testing.T) {
 
 func TestAReplayAnswersWithTheCurrentVersionAndUndoesNoLaterEdit(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1", Title: "Original"})
-	first := buildUpdate(inbox, "task1", buildTitle("Renamed"))
-	first.ID, first.Base = operationID, buildTitle("Original")
+	first := buildUpdate(taskListSourceID, "task1", buildTitleChange("Renamed"))
+	first.ID, first.Base = operationID, buildTitleChange("Original")
 	account.Apply(first)
-	account.Apply(buildUpdate(inbox, "task1", buildTitle("Original")))
+	account.Apply(buildUpdate(taskListSourceID, "task1", buildTitleChange("Original")))
 
 	result := account.Apply(first)
 
@@ -102,36 +102,36 @@ func TestAReplayAnswersWithTheCurrentVersionAndUndoesNoLaterEdit(t *testing.T) {
 	assert.Equal(t, "Original", result.Task.Title)
 }
 
-// gatedTransport holds inserts until release is closed.
-type gatedTransport struct {
+// blockingTransport holds inserts until release is closed.
+type blockingTransport struct {
 	base             http.RoundTripper
 	reached, release chan struct{}
 }
 
-func (g gatedTransport) RoundTrip(request *http.Request) (*http.Response, error) {
+func (b blockingTransport) RoundTrip(request *http.Request) (*http.Response, error) {
 	if request.Method == http.MethodPost {
-		close(g.reached)
-		<-g.release
+		close(b.reached)
+		<-b.release
 	}
-	return g.base.RoundTrip(request)
+	return b.base.RoundTrip(request)
 }
 
 // startSlowCreate sends a task create whose request ends while its insert is held until release.
 func startSlowCreate(t *testing.T, account *testaccount.Account) (result openapi.OperationResult, release func()) {
 	t.Helper()
-	gate := gatedTransport{account.Connection.HTTPClient.Transport, make(chan struct{}), make(chan struct{})}
+	transport := blockingTransport{account.Connection.HTTPClient.Transport, make(chan struct{}), make(chan struct{})}
 	connection := account.Connection
-	connection.HTTPClient = &http.Client{Transport: gate}
+	connection.HTTPClient = &http.Client{Transport: transport}
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
 	go func() {
-		<-gate.reached
+		<-transport.reached
 		cancel()
 	}()
 	response, err := account.Operations.Apply(ctx, connection, openapi.OperationsRequest{Operations: []openapi.Operation{buildTaskCreate()}})
 	require.NoError(t, err)
 	return response.Results[0], func() {
-		close(gate.release)
+		close(transport.release)
 		require.Eventually(t, func() bool { return account.Apply(buildTaskCreate()).Status == "ok" }, 10*time.Second, 10*time.Millisecond)
 	}
 }
@@ -143,7 +143,7 @@ func TestAnOperationThatOutlastsItsRequestAnswersRetryAndIsAppliedOnce(t *testin
 	release()
 
 	assert.Equal(t, openapi.OperationStatusRetry, result.Status)
-	assert.Len(t, account.PullSource(inbox, "").Tasks, 1)
+	assert.Len(t, account.PullSource(taskListSourceID, "").Tasks, 1)
 }
 
 func TestAnotherReplicaAnswersRetryWhileTheFirstTryRuns(t *testing.T) {
@@ -160,7 +160,7 @@ func TestAssigningAGroupGrantsItToOtherSessionsOfTheAccount(t *testing.T) {
 	launch := openapi.Group{ID: groupID, Name: "Launch", Color: "#336699", CreatedAt: time.Now(), UpdatedAt: time.Now()}
 	require.NoError(t, account.Groups.SaveGroups(t.Context(), account.Connection.SessionID, []openapi.Group{launch}))
 
-	account.Apply(buildUpdate(inbox, "task1", assignGroup))
+	account.Apply(buildUpdate(taskListSourceID, "task1", groupChange))
 
 	groups, err := account.Groups.ListGroups(t.Context(), testdatabase.CreateSession(t, account.Store, testaccount.ID))
 	require.NoError(t, err)

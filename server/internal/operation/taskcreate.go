@@ -22,15 +22,15 @@ var errNoInsertedTask = errors.New("no unclaimed task has the content of the cre
 func (c *taskCollection) create(ctx context.Context, operation openapi.Operation) (item, error) {
 	metadata := remoteitem.Metadata{}.Apply(operation.Changes)
 	body := buildTask(operation.Changes)
-	var hasRoomForTag bool
-	body.Notes, hasRoomForTag = remoteitem.AppendTag(body.Notes, metadata)
+	var isTagAppended bool
+	body.Notes, isTagAppended = remoteitem.AppendTag(body.Notes, metadata)
 
 	task, err := c.insertOnce(ctx, operation, body)
 	if err != nil {
 		return nil, err
 	}
 	var stored remoteitem.StoredMetadata
-	if !hasRoomForTag {
+	if !isTagAppended {
 		if stored, err = c.storeMetadata(ctx, c.source, task.Id, metadata); err != nil {
 			return nil, err
 		}
@@ -41,7 +41,7 @@ func (c *taskCollection) create(ctx context.Context, operation openapi.Operation
 // insertOnce makes up for the insert's lack of an idempotency key. An unfinished record precedes
 // the first insert, and a try that finds one searches for the task before it inserts again.
 func (c *taskCollection) insertOnce(ctx context.Context, operation openapi.Operation, body *tasks.Task) (*tasks.Task, error) {
-	record, wasTried := c.records[operation.ID]
+	record, wasTried := c.recordsByID[operation.ID]
 	switch {
 	case record.CreatedTaskID != "":
 		task, err := google.Retry(ctx, c.client.Tasks.Tasks.Get(c.source.RemoteID, record.CreatedTaskID).Context(ctx).Do)
@@ -91,12 +91,11 @@ func (c *taskCollection) insertAndClaim(ctx context.Context, operationID string,
 // search includes deleted tasks, so that a task which the user has deleted does not return.
 func (c *taskCollection) claimInsertedTask(ctx context.Context, operationID string, body *tasks.Task, triedAt time.Time) (*tasks.Task, error) {
 	updatedMin := triedAt.Add(-clockSkewMargin).UTC().Format(time.RFC3339)
-	call := remoteitem.BuildTaskListCall(c.client, c.source).UpdatedMin(updatedMin).Context(ctx)
-	for {
-		page, err := google.Retry(ctx, call.Do)
-		if err != nil {
-			return nil, err
-		}
+	pages, err := google.ReadAllPages(ctx, remoteitem.BuildTaskListCall(c.client, c.source).UpdatedMin(updatedMin).Pages)
+	if err != nil {
+		return nil, err
+	}
+	for _, page := range pages {
 		for _, task := range page.Items {
 			if !hasSameContent(task, body) {
 				continue
@@ -105,11 +104,8 @@ func (c *taskCollection) claimInsertedTask(ctx context.Context, operationID stri
 				return task, err
 			}
 		}
-		if page.NextPageToken == "" {
-			return nil, errNoInsertedTask
-		}
-		call.PageToken(page.NextPageToken)
 	}
+	return nil, errNoInsertedTask
 }
 
 // hasSameContent ignores completion, which the user may have changed since, and surrounding

@@ -17,7 +17,7 @@ import (
 
 func buildTaskCreate() openapi.Operation {
 	changes := openapi.ItemFields{Title: new("Order toner"), Notes: new("Black"), Due: nullable.NewNullableWithValue("2027-02-12")}
-	return openapi.Operation{ID: operationID, Type: "create", SourceID: inbox, Changes: changes}
+	return openapi.Operation{ID: operationID, Type: "create", SourceID: taskListSourceID, Changes: changes}
 }
 
 // createWithUnfinishedInsert leaves the task of buildTaskCreate in Google, with an unfinished record.
@@ -33,7 +33,7 @@ func createWithUnfinishedInsert(t *testing.T) *testaccount.Account {
 func TestATaskCreateSendsItsFieldsAndTag(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 	create := buildTaskCreate()
-	create.Changes.GroupID, create.Changes.Completed = assignGroup.GroupID, new(true)
+	create.Changes.GroupID, create.Changes.Completed = groupChange.GroupID, new(true)
 
 	account.Apply(create)
 
@@ -44,11 +44,11 @@ func TestATaskCreateSendsItsFieldsAndTag(t *testing.T) {
 func TestATaskCreateWithFullNotesKeepsItsGroup(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 	create := buildTaskCreate()
-	create.Changes.GroupID, create.Changes.Notes = assignGroup.GroupID, new(strings.Repeat("x", 8192))
+	create.Changes.GroupID, create.Changes.Notes = groupChange.GroupID, new(strings.Repeat("x", 8192))
 
 	remoteID := account.Apply(create).Task.RemoteID
 
-	assert.Equal(t, groupID, account.PullSource(inbox, "").Tasks[remoteID].GroupID)
+	assert.Equal(t, groupID, account.PullSource(taskListSourceID, "").Tasks[remoteID].GroupID)
 }
 
 func TestAReplayedTaskCreateReturnsTheSameTask(t *testing.T) {
@@ -62,7 +62,7 @@ func TestAPulledTaskNamesItsCreate(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 	remoteID := account.Apply(buildTaskCreate()).Task.RemoteID
 
-	assert.Equal(t, operationID, account.PullSource(inbox, "").Tasks[remoteID].CreateOperationID)
+	assert.Equal(t, operationID, account.PullSource(taskListSourceID, "").Tasks[remoteID].CreateOperationID)
 }
 
 func TestAnInsertWhoseResponseIsLostIsFoundInTheSameRequest(t *testing.T) {
@@ -70,24 +70,24 @@ func TestAnInsertWhoseResponseIsLostIsFoundInTheSameRequest(t *testing.T) {
 	account.AddFault(fakegoogle.Fault{Method: http.MethodPost, AfterWrite: true})
 
 	assert.Equal(t, "Black", account.Apply(buildTaskCreate()).Task.Notes)
-	assert.Len(t, account.PullSource(inbox, "").Tasks, 1)
+	assert.Len(t, account.PullSource(taskListSourceID, "").Tasks, 1)
 }
 
 func TestAnUnfinishedCreateClaimsTheTaskOfItsFirstTry(t *testing.T) {
 	account := createWithUnfinishedInsert(t)
 
 	assert.Equal(t, openapi.OperationStatusOk, account.Apply(buildTaskCreate()).Status)
-	assert.Len(t, account.PullSource(inbox, "").Tasks, 1)
+	assert.Len(t, account.PullSource(taskListSourceID, "").Tasks, 1)
 }
 
 func TestAnUnfinishedCreateDoesNotRestoreItsDeletedTask(t *testing.T) {
 	account := createWithUnfinishedInsert(t)
-	for remoteID := range account.PullSource(inbox, "").Tasks {
+	for remoteID := range account.PullSource(taskListSourceID, "").Tasks {
 		require.NoError(t, account.Remote.Tasks.Tasks.Delete(testaccount.TaskListID, remoteID).Do())
 	}
 
 	assert.Equal(t, openapi.OperationStatusOk, account.Apply(buildTaskCreate()).Status)
-	assert.Empty(t, account.PullSource(inbox, "").Tasks)
+	assert.Empty(t, account.PullSource(taskListSourceID, "").Tasks)
 }
 
 func TestAFailedCreateDoesNotClaimAnEqualTaskOfAnotherCreate(t *testing.T) {
@@ -100,7 +100,7 @@ func TestAFailedCreateDoesNotClaimAnEqualTaskOfAnotherCreate(t *testing.T) {
 
 	account.Apply(buildTaskCreate())
 
-	assert.Len(t, account.PullSource(inbox, "").Tasks, 2)
+	assert.Len(t, account.PullSource(taskListSourceID, "").Tasks, 2)
 }
 
 func TestARateLimitedCreateDoesNotClaimAnEqualTaskThatTheUserCompleted(t *testing.T) {

@@ -32,7 +32,7 @@ func (c *taskCollection) get(ctx context.Context, remoteID string) (item, error)
 	if err != nil {
 		return nil, err
 	}
-	return c.newItem(task, c.stored[c.source.ID()])
+	return c.newItem(task, c.metadataBySourceID[c.source.ID()])
 }
 
 func (c *taskCollection) newItem(task *tasks.Task, stored remoteitem.StoredMetadata) (item, error) {
@@ -77,12 +77,12 @@ func (t *taskItem) update(ctx context.Context, changes openapi.ItemFields, metad
 	if changes.Notes != nil {
 		text = *changes.Notes
 	}
-	notes, hasRoomForTag := remoteitem.AppendTag(text, metadata)
+	notes, isTagAppended := remoteitem.AppendTag(text, metadata)
 	writesNotes := changes.Notes != nil || metadata != t.getMetadata()
-	isMirrored := writesNotes && hasRoomForTag && !t.converted.IsAssigned
+	isMirrored := writesNotes && isTagAppended && !t.converted.IsAssigned
 
 	var err error
-	stored := t.stored[t.source.ID()]
+	stored := t.metadataBySourceID[t.source.ID()]
 	if writesNotes && !isMirrored {
 		// The row is saved before the patch, which may remove the tag.
 		if stored, err = t.storeMetadata(ctx, t.source, t.task.Id, metadata); err != nil {

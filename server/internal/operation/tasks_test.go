@@ -19,7 +19,7 @@ const (
 	due = "2027-02-12T00:00:00.000Z"
 )
 
-var reopen = openapi.ItemFields{Completed: new(false)}
+var reopenChange = openapi.ItemFields{Completed: new(false)}
 
 func TestATaskPatchHoldsOnlyTheChangedFields(t *testing.T) {
 	cases := map[string]struct {
@@ -35,7 +35,7 @@ func TestATaskPatchHoldsOnlyTheChangedFields(t *testing.T) {
 		"due is midnight in UTC": {tasks.Task{}, openapi.ItemFields{Due: nullable.NewNullableWithValue("2027-02-12")}, `{"due": "` + due + `"}`},
 		"cleared due":            {tasks.Task{Due: due}, openapi.ItemFields{Due: nullable.NewNullNullable[string]()}, `{"due": null}`},
 		"completion":             {tasks.Task{Due: due}, openapi.ItemFields{Completed: new(true)}, `{"status": "completed"}`},
-		"reopening":              {tasks.Task{Status: "completed"}, reopen, `{"status": "needsAction", "completed": null}`},
+		"reopening":              {tasks.Task{Status: "completed"}, reopenChange, `{"status": "needsAction", "completed": null}`},
 		"notes keep the tag":     {tasks.Task{Notes: "old\n" + tag}, openapi.ItemFields{Notes: new("new")}, `{"notes": "new\n` + tag + `"}`},
 		"priority keeps the group": {
 			tasks.Task{Notes: tag}, openapi.ItemFields{Priority: new(2)}, `{"notes": "[grp:` + groupID + ` p:2]"}`,
@@ -49,7 +49,7 @@ func TestATaskPatchHoldsOnlyTheChangedFields(t *testing.T) {
 			testCase.task.Id = "task1"
 			account := testaccount.CreateWithTasks(t, &testCase.task)
 
-			result := account.Apply(buildUpdate(inbox, "task1", testCase.changes))
+			result := account.Apply(buildUpdate(taskListSourceID, "task1", testCase.changes))
 
 			assert.Equal(t, openapi.OperationStatusOk, result.Status)
 			assert.JSONEq(t, testCase.expectedBody, account.GetOnlyRequest(http.MethodPatch).Body)
@@ -60,7 +60,7 @@ func TestATaskPatchHoldsOnlyTheChangedFields(t *testing.T) {
 func TestATitleBeyondTheFormsLimitIsAccepted(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
 
-	result := account.Apply(buildUpdate(inbox, "task1", buildTitle(strings.Repeat("é", 1024))))
+	result := account.Apply(buildUpdate(taskListSourceID, "task1", buildTitleChange(strings.Repeat("é", 1024))))
 
 	assert.Equal(t, openapi.OperationStatusOk, result.Status)
 }
@@ -68,7 +68,7 @@ func TestATitleBeyondTheFormsLimitIsAccepted(t *testing.T) {
 func TestNotesBeyondGooglesLimitAreRejected(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
 
-	result := account.Apply(buildUpdate(inbox, "task1", openapi.ItemFields{Notes: new(strings.Repeat("x", 8193))}))
+	result := account.Apply(buildUpdate(taskListSourceID, "task1", openapi.ItemFields{Notes: new(strings.Repeat("x", 8193))}))
 
 	assert.Equal(t, openapi.RejectionReasonTooLong, result.Reason)
 }
@@ -82,10 +82,10 @@ func TestTheServerStoresTheGroupOfATaskThatCannotHoldIt(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			account := testaccount.CreateWithTasks(t, &task)
 
-			account.Apply(buildUpdate(inbox, "task1", assignGroup))
+			account.Apply(buildUpdate(taskListSourceID, "task1", groupChange))
 
 			assert.Empty(t, account.ListRequests(http.MethodPatch, ""))
-			assert.Equal(t, groupID, account.PullSource(inbox, "").Tasks["task1"].GroupID)
+			assert.Equal(t, groupID, account.PullSource(taskListSourceID, "").Tasks["task1"].GroupID)
 		})
 	}
 }
@@ -93,18 +93,18 @@ func TestTheServerStoresTheGroupOfATaskThatCannotHoldIt(t *testing.T) {
 func TestAGroupSurvivesNotesThatLeaveNoRoomForItsTag(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1", Notes: tag})
 
-	account.Apply(buildUpdate(inbox, "task1", openapi.ItemFields{Notes: new(strings.Repeat("x", 8192))}))
+	account.Apply(buildUpdate(taskListSourceID, "task1", openapi.ItemFields{Notes: new(strings.Repeat("x", 8192))}))
 
-	task := account.PullSource(inbox, "").Tasks["task1"]
+	task := account.PullSource(taskListSourceID, "").Tasks["task1"]
 	assert.Len(t, task.Notes, 8192)
 	assert.Equal(t, groupID, task.GroupID)
 }
 
 func TestAStoredGroupReturnsToShortenedNotes(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1", Notes: strings.Repeat("x", 8185)})
-	account.Apply(buildUpdate(inbox, "task1", assignGroup))
+	account.Apply(buildUpdate(taskListSourceID, "task1", groupChange))
 
-	account.Apply(buildUpdate(inbox, "task1", openapi.ItemFields{Notes: new("short")}))
+	account.Apply(buildUpdate(taskListSourceID, "task1", openapi.ItemFields{Notes: new("short")}))
 
 	assert.JSONEq(t, `{"notes": "short\n`+tag+`"}`, account.GetOnlyRequest(http.MethodPatch).Body)
 }
@@ -116,7 +116,7 @@ func createWithCompletedSubtask(t *testing.T) *testaccount.Account {
 }
 
 func TestAWriteThatGoogleIgnoresIsRejected(t *testing.T) {
-	result := createWithCompletedSubtask(t).Apply(buildUpdate(inbox, "child", reopen))
+	result := createWithCompletedSubtask(t).Apply(buildUpdate(taskListSourceID, "child", reopenChange))
 
 	assert.Equal(t, openapi.RejectionReasonIgnored, result.Reason)
 }
@@ -125,7 +125,7 @@ func TestReopeningASubtaskWaitsForItsParentInTheSameRequest(t *testing.T) {
 	account := createWithCompletedSubtask(t)
 	account.AddFault(fakegoogle.Fault{Status: 429, Path: "/parent", RetryAfterSeconds: 30})
 
-	results := account.ApplyAll(buildUpdate(inbox, "child", reopen), buildUpdate(inbox, "parent", reopen))
+	results := account.ApplyAll(buildUpdate(taskListSourceID, "child", reopenChange), buildUpdate(taskListSourceID, "parent", reopenChange))
 
 	assert.Equal(t, openapi.OperationStatusRetry, results[0].Status)
 }
@@ -133,15 +133,15 @@ func TestReopeningASubtaskWaitsForItsParentInTheSameRequest(t *testing.T) {
 func TestDeletingATaskRemovesItFromGoogle(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
 
-	account.Apply(openapi.Operation{Type: "delete", SourceID: inbox, RemoteID: "task1"})
+	account.Apply(openapi.Operation{Type: "delete", SourceID: taskListSourceID, RemoteID: "task1"})
 
-	assert.Equal(t, []string{"task1"}, account.PullSource(inbox, "").DeletedRemoteIDs)
+	assert.Equal(t, []string{"task1"}, account.PullSource(taskListSourceID, "").DeletedRemoteIDs)
 }
 
 func TestAnImpossibleDueDateIsRejected(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1"})
 
-	result := account.Apply(buildUpdate(inbox, "task1", openapi.ItemFields{Due: nullable.NewNullableWithValue("2027-02-30")}))
+	result := account.Apply(buildUpdate(taskListSourceID, "task1", openapi.ItemFields{Due: nullable.NewNullableWithValue("2027-02-30")}))
 
 	assert.Equal(t, openapi.RejectionReasonInvalid, result.Reason)
 }

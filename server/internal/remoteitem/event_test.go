@@ -16,7 +16,7 @@ const (
 	colleagueEmail = "tomas@example.com"
 )
 
-func convert(calendarID string, role AccessRole, event calendar.Event) openapi.RemoteEvent {
+func convertEvent(calendarID string, role AccessRole, event calendar.Event) openapi.RemoteEvent {
 	if event.Start == nil {
 		event.Start = &calendar.EventDateTime{DateTime: "2027-02-08T10:00:00Z"}
 	}
@@ -42,7 +42,7 @@ func TestConvertEventNamesWhyAnEventIsReadOnly(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, testCase.expected, convert(userEmail, testCase.role, testCase.event).ReadOnlyReason)
+			assert.Equal(t, testCase.expected, convertEvent(userEmail, testCase.role, testCase.event).ReadOnlyReason)
 		})
 	}
 }
@@ -50,38 +50,38 @@ func TestConvertEventNamesWhyAnEventIsReadOnly(t *testing.T) {
 func TestConvertEventDoesNotTakeAColleaguesReplyForTheUsers(t *testing.T) {
 	attendees := []*calendar.EventAttendee{{Email: colleagueEmail, Self: true, ResponseStatus: "declined"}}
 
-	assert.Empty(t, convert(colleagueEmail, "reader", calendar.Event{Attendees: attendees}).Reply)
+	assert.Empty(t, convertEvent(colleagueEmail, "reader", calendar.Event{Attendees: attendees}).Reply)
 }
 
 func TestConvertEventFindsTheUsersReplyUnderAnAlias(t *testing.T) {
 	attendees := []*calendar.EventAttendee{{Email: "alias@example.com", Self: true, ResponseStatus: "tentative"}}
 
-	assert.Equal(t, openapi.ReplyTentative, convert(userEmail, RoleOwner, calendar.Event{Attendees: attendees}).Reply)
+	assert.Equal(t, openapi.ReplyTentative, convertEvent(userEmail, RoleOwner, calendar.Event{Attendees: attendees}).Reply)
 }
 
 func TestConvertEventMarksAnUntitledEventAsWithheldOnlyWithoutAccess(t *testing.T) {
 	event := calendar.Event{Visibility: "private"}
 
-	assert.True(t, convert(colleagueEmail, "reader", event).IsWithheld)
-	assert.False(t, convert(userEmail, RoleOwner, event).IsWithheld)
+	assert.True(t, convertEvent(colleagueEmail, "reader", event).IsWithheld)
+	assert.False(t, convertEvent(userEmail, RoleOwner, event).IsWithheld)
 }
 
 func TestConvertEventDropsAZoneThatIsNotIANA(t *testing.T) {
 	start := &calendar.EventDateTime{DateTime: "2027-02-08T10:00:00-07:00", TimeZone: "GMT-07:00"}
 
-	assert.Empty(t, convert(userEmail, RoleOwner, calendar.Event{Start: start}).Time.Timezone)
+	assert.Empty(t, convertEvent(userEmail, RoleOwner, calendar.Event{Start: start}).Time.Timezone)
 }
 
 func TestConvertEventGivesTheOriginalStartInUTC(t *testing.T) {
 	event := calendar.Event{OriginalStartTime: &calendar.EventDateTime{DateTime: "2027-02-10T09:00:00+11:00"}}
 
-	assert.Equal(t, "2027-02-09T22:00:00Z", convert(userEmail, RoleOwner, event).OriginalStart)
+	assert.Equal(t, "2027-02-09T22:00:00Z", convertEvent(userEmail, RoleOwner, event).OriginalStart)
 }
 
 func TestConvertEventIgnoresThePropertiesOfAnotherAccount(t *testing.T) {
 	properties := BuildProperties("ffffffffffffffffffffffffffffffff", Metadata{GroupID: groupID}, "")
 
-	assert.Empty(t, convert(userEmail, RoleOwner, calendar.Event{ExtendedProperties: properties}).GroupID)
+	assert.Empty(t, convertEvent(userEmail, RoleOwner, calendar.Event{ExtendedProperties: properties}).GroupID)
 }
 
 func TestPropertyKeysFitGooglesLimit(t *testing.T) {

@@ -146,7 +146,7 @@ func TestCreateInterruptedByLostDatabaseConnectionsIsAppliedOnceAndReported(t *t
 		defer close(isTerminated)
 		assert.NoError(t, terminateOtherConnections(t, connection))
 	}()
-	request := testserver.NewTaskCreate(accountID, api.GetTaskListID(email, accountID), titleChange)
+	request := testserver.NewTaskCreate(accountID, api.GetTaskListSourceID(email, accountID), titleChange)
 
 	testserver.WaitUntil(t, "the repeated operation answers ok", func() bool {
 		response := editor.SendJSON(http.MethodPost, "/ops", request)

@@ -25,11 +25,11 @@ import (
 	"daybraid/server/internal/server"
 )
 
-// content is in every title, note and typed sentence of the flow.
-const content = "Confidential"
+// privateText is in every title, note and typed sentence of the flow.
+const privateText = "Confidential"
 
 const calendarFile = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nBEGIN:VEVENT\r\nUID:ticket\r\nDTSTART:20270115T190000Z\r\n" +
-	"SUMMARY:" + content + "\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n"
+	"SUMMARY:" + privateText + "\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n"
 
 type transportFunc func(*http.Request) (*http.Response, error)
 
@@ -81,14 +81,14 @@ func importCalendarFile(t *testing.T, client *testserver.Client, accountID strin
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	require.NoError(t, form.WriteField("timezone", "UTC"))
-	file, err := form.CreateFormFile("file", content+".ics")
+	file, err := form.CreateFormFile("file", privateText+".ics")
 	require.NoError(t, err)
 	_, err = io.WriteString(file, calendarFile)
 	require.NoError(t, err)
 	require.NoError(t, form.Close())
 
 	preview := testserver.Decode[openapi.ImportPreview](client.Send(client.NewRequest(http.MethodPost, "/imports/preview", form.FormDataContentType(), &body)))
-	request := openapi.ImportRequest{AccountID: accountID, SourceID: testserver.GetCalendarID(email, accountID), Events: preview.Events}
+	request := openapi.ImportRequest{AccountID: accountID, SourceID: testserver.GetCalendarSourceID(email, accountID), Events: preview.Events}
 	response := testserver.Decode[openapi.ImportResponse](client.SendJSON(http.MethodPost, "/imports", request))
 	require.Equal(t, openapi.ImportStatusImported, response.Results[0].Status)
 }
@@ -119,7 +119,7 @@ func TestFullFlowLeavesNoContentOrPlainTokenInTheLogsOrTheDatabase(t *testing.T)
 	}
 	api := testserver.StartWithOptions(t, options)
 	captureDefaultLogger(t, api)
-	event := &calendar.Event{Summary: content, Start: &calendar.EventDateTime{Date: "2027-01-15"}, End: &calendar.EventDateTime{Date: "2027-01-16"}}
+	event := &calendar.Event{Summary: privateText, Start: &calendar.EventDateTime{Date: "2027-01-15"}, End: &calendar.EventDateTime{Date: "2027-01-16"}}
 	_, err := api.Google.CreateUser(fakegoogle.User{Email: email, Calendars: []fakegoogle.Calendar{
 		{Entry: &calendar.CalendarListEntry{Primary: true}, Events: []*calendar.Event{event}},
 	}})
@@ -131,12 +131,12 @@ func TestFullFlowLeavesNoContentOrPlainTokenInTheLogsOrTheDatabase(t *testing.T)
 	socket.Receive()
 	channelToken := listChannels(t, api)[0].Token
 	require.NoError(t, api.Google.ExpireAccessTokens(email))
-	testserver.Decode[openapi.Draft](createDraft(client, content))
-	client.CreateTask(email, accountID, map[string]any{"title": content, "notes": content})
+	testserver.Decode[openapi.Draft](createDraft(client, privateText))
+	client.CreateTask(email, accountID, map[string]any{"title": privateText, "notes": privateText})
 	importCalendarFile(t, client, accountID)
 	require.NoError(t, api.Google.AddFault(email, fakegoogle.Fault{Status: http.StatusInternalServerError, Method: http.MethodPost, Path: "/tasks"}))
-	client.SendJSON(http.MethodPost, "/ops", testserver.NewTaskCreate(accountID, api.GetTaskListID(email, accountID), map[string]any{"title": content}))
-	client.SendJSON(http.MethodPost, "/ops", map[string]string{content: content})
+	client.SendJSON(http.MethodPost, "/ops", testserver.NewTaskCreate(accountID, api.GetTaskListSourceID(email, accountID), map[string]any{"title": privateText}))
+	client.SendJSON(http.MethodPost, "/ops", map[string]string{privateText: privateText})
 	dump := dumpDatabase(t, api.ConnectToDatabase())
 	require.NoError(t, api.Google.RevokeAccess(email))
 	client.Sync(accountID)
@@ -149,7 +149,7 @@ func TestFullFlowLeavesNoContentOrPlainTokenInTheLogsOrTheDatabase(t *testing.T)
 	require.Contains(t, dump, accountID)
 	require.GreaterOrEqual(t, len(recorder.tokens), 4)
 	assert.NotContains(t, logs, email)
-	for _, secret := range append(recorder.tokens, content, client.SessionToken, channelToken) {
+	for _, secret := range append(recorder.tokens, privateText, client.SessionToken, channelToken) {
 		assert.NotContains(t, logs, secret)
 		assert.NotContains(t, dump, secret)
 		assert.NotContains(t, dump, hex.EncodeToString([]byte(secret)), "a bytea column holds %s", secret)

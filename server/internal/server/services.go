@@ -3,7 +3,6 @@ package server
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/redis/go-redis/v9"
 
@@ -46,7 +45,7 @@ func (s *Server) startServices(ctx context.Context, settings config.Config, depe
 		return api.Services{}, err
 	}
 	groups := group.NewService(database, dependencies.Now)
-	googleClients := google.NewClientFactory(google.Config{MaxConcurrentRequests: settings.GoogleMaxConcurrentRequests})
+	googleClients := google.NewClientFactory(settings.GoogleMaxConcurrentRequests)
 
 	liveUpdates := live.Start(ctx, live.Config{
 		Redis:        redisOptions,
@@ -60,7 +59,7 @@ func (s *Server) startServices(ctx context.Context, settings config.Config, depe
 
 	watches, err := watch.NewService(watch.Config{
 		IsEnabled:       settings.IsGooglePushEnabled,
-		NotificationURL: strings.TrimSuffix(settings.PublicURL, "/") + watch.NotificationPath,
+		NotificationURL: settings.BuildPublicURL(watch.NotificationPath),
 		Logger:          dependencies.Logger,
 		Now:             dependencies.Now,
 	}, watch.Services{Store: database, Accounts: accounts, Clients: googleClients, Live: liveUpdates, Jobs: jobs})

@@ -104,7 +104,7 @@ func (s *Service) WatchSyncedCalendars(ctx context.Context, connection account.C
 		if page.Error != "" || page.HasMore || now.Sub(checkedAt) < checkInterval {
 			continue
 		}
-		if source, err := google.ParseSource(connection.AccountID, page.SourceID); err == nil && source.Kind == openapi.SourceKindCalendar {
+		if _, err := google.ParseCalendarSource(connection.AccountID, page.SourceID); err == nil {
 			sourceIDs = append(sourceIDs, page.SourceID)
 		}
 	}

@@ -76,8 +76,7 @@ func TestChangeInGoogleReachesThePhone(t *testing.T) {
 	t.Parallel()
 	p := signIn(t)
 	p.syncAndWaitForChannel()
-	service, err := calendar.NewService(t.Context(),
-		option.WithHTTPClient(fakegoogle.NewClient(email)), option.WithEndpoint(p.api.GetGoogleURL()+fakegoogle.CalendarPath))
+	service, err := calendar.NewService(t.Context(), option.WithHTTPClient(p.api.NewGoogleClient(email)))
 	require.NoError(t, err)
 
 	event := &calendar.Event{Start: &calendar.EventDateTime{Date: "2027-01-15"}, End: &calendar.EventDateTime{Date: "2027-01-16"}}
@@ -87,7 +86,7 @@ func TestChangeInGoogleReachesThePhone(t *testing.T) {
 	assert.Equal(t, openapi.LiveMessage{
 		Type:      openapi.LiveMessageTypeSourcesChanged,
 		AccountID: p.accountID,
-		SourceIds: []string{testserver.GetCalendarID(email, p.accountID)},
+		SourceIds: []string{testserver.GetCalendarSourceID(email, p.accountID)},
 	}, p.socket.Receive())
 }
 
