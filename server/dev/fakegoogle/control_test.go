@@ -6,6 +6,7 @@ import (
 	"net/http/httptest"
 	"strings"
 	"testing"
+	"testing/synctest"
 	"time"
 
 	"github.com/stretchr/testify/assert"
@@ -86,9 +87,14 @@ func TestGlobalAndUserLatencyAddUp(t *testing.T) {
 	f := newFixture(t, fakegoogle.User{})
 	f.sendControl(http.MethodPut, "/control/settings", `{"latencyMs":30}`)
 	f.sendControl(http.MethodPut, userPath+"/settings", `{"latencyMs":20}`)
-	startedAt := time.Now()
+	request := httptest.NewRequest(http.MethodGet, "/tasks/v1/users/@me/lists", nil)
+	request.Header.Set("Authorization", "Bearer dev:"+email)
 
-	requireResult(t, f.tasks.Tasklists.List().Do)
+	synctest.Test(t, func(t *testing.T) {
+		startedAt := time.Now()
 
-	assert.GreaterOrEqual(t, time.Since(startedAt), 50*time.Millisecond)
+		f.google.ServeHTTP(httptest.NewRecorder(), request)
+
+		assert.Equal(t, 50*time.Millisecond, time.Since(startedAt))
+	})
 }

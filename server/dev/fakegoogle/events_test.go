@@ -55,20 +55,38 @@ func TestSwitchingToAllDayNeedsANullDateTime(t *testing.T) {
 	assert.Equal(t, &calendar.EventDateTime{Date: "2027-02-08"}, requireResult(t, f.events.Patch("primary", "first", patch).Do).Start)
 }
 
-func TestPropertiesMergePerKeyAndNullDeletes(t *testing.T) {
+func TestPropertiesMergePerKey(t *testing.T) {
 	f := newEventFixture(t, newEvent("first"))
-	requireResult(t, f.events.Patch("primary", "first", newPropertyPatch(map[string]string{"kept": "1", "deleted": "2"})).Do)
-	patch := newPropertyPatch(map[string]string{"added": "3"})
-	patch.ExtendedProperties.NullFields = []string{"Private.deleted"}
+	requireResult(t, f.events.Patch("primary", "first", newPropertyPatch(map[string]string{"kept": "1"})).Do)
 
-	actual := requireResult(t, f.events.Patch("primary", "first", patch).Do)
+	actual := requireResult(t, f.events.Patch("primary", "first", newPropertyPatch(map[string]string{"added": "3"})).Do)
 
 	assert.Equal(t, map[string]string{"kept": "1", "added": "3"}, actual.ExtendedProperties.Private)
 }
 
-func TestALongPropertyKeyIsDroppedAndALongValueTruncated(t *testing.T) {
+func TestNullDeletesAProperty(t *testing.T) {
 	f := newEventFixture(t, newEvent("first"))
-	patch := newPropertyPatch(map[string]string{strings.Repeat("k", 45): "1", "key": strings.Repeat("v", 1025)})
+	requireResult(t, f.events.Patch("primary", "first", newPropertyPatch(map[string]string{"kept": "1", "deleted": "2"})).Do)
+	patch := newPropertyPatch(map[string]string{"kept": "1"})
+	patch.ExtendedProperties.NullFields = []string{"Private.deleted"}
+
+	actual := requireResult(t, f.events.Patch("primary", "first", patch).Do)
+
+	assert.Equal(t, map[string]string{"kept": "1"}, actual.ExtendedProperties.Private)
+}
+
+func TestALongPropertyKeyIsDropped(t *testing.T) {
+	f := newEventFixture(t, newEvent("first"))
+	patch := newPropertyPatch(map[string]string{strings.Repeat("k", 45): "1", "key": "2"})
+
+	actual := requireResult(t, f.events.Patch("primary", "first", patch).Do)
+
+	assert.Equal(t, map[string]string{"key": "2"}, actual.ExtendedProperties.Private)
+}
+
+func TestALongPropertyValueIsTruncated(t *testing.T) {
+	f := newEventFixture(t, newEvent("first"))
+	patch := newPropertyPatch(map[string]string{"key": strings.Repeat("v", 1025)})
 
 	actual := requireResult(t, f.events.Patch("primary", "first", patch).Do)
 

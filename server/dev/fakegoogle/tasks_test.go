@@ -50,10 +50,15 @@ func TestATaskCompletedInGooglesAppIsHidden(t *testing.T) {
 	assert.True(t, requireResult(t, service.Patch("home", "first", &tasks.Task{Status: "completed"}).Do).Hidden)
 }
 
-func TestATaskPageHoldsAtMostOneHundred(t *testing.T) {
+func TestATaskPageHoldsTwentyByDefault(t *testing.T) {
 	_, service := newTaskFixture(t, make([]*tasks.Task, 101)...)
 
 	assert.Len(t, listTaskIDs(t, service.List("home")), 20)
+}
+
+func TestATaskPageHoldsAtMostOneHundred(t *testing.T) {
+	_, service := newTaskFixture(t, make([]*tasks.Task, 101)...)
+
 	assert.Len(t, listTaskIDs(t, service.List("home").MaxResults(500)), 100)
 }
 

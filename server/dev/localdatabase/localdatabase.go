@@ -33,9 +33,9 @@ func GetURL() string {
 
 // CreateIfMissing creates the database that databaseURL names, unless it exists.
 func CreateIfMissing(ctx context.Context, databaseURL string) error {
-	config, err := pgx.ParseConfig(databaseURL)
+	config, err := parseURL(databaseURL)
 	if err != nil {
-		return fmt.Errorf("DATABASE_URL is invalid: %w", err)
+		return err
 	}
 	connection, err := connect(ctx, config)
 	if err == nil {
@@ -60,15 +60,20 @@ func RefuseConnections(ctx context.Context, databaseURL string) error {
 // TerminateConnections ends every connection to the database that databaseURL names, and waits up
 // to five seconds for each to release its locks.
 func TerminateConnections(ctx context.Context, databaseURL string) error {
-	return Execute(ctx, databaseURL,
-		"SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()")
+	config, err := parseURL(databaseURL)
+	if err != nil {
+		return err
+	}
+	databaseName := config.Database
+	config.Database = MaintenanceDatabase
+	return execute(ctx, config, "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1", databaseName)
 }
 
 // Execute runs statement in the database that databaseURL names.
 func Execute(ctx context.Context, databaseURL, statement string) error {
-	config, err := pgx.ParseConfig(databaseURL)
+	config, err := parseURL(databaseURL)
 	if err != nil {
-		return fmt.Errorf("DATABASE_URL is invalid: %w", err)
+		return err
 	}
 	return execute(ctx, config, statement)
 }
@@ -89,21 +94,29 @@ func NewTemporaryURL() (string, error) {
 
 // executeOnServer runs statementFormat, with the name of databaseURL's database, from outside it.
 func executeOnServer(ctx context.Context, databaseURL, statementFormat string) error {
-	config, err := pgx.ParseConfig(databaseURL)
+	config, err := parseURL(databaseURL)
 	if err != nil {
-		return fmt.Errorf("DATABASE_URL is invalid: %w", err)
+		return err
 	}
 	statement := fmt.Sprintf(statementFormat, pgx.Identifier{config.Database}.Sanitize())
 	config.Database = MaintenanceDatabase
 	return execute(ctx, config, statement)
 }
 
-func execute(ctx context.Context, config *pgx.ConnConfig, statement string) error {
+func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_URL is invalid: %w", err)
+	}
+	return config, nil
+}
+
+func execute(ctx context.Context, config *pgx.ConnConfig, statement string, args ...any) error {
 	connection, err := connect(ctx, config)
 	if err != nil {
 		return err
 	}
-	if _, err := connection.Exec(ctx, statement); err != nil {
+	if _, err := connection.Exec(ctx, statement, args...); err != nil {
 		return errors.Join(fmt.Errorf("%s: %w", statement, err), connection.Close(ctx))
 	}
 	return connection.Close(ctx)

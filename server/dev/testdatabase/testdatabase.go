@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	_ "github.com/jackc/pgx/v5/stdlib" // Registers the "pgx" driver.
 	"github.com/peterldowns/pgtestdb"
@@ -45,10 +46,27 @@ func CreateDatabase(t testing.TB) string {
 // OpenStore returns a Store on a new database.
 func OpenStore(t testing.TB) *store.Store {
 	t.Helper()
-	database, err := store.Open(t.Context(), CreateDatabase(t))
+	return OpenStoreAt(t, CreateDatabase(t))
+}
+
+// OpenStoreAt returns a Store on the database at databaseURL.
+func OpenStoreAt(t testing.TB, databaseURL string) *store.Store {
+	t.Helper()
+	database, err := store.Open(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close()) })
 	return database
+}
+
+// CountRows returns the number of rows in table.
+func CountRows(t testing.TB, databaseURL, table string) int {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	defer func() { require.NoError(t, connection.Close(t.Context())) }()
+	var rowCount int
+	require.NoError(t, connection.QueryRow(t.Context(), "SELECT count(*) FROM "+pgx.Identifier{table}.Sanitize()).Scan(&rowCount))
+	return rowCount
 }
 
 // CreateSession inserts a session that holds accountIDs, and returns its id.

@@ -1,7 +1,11 @@
 package testserver
 
 import (
+	"bytes"
+	"io"
+	"mime/multipart"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +14,8 @@ import (
 	"daybraid/server/internal/google"
 	"daybraid/server/internal/openapi"
 )
+
+var allDayTime = openapi.EventTime{AllDay: true, Start: "2027-01-15", End: "2027-01-16"}
 
 // GetTaskListSourceID returns the source id of the default task list of email.
 func (s *Server) GetTaskListSourceID(email, accountID string) string {
@@ -28,6 +34,23 @@ func GetCalendarSourceID(email, accountID string) string {
 func NewTaskCreate(accountID, sourceID string, changes map[string]any) map[string]any {
 	operation := map[string]any{"id": uuid.NewString(), "type": "create", "sourceId": sourceID, "changes": changes}
 	return map[string]any{"accountId": accountID, "operations": []any{operation}}
+}
+
+// NewEventCreate returns the body of POST /ops that creates an all-day event with title.
+func NewEventCreate(accountID, sourceID, title string) openapi.OperationsRequest {
+	return openapi.OperationsRequest{AccountID: accountID, Operations: []openapi.Operation{{
+		ID:       uuid.NewString(),
+		Type:     openapi.OperationTypeCreate,
+		SourceID: sourceID,
+		RemoteID: strings.ReplaceAll(uuid.NewString(), "-", ""),
+		Changes:  openapi.ItemFields{Title: &title, Time: new(allDayTime)},
+	}}}
+}
+
+// NewImportRequest returns the body of POST /imports that adds one all-day event.
+func NewImportRequest(accountID, sourceID string) openapi.ImportRequest {
+	event := openapi.ImportEvent{UID: "ticket", Time: allDayTime, Recurrence: []string{}}
+	return openapi.ImportRequest{AccountID: accountID, SourceID: sourceID, Events: []openapi.ImportEvent{event}}
 }
 
 // CreateTask creates a task with changes in the default list of email.
@@ -54,4 +77,18 @@ func (c *Client) SyncFully(accountID string) {
 		}
 		response = Decode[openapi.SyncResponse](c.SendJSON(http.MethodPost, "/sync", request))
 	}
+}
+
+// UploadFile posts content to /imports/preview as a file with fileName.
+func (c *Client) UploadFile(fileName, content, timezone string) Response {
+	c.t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	file, err := form.CreateFormFile("file", fileName)
+	require.NoError(c.t, err)
+	_, err = io.WriteString(file, content)
+	require.NoError(c.t, err)
+	require.NoError(c.t, form.WriteField("timezone", timezone))
+	require.NoError(c.t, form.Close())
+	return c.Send(c.NewRequest(http.MethodPost, "/imports/preview", form.FormDataContentType(), &body))
 }

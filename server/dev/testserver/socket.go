@@ -14,6 +14,9 @@ import (
 
 // Socket is a phone's WebSocket. It answers pings only while a method reads from it.
 type Socket struct {
+	// OnPing runs for each ping and reports whether to answer it. By default, every ping is answered.
+	OnPing func() bool
+
 	t          *testing.T
 	connection *websocket.Conn
 }
@@ -21,10 +24,13 @@ type Socket struct {
 // Dial opens a socket without authenticating it.
 func (s *Server) Dial() *Socket {
 	s.t.Helper()
-	connection, _, err := websocket.Dial(s.t.Context(), s.URL+live.Path, nil) //nolint:bodyclose // Dial closes the body.
+	socket := &Socket{t: s.t, OnPing: func() bool { return true }}
+	options := &websocket.DialOptions{OnPingReceived: func(context.Context, []byte) bool { return socket.OnPing() }}
+	connection, _, err := websocket.Dial(s.t.Context(), s.URL+live.Path, options) //nolint:bodyclose // Dial closes the body.
 	require.NoError(s.t, err)
 	s.t.Cleanup(func() { _ = connection.CloseNow() })
-	return &Socket{t: s.t, connection: connection}
+	socket.connection = connection
+	return socket
 }
 
 // OpenSocket returns a socket on s that has authenticated as client and received ready.
@@ -34,6 +40,13 @@ func (s *Server) OpenSocket(client *Client) *Socket {
 	socket.Send(openapi.LiveAuthentication{SessionToken: client.SessionToken})
 	require.Equal(s.t, openapi.LiveMessageTypeReady, socket.Receive().Type)
 	return socket
+}
+
+// SignInAndOpenSocket returns the socket of a new phone that has connected email.
+func (s *Server) SignInAndOpenSocket(email string) *Socket {
+	s.t.Helper()
+	client, _ := s.SignIn(email)
+	return s.OpenSocket(client)
 }
 
 // Send writes message as JSON.

@@ -8,7 +8,6 @@ import (
 	"log/slog"
 	"maps"
 	"net"
-	"net/http"
 	"net/url"
 	"sync"
 	"sync/atomic"
@@ -130,11 +129,6 @@ func (s *Server) AdvanceClock(duration time.Duration) {
 	s.clockOffset.Add(int64(duration))
 }
 
-// NewGoogleClient returns a client that acts as email in Google's own apps.
-func (s *Server) NewGoogleClient(email string) *http.Client {
-	return fakegoogle.NewClient(s.googleURL, email)
-}
-
 // GetLogs returns the log so far, as JSON lines.
 func (s *Server) GetLogs() string {
 	s.logs.mutex.Lock()
@@ -149,6 +143,12 @@ func (s *Server) ConnectToDatabase() *pgx.Conn {
 	require.NoError(s.t, err)
 	s.t.Cleanup(func() { require.NoError(s.t, connection.Close(context.Background())) })
 	return connection
+}
+
+// CountRows returns the number of rows in table.
+func (s *Server) CountRows(table string) int {
+	s.t.Helper()
+	return testdatabase.CountRows(s.t, s.DatabaseURL, table)
 }
 
 type logBuffer struct {

@@ -3,7 +3,6 @@ package account_test
 import (
 	"net/http"
 	"net/url"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -15,12 +14,9 @@ import (
 )
 
 // listRefreshTokens returns the refresh token of each refresh that Google received for workEmail.
-func listRefreshTokens(t *testing.T, api *testserver.Server) []string {
-	t.Helper()
-	requests, err := api.Google.ListRequests(workEmail)
-	require.NoError(t, err)
+func listRefreshTokens(api *testserver.Server) []string {
 	var refreshTokens []string
-	for _, request := range requests {
+	for _, request := range api.ListGoogleRequests(workEmail) {
 		if form, _ := url.ParseQuery(request.Body); request.Path == fakegoogle.TokenPath && form.Has("refresh_token") {
 			refreshTokens = append(refreshTokens, form.Get("refresh_token"))
 		}
@@ -36,7 +32,7 @@ func TestAccessTokenIsReusedAcrossSyncs(t *testing.T) {
 	require.Equal(t, http.StatusOK, client.Sync(accountID).Status)
 	require.Equal(t, http.StatusOK, client.Sync(accountID).Status)
 
-	assert.Empty(t, listRefreshTokens(t, api))
+	assert.Empty(t, listRefreshTokens(api))
 }
 
 func TestConcurrentRequestsWithAnExpiredAccessTokenShareOneRefresh(t *testing.T) {
@@ -48,30 +44,17 @@ func TestConcurrentRequestsWithAnExpiredAccessTokenShareOneRefresh(t *testing.T)
 	actual := testserver.Decode[openapi.SyncResponse](client.Sync(accountID))
 
 	assert.Len(t, actual.Sources, 2)
-	assert.Len(t, listRefreshTokens(t, api), 1)
+	assert.Len(t, listRefreshTokens(api), 1)
 }
 
 func TestWriteIsRepeatedWithItsBodyAfterARefresh(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	client, accountID := api.SignIn(workEmail)
-	sources := testserver.Decode[openapi.SyncResponse](client.Sync(accountID)).Sources
-	calendar := sources[slices.IndexFunc(sources, func(source openapi.Source) bool { return source.Kind == openapi.SourceKindCalendar })]
+	request := testserver.NewEventCreate(accountID, testserver.GetCalendarSourceID(workEmail, accountID), "Dentist")
 	require.NoError(t, api.Google.AddFault(workEmail, fakegoogle.Fault{Status: http.StatusUnauthorized, Method: http.MethodPost, Path: "/events"}))
 
-	actual := testserver.Decode[openapi.OperationsResponse](client.SendJSON(http.MethodPost, "/ops", openapi.OperationsRequest{
-		AccountID: accountID,
-		Operations: []openapi.Operation{{
-			ID:       "11111111-1111-4111-8111-111111111111",
-			Type:     openapi.OperationTypeCreate,
-			SourceID: calendar.ID,
-			RemoteID: "11111111111141118111111111111111",
-			Changes: openapi.ItemFields{
-				Title: new("Dentist"),
-				Time:  &openapi.EventTime{AllDay: true, Start: "2027-01-15", End: "2027-01-16"},
-			},
-		}},
-	}))
+	actual := testserver.Decode[openapi.OperationsResponse](client.SendJSON(http.MethodPost, "/ops", request))
 
 	require.Equal(t, openapi.OperationStatusOk, actual.Results[0].Status)
 	assert.Equal(t, "Dentist", actual.Results[0].Event.Title)
@@ -93,13 +76,12 @@ func TestRefusedRefreshTokenIsNotSentAgain(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	client, accountID := api.SignIn(workEmail)
-	require.NoError(t, api.Google.RevokeAccess(workEmail))
-	client.Sync(accountID)
+	client.RevokeAndSync(workEmail, accountID)
 	require.NoError(t, api.Google.ClearRequests(workEmail))
 
 	client.Sync(accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
 
-	assert.Empty(t, listRefreshTokens(t, api))
+	assert.Empty(t, listRefreshTokens(api))
 }
 
 func TestReconnectRestoresOnlyThePhoneThatReconnected(t *testing.T) {
@@ -107,8 +89,7 @@ func TestReconnectRestoresOnlyThePhoneThatReconnected(t *testing.T) {
 	api := testserver.Start(t)
 	lostPhone, accountID := api.SignIn(workEmail)
 	phone, _ := api.SignIn(workEmail)
-	require.NoError(t, api.Google.RevokeAccess(workEmail))
-	phone.Sync(accountID)
+	phone.RevokeAndSync(workEmail, accountID)
 
 	phone.Connect(workEmail)
 
@@ -133,7 +114,7 @@ func TestRefreshTokenIsStoredEncrypted(t *testing.T) {
 	client, accountID := api.SignIn(workEmail)
 	require.NoError(t, api.Google.ExpireAccessTokens(workEmail))
 	client.Sync(accountID)
-	refreshTokens := listRefreshTokens(t, api)
+	refreshTokens := listRefreshTokens(api)
 	require.NotEmpty(t, refreshTokens)
 
 	var stored []byte

@@ -21,7 +21,7 @@ const (
 	personalEmail = "personal@example.com"
 )
 
-func TestConsentRequestsOfflineAccessWithTheMinimumScopes(t *testing.T) {
+func TestConsentRequestsARefreshTokenEveryTime(t *testing.T) {
 	t.Parallel()
 	client := testserver.Start(t).NewClient()
 
@@ -29,6 +29,14 @@ func TestConsentRequestsOfflineAccessWithTheMinimumScopes(t *testing.T) {
 
 	assert.Equal(t, "offline", query.Get("access_type"))
 	assert.Equal(t, "consent select_account", query.Get("prompt"))
+}
+
+func TestConsentRequestsTheMinimumScopes(t *testing.T) {
+	t.Parallel()
+	client := testserver.Start(t).NewClient()
+
+	query := client.StartConsent(testserver.ReturnURL, oauth2.GenerateVerifier()).GetLocation().Query()
+
 	assert.Equal(t, []string{
 		"openid",
 		"email",

@@ -2,7 +2,6 @@ package api_test
 
 import (
 	"net/http"
-	"slices"
 	"strings"
 	"testing"
 
@@ -18,38 +17,17 @@ const (
 	personalEmail = "personal@example.com"
 )
 
-var allDayTime = openapi.EventTime{AllDay: true, Start: "2027-01-15", End: "2027-01-16"}
-
-func getCalendarID(client *testserver.Client, accountID string) string {
-	sources := testserver.Decode[openapi.SyncResponse](client.Sync(accountID)).Sources
-	return sources[slices.IndexFunc(sources, func(source openapi.Source) bool { return source.Kind == openapi.SourceKindCalendar })].ID
-}
-
-func newEventCreate(accountID, calendarID, title string) openapi.OperationsRequest {
-	return openapi.OperationsRequest{AccountID: accountID, Operations: []openapi.Operation{{
-		ID:       "11111111-1111-4111-8111-111111111111",
-		Type:     openapi.OperationTypeCreate,
-		SourceID: calendarID,
-		RemoteID: "11111111111141118111111111111111",
-		Changes:  openapi.ItemFields{Title: &title, Time: &allDayTime},
-	}}}
-}
-
 // newAccountRequests returns a valid body for each route that reaches Google, keyed by path.
-func newAccountRequests(accountID, calendarID string) map[string]any {
+func newAccountRequests(accountID, sourceID string) map[string]any {
 	return map[string]any{
-		"/sync": openapi.SyncRequest{AccountID: accountID, Today: "2027-01-10", Sources: []openapi.SourceCursor{{ID: calendarID}}},
+		"/sync": openapi.SyncRequest{AccountID: accountID, Today: "2027-01-10", Sources: []openapi.SourceCursor{{ID: sourceID}}},
 		"/events/range": openapi.EventRangeRequest{
 			AccountID: accountID,
-			SourceIds: []string{calendarID},
+			SourceIds: []string{sourceID},
 			Range:     openapi.DateRange{Start: "2027-01-01", End: "2027-02-01"},
 		},
-		"/ops": newEventCreate(accountID, calendarID, "Dentist"),
-		"/imports": openapi.ImportRequest{
-			AccountID: accountID,
-			SourceID:  calendarID,
-			Events:    []openapi.ImportEvent{{UID: "ticket", Time: allDayTime, Recurrence: []string{}}},
-		},
+		"/ops":     testserver.NewEventCreate(accountID, sourceID, "Dentist"),
+		"/imports": testserver.NewImportRequest(accountID, sourceID),
 	}
 }
 
@@ -82,7 +60,7 @@ func TestSessionReachesItsOwnAccountOnEveryRoute(t *testing.T) {
 	t.Parallel()
 	client, accountID := testserver.Start(t).SignIn(workEmail)
 
-	for path, body := range newAccountRequests(accountID, getCalendarID(client, accountID)) {
+	for path, body := range newAccountRequests(accountID, testserver.GetCalendarSourceID(workEmail, accountID)) {
 		assert.Equal(t, http.StatusOK, client.SendJSON(http.MethodPost, path, body).Status, path)
 	}
 }
@@ -92,7 +70,7 @@ func TestSessionCannotReachAnotherSessionsAccountOnAnyRoute(t *testing.T) {
 	api := testserver.Start(t)
 	owner, _ := api.SignIn(workEmail)
 	personalID := owner.Connect(personalEmail).AccountID
-	requests := newAccountRequests(personalID, getCalendarID(owner, personalID))
+	requests := newAccountRequests(personalID, testserver.GetCalendarSourceID(personalEmail, personalID))
 	workOnlyPhone, _ := api.SignIn(workEmail)
 	require.NoError(t, api.Google.ClearRequests(personalEmail))
 
@@ -100,26 +78,22 @@ func TestSessionCannotReachAnotherSessionsAccountOnAnyRoute(t *testing.T) {
 		workOnlyPhone.SendJSON(http.MethodPost, path, body).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
 	}
 
-	googleRequests, err := api.Google.ListRequests(personalEmail)
-	require.NoError(t, err)
-	assert.Empty(t, googleRequests)
+	assert.Empty(t, api.ListGoogleRequests(personalEmail))
 }
 
 func TestAnotherAccountsSourceIDDoesNotReachThatAccount(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
-	owner, personalID := api.SignIn(personalEmail)
-	personalCalendarID := getCalendarID(owner, personalID)
+	_, personalID := api.SignIn(personalEmail)
+	personalSourceID := testserver.GetCalendarSourceID(personalEmail, personalID)
 	client, workID := api.SignIn(workEmail)
 	require.NoError(t, api.Google.ClearRequests(personalEmail))
 
-	for path, body := range newAccountRequests(workID, personalCalendarID) {
+	for path, body := range newAccountRequests(workID, personalSourceID) {
 		client.SendJSON(http.MethodPost, path, body)
 	}
 
-	googleRequests, err := api.Google.ListRequests(personalEmail)
-	require.NoError(t, err)
-	assert.Empty(t, googleRequests)
+	assert.Empty(t, api.ListGoogleRequests(personalEmail))
 }
 
 func TestSessionCannotDisconnectAnotherSessionsAccount(t *testing.T) {
@@ -140,7 +114,7 @@ func TestGroupAssignedByAnOperationIsVisibleOnlyThroughThatAccount(t *testing.T)
 	personalID := owner.Connect(personalEmail).AccountID
 	group := openapi.Group{ID: "22222222-2222-4222-8222-222222222222", Name: "Job search", Color: "#336699"}
 	owner.SendJSON(http.MethodPut, "/groups", openapi.SaveGroupsRequest{Groups: []openapi.Group{group}})
-	create := newEventCreate(personalID, getCalendarID(owner, personalID), "Interview")
+	create := testserver.NewEventCreate(personalID, testserver.GetCalendarSourceID(personalEmail, personalID), "Interview")
 	create.Operations[0].Changes.GroupID.Set(group.ID)
 
 	owner.SendJSON(http.MethodPost, "/ops", create)

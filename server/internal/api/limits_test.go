@@ -29,8 +29,8 @@ func getSignInStatus(client *testserver.Client, forwardedFor string) int {
 	return client.Send(request).Status
 }
 
-// announceBody sends only the header of a request with byteCount bytes, and returns the response.
-func announceBody(t *testing.T, api *testserver.Server, path string, byteCount int) (int, openapi.Error) {
+// sendHeaderOnly sends only the header of a request with byteCount bytes, and returns the response.
+func sendHeaderOnly(t *testing.T, api *testserver.Server, path string, byteCount int) (int, openapi.Error) {
 	t.Helper()
 	connection, err := net.Dial("tcp", strings.TrimPrefix(api.URL, "http://"))
 	require.NoError(t, err)
@@ -49,7 +49,7 @@ func announceBody(t *testing.T, api *testserver.Server, path string, byteCount i
 func TestOversizedJSONBodyIsRefusedUnread(t *testing.T) {
 	t.Parallel()
 
-	status, body := announceBody(t, testserver.Start(t), "/ops", 2<<20+1)
+	status, body := sendHeaderOnly(t, testserver.Start(t), "/ops", 2<<20+1)
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, status)
 	assert.Equal(t, openapi.ErrorCodeRequestTooLarge, body.Code)
@@ -58,7 +58,7 @@ func TestOversizedJSONBodyIsRefusedUnread(t *testing.T) {
 func TestOversizedFileIsRefusedUnread(t *testing.T) {
 	t.Parallel()
 
-	status, body := announceBody(t, testserver.Start(t), "/imports/preview", 6<<20)
+	status, body := sendHeaderOnly(t, testserver.Start(t), "/imports/preview", 6<<20)
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, status)
 	assert.Equal(t, openapi.ErrorCodeFileInvalid, body.Code)
@@ -68,7 +68,7 @@ func TestFileOneByteOverItsLimitIsTooLarge(t *testing.T) {
 	t.Parallel()
 	client, _ := testserver.Start(t).SignIn(workEmail)
 
-	actual := uploadFile(t, client, strings.Repeat("a", 5<<20+1), "UTC")
+	actual := client.UploadFile("ticket.ics", strings.Repeat("a", 5<<20+1), "UTC")
 
 	actual.RequireError(http.StatusRequestEntityTooLarge, openapi.ErrorCodeFileInvalid)
 }
@@ -125,11 +125,18 @@ func TestSignInLimitIgnoresForwardedForFromAnUntrustedPeer(t *testing.T) {
 	assert.Equal(t, http.StatusTooManyRequests, getSignInStatus(client, "203.0.113.2"))
 }
 
-func TestSignInLimitCountsTheAddressThatATrustedProxyAppended(t *testing.T) {
+func TestSignInLimitCountsEachAddressBehindATrustedProxy(t *testing.T) {
 	t.Parallel()
 	client := startWithEnvironment(t, map[string]string{"SIGN_IN_REQUESTS_PER_MINUTE": "1", "TRUSTED_PROXIES": "127.0.0.0/8"}).NewClient()
 	require.Equal(t, http.StatusBadRequest, getSignInStatus(client, "203.0.113.1"))
 
 	assert.Equal(t, http.StatusBadRequest, getSignInStatus(client, "203.0.113.2"))
+}
+
+func TestSignInLimitIgnoresAnAddressThatTheClientPrepended(t *testing.T) {
+	t.Parallel()
+	client := startWithEnvironment(t, map[string]string{"SIGN_IN_REQUESTS_PER_MINUTE": "1", "TRUSTED_PROXIES": "127.0.0.0/8"}).NewClient()
+	require.Equal(t, http.StatusBadRequest, getSignInStatus(client, "203.0.113.1"))
+
 	assert.Equal(t, http.StatusTooManyRequests, getSignInStatus(client, "198.51.100.9, 203.0.113.1"))
 }

@@ -1,8 +1,6 @@
 package api_test
 
 import (
-	"bytes"
-	"mime/multipart"
 	"net/http"
 	"strings"
 	"testing"
@@ -16,19 +14,6 @@ import (
 
 const calendarFile = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nBEGIN:VEVENT\r\nUID:ticket\r\nSUMMARY:Concert\r\n" +
 	"DTSTART:20270115T190000Z\r\nDTEND:20270115T210000Z\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n"
-
-func uploadFile(t *testing.T, client *testserver.Client, content, timezone string) testserver.Response {
-	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	file, err := form.CreateFormFile("file", "ticket.ics")
-	require.NoError(t, err)
-	_, err = file.Write([]byte(content))
-	require.NoError(t, err)
-	require.NoError(t, form.WriteField("timezone", timezone))
-	require.NoError(t, form.Close())
-	return client.Send(client.NewRequest(http.MethodPost, "/imports/preview", form.FormDataContentType(), &body))
-}
 
 func TestInvalidBodyIsRefusedWithItsCause(t *testing.T) {
 	t.Parallel()
@@ -72,7 +57,7 @@ func TestFileLargerThanTheJSONLimitIsPreviewed(t *testing.T) {
 	padding := strings.Repeat("X-PADDING:"+strings.Repeat("a", 1<<10)+"\r\n", 3<<10)
 	content := strings.Replace(calendarFile, "BEGIN:VEVENT", padding+"BEGIN:VEVENT", 1)
 
-	actual := testserver.Decode[openapi.ImportPreview](uploadFile(t, client, content, "UTC"))
+	actual := testserver.Decode[openapi.ImportPreview](client.UploadFile("ticket.ics", content, "UTC"))
 
 	require.Len(t, actual.Events, 1)
 	assert.Equal(t, "Concert", actual.Events[0].Title)
@@ -82,5 +67,5 @@ func TestUploadWithoutATimezoneIsRefused(t *testing.T) {
 	t.Parallel()
 	client, _ := testserver.Start(t).SignIn(workEmail)
 
-	uploadFile(t, client, calendarFile, "").RequireError(http.StatusBadRequest, openapi.ErrorCodeRequestInvalid)
+	client.UploadFile("ticket.ics", calendarFile, "").RequireError(http.StatusBadRequest, openapi.ErrorCodeRequestInvalid)
 }

@@ -10,13 +10,19 @@ import (
 	"daybraid/server/internal/openapi"
 )
 
-func TestInvalidEventIsReportedAndTheOthersAreKept(t *testing.T) {
+func TestInvalidEventIsReportedWithItsReason(t *testing.T) {
+	actual := requirePreview(t, buildCalendar(
+		buildEvent("UID:trip", "SUMMARY:School trip"), buildEvent("UID:play", "SUMMARY:Play", "DTSTART:20270115")))
+
+	assert.Equal(t, []openapi.SkippedEvent{{Title: "School trip", Reason: "This event has no start date."}}, actual.SkippedEvents)
+}
+
+func TestInvalidEventLeavesTheOthersImportable(t *testing.T) {
 	actual := requirePreview(t, buildCalendar(
 		buildEvent("UID:trip", "SUMMARY:School trip"), buildEvent("UID:play", "SUMMARY:Play", "DTSTART:20270115")))
 
 	require.Len(t, actual.Events, 1)
 	assert.Equal(t, "Play", actual.Events[0].Title)
-	assert.Equal(t, []openapi.SkippedEvent{{Title: "School trip", Reason: "This event has no start date."}}, actual.SkippedEvents)
 }
 
 func TestSeriesWithAnInvalidOccurrenceIsSkipped(t *testing.T) {

@@ -2,15 +2,16 @@ package draft
 
 import (
 	"bytes"
-	"context"
 	"encoding/json"
 	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"testing"
+	"testing/synctest"
 	"time"
 
+	"github.com/openai/openai-go/v3/option"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -143,36 +144,52 @@ func TestRefusalGivesTheRawTextTask(t *testing.T) {
 	assert.Equal(t, "Dentist Friday", actual.Title)
 }
 
-func TestFailedAIRequestIsReportedAndNotRetried(t *testing.T) {
-	testCases := map[string]http.HandlerFunc{
-		"429":        respondWithError(http.StatusTooManyRequests, `{"error":{"message":"slow down"}}`),
-		"503":        respondWithError(http.StatusServiceUnavailable, "<html>down</html>"),
-		"no choices": respondWithError(http.StatusOK, `{"choices":[]}`),
-	}
-	for name, handler := range testCases {
-		t.Run(name, func(t *testing.T) {
-			service, requests := startService(t, "", handler)
+var failingHandlers = map[string]http.HandlerFunc{
+	"429":        respondWithError(http.StatusTooManyRequests, `{"error":{"message":"slow down"}}`),
+	"503":        respondWithError(http.StatusServiceUnavailable, "<html>down</html>"),
+	"no choices": respondWithError(http.StatusOK, `{"choices":[]}`),
+}
 
-			_, err := service.CreateDraft(t.Context(), newRequest("Dentist"), nil)
+func TestFailedAIRequestIsReportedAsUnavailable(t *testing.T) {
+	for name, handler := range failingHandlers {
+		service, _ := startService(t, "", handler)
 
-			assert.True(t, apierror.HasCode(err, openapi.ErrorCodeUpstreamUnavailable))
-			assert.Len(t, requests, 1)
-		})
+		_, err := service.CreateDraft(t.Context(), newRequest("Dentist"), nil)
+
+		assert.True(t, apierror.HasCode(err, openapi.ErrorCodeUpstreamUnavailable), name)
 	}
 }
 
+func TestFailedAIRequestIsNotRetried(t *testing.T) {
+	for name, handler := range failingHandlers {
+		service, requests := startService(t, "", handler)
+
+		_, err := service.CreateDraft(t.Context(), newRequest("Dentist"), nil)
+
+		require.Error(t, err)
+		assert.Len(t, requests, 1, name)
+	}
+}
+
+// hangingClient answers no request, and opens no connection.
+type hangingClient struct{}
+
+func (hangingClient) Do(request *http.Request) (*http.Response, error) {
+	<-request.Context().Done()
+	return nil, request.Context().Err()
+}
+
 func TestHangingAIServiceFailsBeforeTheAppsTimeout(t *testing.T) {
-	t.Parallel()
-	service, _ := startService(t, "", func(_ http.ResponseWriter, request *http.Request) {
-		<-request.Context().Done()
+	synctest.Test(t, func(t *testing.T) {
+		service := NewService(Config{BaseURL: "https://ai.example.com/v1"})
+		service.completions.Options = append(service.completions.Options, option.WithHTTPClient(hangingClient{}))
+		startedAt := time.Now()
+
+		_, err := service.CreateDraft(t.Context(), newRequest("Dentist"), nil)
+
+		assert.True(t, apierror.HasCode(err, openapi.ErrorCodeUpstreamUnavailable))
+		assert.Equal(t, 13*time.Second, time.Since(startedAt))
 	})
-	ctx, cancel := context.WithTimeout(t.Context(), 15*time.Second)
-	defer cancel()
-
-	_, err := service.CreateDraft(ctx, newRequest("Dentist"), nil)
-
-	assert.True(t, apierror.HasCode(err, openapi.ErrorCodeUpstreamUnavailable))
-	assert.NoError(t, ctx.Err())
 }
 
 func TestErrorResponseThatQuotesTheTextIsNotLogged(t *testing.T) {

@@ -96,17 +96,42 @@ func TestAWorkingLocationIsDropped(t *testing.T) {
 	assert.Empty(t, testaccount.CreateWithEvents(t, entry).PullSource(primarySourceID, "").Events)
 }
 
-func TestADeclinedInvitationArrivesWithItsReplyAndCallLink(t *testing.T) {
-	invitation := testaccount.BuildEvent("event1", "Sales demo", "2027-02-08")
-	invitation.Organizer = &calendar.EventOrganizer{Email: "tomas@example.com"}
-	invitation.Attendees = []*calendar.EventAttendee{{Email: testaccount.Email, ResponseStatus: "declined"}}
-	invitation.HangoutLink = "https://meet.google.com/abc-defg-hij"
+func pullEvent(t *testing.T, event *calendar.Event) openapi.RemoteEvent {
+	t.Helper()
+	return testaccount.CreateWithEvents(t, event).PullSource(primarySourceID, "").Events[event.Id]
+}
 
-	actual := testaccount.CreateWithEvents(t, invitation).PullSource(primarySourceID, "").Events["event1"]
+func TestADeclinedEventArrivesWithItsReply(t *testing.T) {
+	event := testaccount.BuildEvent("event1", "Sales demo", "2027-02-08")
+	event.Attendees = []*calendar.EventAttendee{{Email: testaccount.Email, ResponseStatus: "declined"}}
 
-	assert.Equal(t, openapi.ReplyDeclined, actual.Reply)
-	assert.Equal(t, openapi.ReadOnlyReasonNotOrganizer, actual.ReadOnlyReason)
-	assert.Equal(t, "https://meet.google.com/abc-defg-hij", actual.ConferenceURL)
+	assert.Equal(t, openapi.ReplyDeclined, pullEvent(t, event).Reply)
+}
+
+func TestAnInvitationArrivesAsReadOnly(t *testing.T) {
+	event := testaccount.BuildEvent("event1", "Sales demo", "2027-02-08")
+	event.Organizer = &calendar.EventOrganizer{Email: "tomas@example.com"}
+
+	assert.Equal(t, openapi.ReadOnlyReasonNotOrganizer, pullEvent(t, event).ReadOnlyReason)
+}
+
+func TestAnEventArrivesWithItsCallLink(t *testing.T) {
+	event := testaccount.BuildEvent("event1", "Sales demo", "2027-02-08")
+	event.HangoutLink = "https://meet.google.com/abc-defg-hij"
+
+	assert.Equal(t, "https://meet.google.com/abc-defg-hij", pullEvent(t, event).ConferenceURL)
+}
+
+func TestLosingWriteAccessMakesUnchangedEventsReadOnly(t *testing.T) {
+	entry := &calendar.CalendarListEntry{Id: sharedCalendarID, AccessRole: "writer"}
+	account := testaccount.CreateWithCalendar(t, entry, testaccount.BuildEvent("event1", "Cup final", "2027-02-08"))
+	token := account.PullSource(sharedSourceID, "").Token
+	_, err := account.Remote.Calendar.CalendarList.Patch(sharedCalendarID, &calendar.CalendarListEntry{AccessRole: "reader"}).Do()
+	require.NoError(t, err)
+
+	actual := account.PullSource(sharedSourceID, token).Events["event1"]
+
+	assert.Equal(t, openapi.ReadOnlyReasonReadOnlyCalendar, actual.ReadOnlyReason)
 }
 
 func TestAnIncrementReturnsAnEventThatMovedOutOfTheWindow(t *testing.T) {

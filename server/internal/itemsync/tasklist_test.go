@@ -11,6 +11,7 @@ import (
 
 	"daybraid/server/dev/fakegoogle"
 	"daybraid/server/dev/testaccount"
+	"daybraid/server/internal/openapi"
 )
 
 func TestTheFirstPageHoldsTodaysTaskOfALongList(t *testing.T) {
@@ -24,27 +25,36 @@ func TestTheFirstPageHoldsTodaysTaskOfALongList(t *testing.T) {
 	assert.Equal(t, "2027-02-08", page.Tasks[1].Due)
 }
 
-func TestAFullListingIncludesHiddenAndAssignedTasks(t *testing.T) {
-	account := testaccount.CreateWithTasks(t,
-		&tasks.Task{Id: "hidden", Status: "completed", Hidden: true},
-		&tasks.Task{Id: "assigned", AssignmentInfo: &tasks.AssignmentInfo{SurfaceType: "DOCUMENT"}})
+func TestAFullListingIncludesAHiddenTask(t *testing.T) {
+	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "hidden", Status: "completed", Hidden: true})
 
-	pull := account.PullSource(taskListSourceID, "")
-
-	assert.True(t, pull.Tasks["hidden"].Completed)
-	assert.True(t, pull.Tasks["assigned"].IsAssigned)
+	assert.True(t, account.PullSource(taskListSourceID, "").Tasks["hidden"].Completed)
 }
 
-func TestAnIncrementReportsARemoteCompletionAndDeletion(t *testing.T) {
+func TestAFullListingIncludesAnAssignedTask(t *testing.T) {
+	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "assigned", AssignmentInfo: &tasks.AssignmentInfo{SurfaceType: "DOCUMENT"}})
+
+	assert.True(t, account.PullSource(taskListSourceID, "").Tasks["assigned"].IsAssigned)
+}
+
+func TestAnIncrementReportsARemoteCompletion(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "receipts"}, &tasks.Task{Id: "drill"})
 	token := account.PullSource(taskListSourceID, "").Token
 	_, err := account.Remote.Tasks.Tasks.Patch(testaccount.TaskListID, "receipts", &tasks.Task{Status: "completed"}).Do()
 	require.NoError(t, err)
-	require.NoError(t, account.Remote.Tasks.Tasks.Delete(testaccount.TaskListID, "drill").Do())
 
 	pull := account.PullSource(taskListSourceID, token)
 
 	assert.True(t, pull.Tasks["receipts"].Completed)
+}
+
+func TestAnIncrementReportsARemoteDeletion(t *testing.T) {
+	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "receipts"}, &tasks.Task{Id: "drill"})
+	token := account.PullSource(taskListSourceID, "").Token
+	require.NoError(t, account.Remote.Tasks.Tasks.Delete(testaccount.TaskListID, "drill").Do())
+
+	pull := account.PullSource(taskListSourceID, token)
+
 	assert.Equal(t, []string{"drill"}, pull.DeletedRemoteIDs)
 }
 
@@ -93,4 +103,12 @@ func TestTheTagLineBecomesGroupAndPriority(t *testing.T) {
 	assert.Equal(t, "before\nafter", task.Notes)
 	assert.Equal(t, groupID, task.GroupID)
 	assert.Equal(t, 2, task.Priority)
+}
+
+func TestADeletedTaskListAnswersNotFound(t *testing.T) {
+	defaultList, otherList := fakegoogle.TaskList{}, fakegoogle.TaskList{List: &tasks.TaskList{Id: testaccount.TaskListID}}
+	account := testaccount.Create(t, fakegoogle.User{TaskLists: []fakegoogle.TaskList{defaultList, otherList}})
+	require.NoError(t, account.Remote.Tasks.Tasklists.Delete(testaccount.TaskListID).Do())
+
+	assert.Equal(t, openapi.SourceErrorNotFound, account.ReadPage(taskListSourceID, "").Error)
 }

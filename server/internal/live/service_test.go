@@ -57,8 +57,7 @@ func TestOperationReachesAnotherPhoneOfTheAccount(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	editor, accountID := api.SignIn(workEmail)
-	recipient, _ := api.SignIn(workEmail)
-	socket := api.OpenSocket(recipient)
+	socket := api.SignInAndOpenSocket(workEmail)
 
 	editor.CreateTask(workEmail, accountID, titleChange)
 
@@ -69,8 +68,7 @@ func TestOperationReachesAPhoneOnAnotherReplica(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	editor, accountID := api.SignIn(workEmail)
-	recipient, _ := api.SignIn(workEmail)
-	socket := api.StartReplica(testserver.Options{}).OpenSocket(recipient)
+	socket := api.StartReplica(testserver.Options{}).SignInAndOpenSocket(workEmail)
 
 	editor.CreateTask(workEmail, accountID, titleChange)
 
@@ -81,14 +79,12 @@ func TestImportReachesAnotherPhoneOfTheAccount(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	editor, accountID := api.SignIn(workEmail)
-	recipient, _ := api.SignIn(workEmail)
-	socket := api.OpenSocket(recipient)
-	calendarID := testserver.GetCalendarSourceID(workEmail, accountID)
-	event := openapi.ImportEvent{UID: "ticket", Time: openapi.EventTime{AllDay: true, Start: "2027-01-15", End: "2027-01-16"}, Recurrence: []string{}}
+	socket := api.SignInAndOpenSocket(workEmail)
+	sourceID := testserver.GetCalendarSourceID(workEmail, accountID)
 
-	editor.SendJSON(http.MethodPost, "/imports", openapi.ImportRequest{AccountID: accountID, SourceID: calendarID, Events: []openapi.ImportEvent{event}})
+	editor.SendJSON(http.MethodPost, "/imports", testserver.NewImportRequest(accountID, sourceID))
 
-	assert.Equal(t, []string{calendarID}, socket.Receive().SourceIds)
+	assert.Equal(t, []string{sourceID}, socket.Receive().SourceIds)
 }
 
 func TestAccountConnectedAfterTheSocketOpenedIsReported(t *testing.T) {
@@ -120,8 +116,7 @@ func TestSocketGetsNothingForAnAccountThatItsSessionDoesNotHold(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	editor, _ := api.SignIn(workEmail)
-	otherUser, _ := api.SignIn(personalEmail)
-	socket := api.OpenSocket(otherUser)
+	socket := api.SignInAndOpenSocket(personalEmail)
 
 	editWorkAccount(api, editor, map[string]any{"title": "Pay rent", "groupId": groupID})
 
@@ -149,8 +144,7 @@ func TestSocketGetsNothingForARevokedAccountThatAnotherPhoneReconnected(t *testi
 	client, accountID := api.SignIn(workEmail)
 	client.Connect(personalEmail)
 	socket := api.OpenSocket(client)
-	require.NoError(t, api.Google.RevokeAccess(workEmail))
-	client.Sync(accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
+	client.RevokeAndSync(workEmail, accountID)
 	editor, _ := api.SignIn(workEmail)
 
 	editWorkAccount(api, editor, titleChange)
@@ -164,8 +158,7 @@ func TestSocketGetsNothingForTheGroupsOfARevokedAccount(t *testing.T) {
 	client, accountID := api.SignIn(workEmail)
 	client.Connect(personalEmail)
 	socket := api.OpenSocket(client)
-	require.NoError(t, api.Google.RevokeAccess(workEmail))
-	client.Sync(accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
+	client.RevokeAndSync(workEmail, accountID)
 	editor, _ := api.SignIn(workEmail)
 
 	editWorkAccount(api, editor, map[string]any{"title": "Pay rent", "groupId": groupID})
@@ -191,8 +184,7 @@ func TestAssigningAGroupReportsItToTheAccountsOtherPhone(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
 	editor, accountID := api.SignIn(workEmail)
-	recipient, _ := api.SignIn(workEmail)
-	socket := api.OpenSocket(recipient)
+	socket := api.SignInAndOpenSocket(workEmail)
 
 	editor.CreateTask(workEmail, accountID, map[string]any{"title": "Pay rent", "groupId": groupID})
 

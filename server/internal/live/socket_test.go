@@ -74,10 +74,9 @@ func TestSocketThatDoesNotAuthenticateIsClosed(t *testing.T) {
 func TestSocketThatAnswersNoPingIsClosed(t *testing.T) {
 	t.Parallel()
 	api := startWithTimeouts(t, live.Timeouts{Authentication: time.Minute, PingInterval: shortInterval})
-	client, _ := api.SignIn(workEmail)
-	socket := api.OpenSocket(client)
+	socket := api.SignInAndOpenSocket(workEmail)
 
-	time.Sleep(4 * shortInterval)
+	socket.OnPing = func() bool { return false }
 
 	assert.Equal(t, websocket.CloseGoingAway, socket.WaitForClose())
 }
@@ -85,10 +84,16 @@ func TestSocketThatAnswersNoPingIsClosed(t *testing.T) {
 func TestSocketThatAnswersPingsStaysOpenUntilItsSessionExpires(t *testing.T) {
 	t.Parallel()
 	api := startWithTimeouts(t, live.Timeouts{Authentication: time.Minute, PingInterval: time.Second})
-	client, _ := api.SignIn(workEmail)
-	socket := api.OpenSocket(client)
+	socket := api.SignInAndOpenSocket(workEmail)
 
-	time.AfterFunc(2500*time.Millisecond, func() { api.AdvanceClock(181 * 24 * time.Hour) })
+	// The second ping shows that the server accepted the first pong.
+	pingCount := 0
+	socket.OnPing = func() bool {
+		if pingCount++; pingCount == 2 {
+			api.AdvanceClock(181 * 24 * time.Hour)
+		}
+		return true
+	}
 
 	assert.Equal(t, live.CloseSessionInvalid, socket.WaitForClose())
 }
@@ -122,8 +127,7 @@ func TestFifthSocketOfASessionClosesItsOldest(t *testing.T) {
 func TestShutdownTellsPhonesToReconnect(t *testing.T) {
 	t.Parallel()
 	api := testserver.Start(t)
-	client, _ := api.SignIn(workEmail)
-	socket := api.OpenSocket(client)
+	socket := api.SignInAndOpenSocket(workEmail)
 
 	api.Stop()
 

@@ -3,7 +3,6 @@ package mail_test
 import (
 	"context"
 	"errors"
-	"net/http"
 	"strings"
 	"testing"
 
@@ -13,7 +12,6 @@ import (
 	"daybraid/server/dev/localdatabase"
 	"daybraid/server/dev/testserver"
 	"daybraid/server/internal/mail"
-	"daybraid/server/internal/openapi"
 	"daybraid/server/internal/server"
 )
 
@@ -43,23 +41,29 @@ func withSender(send mail.Sender) testserver.Options {
 	return testserver.Options{EditDependencies: func(dependencies *server.Dependencies) { dependencies.SendMail = send }}
 }
 
-func revokeAndSync(t *testing.T, api *testserver.Server, client *testserver.Client, accountID string) {
-	t.Helper()
-	require.NoError(t, api.Google.RevokeAccess(workEmail))
-	client.Sync(accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
-}
-
-func TestMailGoesToTheRevokedAccountAndNamesNoOther(t *testing.T) {
+func TestMailGoesToTheRevokedAccount(t *testing.T) {
 	t.Parallel()
 	messages := newInbox()
 	api := testserver.StartWithOptions(t, withSender(messages.send))
 	client, accountID := api.SignIn(workEmail)
 	client.Connect(personalEmail)
 
-	revokeAndSync(t, api, client, accountID)
+	client.RevokeAndSync(workEmail, accountID)
 
 	actual := messages.receive(t)
 	assert.Equal(t, workEmail, actual.To)
+}
+
+func TestMailNamesOnlyTheRevokedAccount(t *testing.T) {
+	t.Parallel()
+	messages := newInbox()
+	api := testserver.StartWithOptions(t, withSender(messages.send))
+	client, accountID := api.SignIn(workEmail)
+	client.Connect(personalEmail)
+
+	client.RevokeAndSync(workEmail, accountID)
+
+	actual := messages.receive(t)
 	assert.Contains(t, actual.Body, workEmail)
 	assert.NotContains(t, actual.Subject+actual.Body, personalEmail)
 }
@@ -68,7 +72,7 @@ func TestMailThatFailedIsSentByTheNextSweep(t *testing.T) {
 	t.Parallel()
 	api := testserver.StartWithOptions(t, withSender(func(context.Context, mail.Message) error { return errors.New("SMTP is down") }))
 	client, accountID := api.SignIn(workEmail)
-	revokeAndSync(t, api, client, accountID)
+	client.RevokeAndSync(workEmail, accountID)
 	testserver.WaitUntil(t, "the job fails", func() bool { return strings.Contains(api.GetLogs(), "SMTP is down") })
 	api.Stop()
 	messages := newInbox()
@@ -89,7 +93,7 @@ func TestMailInterruptedByACrashIsSentByTheNextSweep(t *testing.T) {
 	options.UsesRedisProxy = true
 	api := testserver.StartWithOptions(t, options)
 	client, accountID := api.SignIn(workEmail)
-	revokeAndSync(t, api, client, accountID)
+	client.RevokeAndSync(workEmail, accountID)
 	unsentMessages.receive(t)
 	// Other replicas know of a crash only by these connections ending.
 	api.RedisProxy.Disconnect()
@@ -106,7 +110,7 @@ func TestMailToARefusedRecipientIsNoLongerDue(t *testing.T) {
 	api := testserver.StartWithOptions(t, withSender(func(context.Context, mail.Message) error { return mail.ErrRecipientRefused }))
 	client, accountID := api.SignIn(workEmail)
 
-	revokeAndSync(t, api, client, accountID)
+	client.RevokeAndSync(workEmail, accountID)
 	testserver.WaitUntil(t, "the job fails", func() bool { return strings.Contains(api.GetLogs(), "refused the recipient") })
 
 	var isSent bool

@@ -79,12 +79,20 @@ func TestSTARTTLSSendsNothingToAServerWithoutIt(t *testing.T) {
 	assert.Empty(t, received)
 }
 
-func TestRefusedRecipientIsFinalAndIsNotNamed(t *testing.T) {
+func TestRefusedRecipientIsFinal(t *testing.T) {
 	config, _ := startSMTPServer(t, "550 no such user "+workEmail)
 
 	err := mail.NewSMTPSender(config)(t.Context(), message)
 
-	require.ErrorIs(t, err, mail.ErrRecipientRefused)
+	assert.ErrorIs(t, err, mail.ErrRecipientRefused)
+}
+
+func TestRefusedRecipientIsNotNamedInTheError(t *testing.T) {
+	config, _ := startSMTPServer(t, "550 no such user "+workEmail)
+
+	err := mail.NewSMTPSender(config)(t.Context(), message)
+
+	require.Error(t, err)
 	assert.NotContains(t, err.Error(), workEmail)
 }
 

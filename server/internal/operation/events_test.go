@@ -63,16 +63,27 @@ func TestAnEventThatEndsBeforeItStartsIsRejected(t *testing.T) {
 	assert.Equal(t, openapi.RejectionReasonInvalid, testaccount.CreateWithEvents(t).Apply(create).Reason)
 }
 
-func TestATimeBlockIsAPrivateEventLinkedToItsTask(t *testing.T) {
-	account := testaccount.CreateWithEvents(t)
+func buildTimeBlockCreate() openapi.Operation {
 	create := buildEventCreate()
 	create.Changes.LinkedTaskRemoteID = "task1"
+	return create
+}
 
-	assert.Equal(t, "task1", account.Apply(create).Event.LinkedTaskRemoteID)
+func TestATimeBlockIsLinkedToItsTask(t *testing.T) {
+	result := testaccount.CreateWithEvents(t).Apply(buildTimeBlockCreate())
+
+	assert.Equal(t, "task1", result.Event.LinkedTaskRemoteID)
+}
+
+func TestATimeBlockIsPrivate(t *testing.T) {
+	account := testaccount.CreateWithEvents(t)
+
+	account.Apply(buildTimeBlockCreate())
+
 	assert.Contains(t, account.GetOnlyRequest(http.MethodPost).Body, `"visibility":"private"`)
 }
 
-func TestARenamePatchesOnlyTheTitleAndTellsGuests(t *testing.T) {
+func TestARenamePatchesOnlyTheTitle(t *testing.T) {
 	event := buildInvitation()
 	event.Organizer = nil
 	account := testaccount.CreateWithEvents(t, event)
@@ -81,6 +92,16 @@ func TestARenamePatchesOnlyTheTitleAndTellsGuests(t *testing.T) {
 
 	request := account.GetOnlyRequest(http.MethodPatch)
 	assert.JSONEq(t, `{"summary": "Renamed"}`, request.Body)
+}
+
+func TestARenameNotifiesGuests(t *testing.T) {
+	event := buildInvitation()
+	event.Organizer = nil
+	account := testaccount.CreateWithEvents(t, event)
+
+	account.Apply(buildUpdate(primarySourceID, "event1", buildTitleChange("Renamed")))
+
+	request := account.GetOnlyRequest(http.MethodPatch)
 	assert.Equal(t, "all", request.Query.Get("sendUpdates"))
 }
 
@@ -161,7 +182,7 @@ func TestDeletingAnOccurrenceKeepsTheRestOfItsSeries(t *testing.T) {
 	assert.Equal(t, []string{"event1_20270215T100000Z", "event1_20270222T100000Z"}, actual)
 }
 
-func TestGroupingAnInvitationPatchesOnlyPropertiesAndTellsNoOne(t *testing.T) {
+func TestGroupingAnInvitationPatchesOnlyProperties(t *testing.T) {
 	account := testaccount.CreateWithEvents(t, buildInvitation())
 
 	account.Apply(buildUpdate(primarySourceID, "event1", groupChange))
@@ -170,6 +191,14 @@ func TestGroupingAnInvitationPatchesOnlyPropertiesAndTellsNoOne(t *testing.T) {
 	assert.JSONEq(t, `{"extendedProperties": {"private": {
 		"`+keyPrefix+`_g": "`+groupID+`", "`+keyPrefix+`_m": "1", "`+keyPrefix+`_p": null
 	}}}`, request.Body)
+}
+
+func TestGroupingAnInvitationNotifiesNoGuest(t *testing.T) {
+	account := testaccount.CreateWithEvents(t, buildInvitation())
+
+	account.Apply(buildUpdate(primarySourceID, "event1", groupChange))
+
+	request := account.GetOnlyRequest(http.MethodPatch)
 	assert.Equal(t, "none", request.Query.Get("sendUpdates"))
 }
 

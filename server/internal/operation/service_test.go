@@ -89,7 +89,7 @@ func TestARepeatedOperationIDInOneRequestIsRefused(t *testing.T) {
 	assert.True(t, apierror.HasCode(err, openapi.ErrorCodeRequestInvalid))
 }
 
-func TestAReplayAnswersWithTheCurrentVersionAndUndoesNoLaterEdit(t *testing.T) {
+func TestAReplayUndoesNoLaterEdit(t *testing.T) {
 	account := testaccount.CreateWithTasks(t, &tasks.Task{Id: "task1", Title: "Original"})
 	first := buildUpdate(taskListSourceID, "task1", buildTitleChange("Renamed"))
 	first.ID, first.Base = operationID, buildTitleChange("Original")
@@ -132,17 +132,25 @@ func startSlowCreate(t *testing.T, account *testaccount.Account) (result openapi
 	require.NoError(t, err)
 	return response.Results[0], func() {
 		close(transport.release)
-		require.Eventually(t, func() bool { return account.Apply(buildTaskCreate()).Status == "ok" }, 10*time.Second, 10*time.Millisecond)
+		testserver.WaitUntil(t, "the create answers ok", func() bool { return account.Apply(buildTaskCreate()).Status == "ok" })
 	}
 }
 
-func TestAnOperationThatOutlastsItsRequestAnswersRetryAndIsAppliedOnce(t *testing.T) {
+func TestAnOperationThatOutlastsItsRequestAnswersRetry(t *testing.T) {
 	account := testaccount.CreateWithTasks(t)
 
 	result, release := startSlowCreate(t, account)
 	release()
 
 	assert.Equal(t, openapi.OperationStatusRetry, result.Status)
+}
+
+func TestAnOperationThatOutlastsItsRequestIsAppliedOnce(t *testing.T) {
+	account := testaccount.CreateWithTasks(t)
+
+	_, release := startSlowCreate(t, account)
+	release()
+
 	assert.Len(t, account.PullSource(taskListSourceID, "").Tasks, 1)
 }
 

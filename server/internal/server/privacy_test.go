@@ -6,8 +6,6 @@ import (
 	"encoding/hex"
 	"encoding/json"
 	"io"
-	"log/slog"
-	"mime/multipart"
 	"net/http"
 	"strings"
 	"sync"
@@ -30,20 +28,6 @@ const privateText = "Confidential"
 
 const calendarFile = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nBEGIN:VEVENT\r\nUID:ticket\r\nDTSTART:20270115T190000Z\r\n" +
 	"SUMMARY:" + privateText + "\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n"
-
-type transportFunc func(*http.Request) (*http.Response, error)
-
-func (f transportFunc) RoundTrip(request *http.Request) (*http.Response, error) { return f(request) }
-
-func observeResponses(base http.RoundTripper, observe func(*http.Response)) http.RoundTripper {
-	return transportFunc(func(request *http.Request) (*http.Response, error) {
-		response, err := base.RoundTrip(request)
-		if err == nil {
-			observe(response)
-		}
-		return response, err
-	})
-}
 
 // tokenRecorder collects the tokens that Google issues.
 type tokenRecorder struct {
@@ -70,24 +54,8 @@ func (r *tokenRecorder) record(response *http.Response) {
 	}
 }
 
-// captureDefaultLogger sends the records of slog's default logger to api. Its test cannot be parallel.
-func captureDefaultLogger(t *testing.T, api *testserver.Server) {
-	previous := slog.Default()
-	slog.SetDefault(api.Logger)
-	t.Cleanup(func() { slog.SetDefault(previous) })
-}
-
 func importCalendarFile(t *testing.T, client *testserver.Client, accountID string) {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	require.NoError(t, form.WriteField("timezone", "UTC"))
-	file, err := form.CreateFormFile("file", privateText+".ics")
-	require.NoError(t, err)
-	_, err = io.WriteString(file, calendarFile)
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
-
-	preview := testserver.Decode[openapi.ImportPreview](client.Send(client.NewRequest(http.MethodPost, "/imports/preview", form.FormDataContentType(), &body)))
+	preview := testserver.Decode[openapi.ImportPreview](client.UploadFile(privateText+".ics", calendarFile, "UTC"))
 	request := openapi.ImportRequest{AccountID: accountID, SourceID: testserver.GetCalendarSourceID(email, accountID), Events: preview.Events}
 	response := testserver.Decode[openapi.ImportResponse](client.SendJSON(http.MethodPost, "/imports", request))
 	require.Equal(t, openapi.ImportStatusImported, response.Results[0].Status)
@@ -129,7 +97,7 @@ func TestFullFlowLeavesNoContentOrPlainTokenInTheLogsOrTheDatabase(t *testing.T)
 	socket := api.OpenSocket(client)
 	client.SyncFully(accountID)
 	socket.Receive()
-	channelToken := listChannels(t, api)[0].Token
+	channelToken := api.ListChannels(email)[0].Token
 	require.NoError(t, api.Google.ExpireAccessTokens(email))
 	testserver.Decode[openapi.Draft](createDraft(client, privateText))
 	client.CreateTask(email, accountID, map[string]any{"title": privateText, "notes": privateText})
@@ -154,14 +122,4 @@ func TestFullFlowLeavesNoContentOrPlainTokenInTheLogsOrTheDatabase(t *testing.T)
 		assert.NotContains(t, dump, secret)
 		assert.NotContains(t, dump, hex.EncodeToString([]byte(secret)), "a bytea column holds %s", secret)
 	}
-}
-
-func TestRecordFromAServiceHasTheRequestID(t *testing.T) {
-	api := testserver.Start(t)
-	captureDefaultLogger(t, api)
-	client, _ := api.SignIn(email)
-
-	requestID := createDraft(client, "Pay rent").Header.Get("X-Request-ID")
-
-	assert.Contains(t, api.GetLogs(), `"msg":"AI request failed","request_id":"`+requestID+`"`)
 }

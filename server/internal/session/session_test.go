@@ -76,9 +76,7 @@ func TestSignOutDeletesTheRefreshTokens(t *testing.T) {
 
 	client.SendJSON(http.MethodDelete, "/session", nil)
 
-	var rowCount int
-	require.NoError(t, api.ConnectToDatabase().QueryRow(t.Context(), "SELECT count(*) FROM session_accounts").Scan(&rowCount))
-	assert.Zero(t, rowCount)
+	assert.Zero(t, api.CountRows("session_accounts"))
 }
 
 func TestDatabaseFailureDoesNotSignThePhoneOut(t *testing.T) {

@@ -2,12 +2,11 @@ package store_test
 
 import (
 	"testing"
-	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"daybraid/server/dev/localdatabase"
 	"daybraid/server/dev/testdatabase"
 	"daybraid/server/internal/store"
 )
@@ -46,19 +45,11 @@ func TestLockerHoldsMoreLocksThanThePoolHasConnections(t *testing.T) {
 
 func TestLockEndsWithItsHoldersConnection(t *testing.T) {
 	databaseURL := testdatabase.CreateDatabase(t)
-	database, err := store.Open(t.Context(), databaseURL)
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, database.Close()) })
-	_, err = database.NewLocker().TryLock(t.Context(), []string{"a"})
-	require.NoError(t, err)
-	connection, err := pgx.Connect(t.Context(), databaseURL)
-	require.NoError(t, err)
-	defer func() { assert.NoError(t, connection.Close(t.Context())) }()
-
-	_, err = connection.Exec(t.Context(), `SELECT pg_terminate_backend(pid, $1) FROM pg_locks
-		WHERE locktype = 'advisory' AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
-		(5 * time.Second).Milliseconds())
+	database := testdatabase.OpenStoreAt(t, databaseURL)
+	_, err := database.NewLocker().TryLock(t.Context(), []string{"a"})
 	require.NoError(t, err)
 
-	assert.Equal(t, []string{"a"}, lockKeys(t, database.NewLocker(), "a"))
+	require.NoError(t, localdatabase.TerminateConnections(t.Context(), databaseURL))
+
+	assert.Equal(t, []string{"a"}, lockKeys(t, testdatabase.OpenStoreAt(t, databaseURL).NewLocker(), "a"))
 }

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -26,22 +25,17 @@ type purgeFixture struct {
 func newPurgeFixture(t *testing.T) purgeFixture {
 	t.Helper()
 	databaseURL := testdatabase.CreateDatabase(t)
-	database, err := store.Open(t.Context(), databaseURL)
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, database.Close()) })
+	database := testdatabase.OpenStoreAt(t, databaseURL)
 	return purgeFixture{database, t, databaseURL, testdatabase.CreateSession(t, database, "work")}
 }
 
 // purgeAndCountRows purges as if elapsed had passed, and returns the row count of each table.
 func (f purgeFixture) purgeAndCountRows(elapsed time.Duration, tables ...string) []int {
 	require.NoError(f.t, f.Purge(f.t.Context(), time.Now().Add(elapsed)))
-	connection, err := pgx.Connect(f.t.Context(), f.databaseURL)
-	require.NoError(f.t, err)
 	rowCounts := make([]int, len(tables))
 	for index, table := range tables {
-		require.NoError(f.t, connection.QueryRow(f.t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCounts[index]))
+		rowCounts[index] = testdatabase.CountRows(f.t, f.databaseURL, table)
 	}
-	require.NoError(f.t, connection.Close(f.t.Context()))
 	return rowCounts
 }
 

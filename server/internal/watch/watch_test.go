@@ -46,20 +46,12 @@ func signIn(t *testing.T, calendars ...fakegoogle.Calendar) phone {
 func (p phone) syncAndWaitForChannel() fakegoogle.Channel {
 	p.SyncFully(p.accountID)
 	p.socket.Receive()
-	channels := p.listChannels()
+	channels := p.api.ListChannels(email)
 	return channels[len(channels)-1]
 }
 
-func (p phone) listChannels() []fakegoogle.Channel {
-	channels, err := p.api.Google.ListChannels(email)
-	require.NoError(p.t, err)
-	return channels
-}
-
 func (p phone) countWatchRequests(calendarID string) int {
-	requests, err := p.api.Google.ListRequests(email)
-	require.NoError(p.t, err)
-	return len(slices.DeleteFunc(requests, func(request fakegoogle.Request) bool {
+	return len(slices.DeleteFunc(p.api.ListGoogleRequests(email), func(request fakegoogle.Request) bool {
 		return !strings.Contains(request.Path, calendarID) || !strings.HasSuffix(request.Path, "/watch")
 	}))
 }
@@ -112,36 +104,49 @@ func TestChannelIsReplacedOnItsLastDay(t *testing.T) {
 
 	assert.NotEqual(t, first.ID, second.ID)
 	testserver.WaitUntil(t, "only the new channel is open", func() bool {
-		return slices.Equal([]fakegoogle.Channel{second}, p.listChannels())
+		return slices.Equal([]fakegoogle.Channel{second}, p.api.ListChannels(email))
 	})
 }
 
-func TestCalendarWithACurrentChannelOrWithoutPushIsNotAskedAgain(t *testing.T) {
-	t.Parallel()
-	p := signIn(t,
-		fakegoogle.Calendar{Entry: &calendar.CalendarListEntry{Id: "holidays"}, PushUnsupported: true},
-		fakegoogle.Calendar{Entry: &calendar.CalendarListEntry{Id: "team"}},
-		fakegoogle.Calendar{Entry: &calendar.CalendarListEntry{Id: "retried"}})
+// syncAgainAfterFiveDays syncs an account with seed twice, and waits for the job of each sync.
+func syncAgainAfterFiveDays(t *testing.T, seed fakegoogle.Calendar) phone {
+	t.Helper()
+	// The first job fails for this calendar, so its row shows that the second job has run.
+	p := signIn(t, seed, fakegoogle.Calendar{Entry: &calendar.CalendarListEntry{Id: "retried"}})
 	require.NoError(t, p.api.Google.AddFault(email, fakegoogle.Fault{Status: http.StatusBadRequest, Path: "retried/events/watch"}))
-	database := p.api.ConnectToDatabase()
-	waitForFinishedJob := func(expectedRowCount int) {
-		testserver.WaitUntil(t, "the job has saved its rows and released its locks", func() bool {
-			var isFinished bool
-			require.NoError(t, database.QueryRow(t.Context(), `SELECT (SELECT count(*) FROM watch_channels) = $1 AND NOT EXISTS (
-				SELECT FROM pg_locks JOIN pg_database ON oid = database WHERE locktype = 'advisory' AND datname = current_database())`,
-				expectedRowCount).Scan(&isFinished))
-			return isFinished
-		})
-	}
 	p.SyncFully(p.accountID)
-	waitForFinishedJob(3)
+	p.waitForFinishedJob(2)
 	p.api.AdvanceClock(5 * day)
-
 	p.SyncFully(p.accountID)
-	waitForFinishedJob(4)
+	p.waitForFinishedJob(3)
+	return p
+}
+
+func (p phone) waitForFinishedJob(expectedRowCount int) {
+	connection := p.api.ConnectToDatabase()
+	testserver.WaitUntil(p.t, "the job has saved its rows and released its locks", func() bool {
+		var isFinished bool
+		require.NoError(p.t, connection.QueryRow(p.t.Context(), `SELECT (SELECT count(*) FROM watch_channels) = $1 AND NOT EXISTS (
+			SELECT FROM pg_locks JOIN pg_database ON oid = database WHERE locktype = 'advisory' AND datname = current_database())`,
+			expectedRowCount).Scan(&isFinished))
+		return isFinished
+	})
+}
+
+func TestCalendarWithACurrentChannelIsNotAskedAgain(t *testing.T) {
+	t.Parallel()
+
+	p := syncAgainAfterFiveDays(t, fakegoogle.Calendar{Entry: &calendar.CalendarListEntry{Id: "team"}})
+
+	assert.Equal(t, 1, p.countWatchRequests("team"))
+}
+
+func TestCalendarWithoutPushIsNotAskedAgain(t *testing.T) {
+	t.Parallel()
+
+	p := syncAgainAfterFiveDays(t, fakegoogle.Calendar{Entry: &calendar.CalendarListEntry{Id: "holidays"}, PushUnsupported: true})
 
 	assert.Equal(t, 1, p.countWatchRequests("holidays"))
-	assert.Equal(t, 1, p.countWatchRequests("team"))
 }
 
 func TestChannelsStopWhenTheLastPhoneLeaves(t *testing.T) {
@@ -158,7 +163,7 @@ func TestChannelsStopWhenTheLastPhoneLeaves(t *testing.T) {
 
 			require.Equal(t, http.StatusNoContent, p.SendJSON(http.MethodDelete, getPath(p), nil).Status)
 
-			testserver.WaitUntil(t, "no channel is open", func() bool { return len(p.listChannels()) == 0 })
+			testserver.WaitUntil(t, "no channel is open", func() bool { return len(p.api.ListChannels(email)) == 0 })
 		})
 	}
 }
@@ -178,8 +183,7 @@ func TestReconnectAfterARevocationOpensANewChannel(t *testing.T) {
 	t.Parallel()
 	p := signIn(t)
 	first := p.syncAndWaitForChannel()
-	require.NoError(t, p.api.Google.RevokeAccess(email))
-	p.Sync(p.accountID).RequireError(http.StatusUnauthorized, openapi.ErrorCodeAccountNeedsReauth)
+	p.RevokeAndSync(email, p.accountID)
 	p.Connect(email)
 
 	second := p.syncAndWaitForChannel()
