@@ -1,8 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo, type ReactElement, type ReactNode, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
@@ -11,15 +8,13 @@ import { openItem } from '@/lib/navigation';
 import { useAccountProfile } from '@/lib/planner';
 
 import { useShowsGroupChip } from './GroupChip';
-import { Icon } from './Icon';
 import { ItemMeta, MetaSeparator } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
+import { TaskSwipe } from './TaskSwipe';
 import { Text } from './Text';
 import { useDateFormatter } from './useDateFormatter';
 import { useTaskActions } from './useTaskActions';
-
-const SWIPE_THRESHOLD = 72;
 
 type TaskRowProps = {
   task: Task;
@@ -35,27 +30,12 @@ export const TaskRow = memo(function TaskRow({
   showsDate = false,
   accessory,
 }: TaskRowProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const { toggleCompleted } = useTaskActions();
   const isSignedOut = useAccountProfile(task.accountId)?.status === 'needs_reauth';
   const showsGroupChip = useShowsGroupChip(task.groupId);
 
-  function handleSwipe(): void {
-    // Closed first, because the list can recycle this row for another task at once.
-    swipeableRef.current?.reset();
-    // Only close() disables the tap gesture of an open row, which would take the next press.
-    swipeableRef.current?.close();
-    void toggleCompleted(task);
-  }
-
   return (
-    <Swipeable
-      ref={swipeableRef}
-      leftThreshold={SWIPE_THRESHOLD}
-      overshootLeft={false}
-      renderLeftActions={task.completed ? renderReopenAction : renderCompleteAction}
-      onSwipeableWillOpen={handleSwipe}
-    >
+    <TaskSwipe isCompleted={task.completed} onSwipe={() => void toggleCompleted(task)}>
       <View className="flex-row items-center bg-card">
         <TaskCheckbox task={task} />
         <Pressable
@@ -96,7 +76,7 @@ export const TaskRow = memo(function TaskRow({
         </Pressable>
         {accessory}
       </View>
-    </Swipeable>
+    </TaskSwipe>
   );
 });
 
@@ -115,23 +95,4 @@ export function DueDate({
       {formatter.formatRelativeDate(due, today)}
     </Text>
   );
-}
-
-function SwipeAction({ icon, label }: { icon: typeof Check; label: string }): ReactElement {
-  return (
-    <View aria-hidden className="w-28 flex-row items-center justify-center gap-1.5 bg-primary">
-      <Icon icon={icon} color="on-primary" />
-      <Text color="on-primary" weight="semibold" maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
-function renderCompleteAction(): ReactElement {
-  return <SwipeAction icon={Check} label="Done" />;
-}
-
-function renderReopenAction(): ReactElement {
-  return <SwipeAction icon={Undo2} label="Reopen" />;
 }

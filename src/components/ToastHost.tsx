@@ -12,7 +12,7 @@ import { WindowOverlay } from './WindowOverlay';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
-const ENTERING = FadeInDown.duration(180);
+const FADE_DURATION_MS = 180;
 
 /** Shows the current toast above the tab bar, a pinned footer or the keyboard. */
 export function ToastHost(): ReactElement | null {
@@ -33,7 +33,7 @@ export function ToastHost(): ReactElement | null {
     <WindowOverlay isModal={false}>
       <Animated.View
         testID="toast"
-        entering={ENTERING}
+        entering={FadeInDown.duration(FADE_DURATION_MS)}
         style={{ position: 'absolute', left: 16, right: 16, bottom }}
       >
         <View

@@ -13,7 +13,7 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Every method rejects with an `ApiError`. */
 export function createApiClient(apiUrl: string, session: Session, adapter?: AxiosAdapter) {
-  const http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+  const defaults = { baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter };
 
   async function sendWithToken<Body>(
     token: string | null,
@@ -21,7 +21,7 @@ export function createApiClient(apiUrl: string, session: Session, adapter?: Axio
   ): Promise<Body> {
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     try {
-      const response = await http.request<Body>({ ...config, headers });
+      const response = await axios.request<Body>({ ...defaults, ...config, headers });
       const renewedToken: unknown = response.headers['x-session-token'];
       if (typeof renewedToken === 'string') await session.renewToken(token, renewedToken);
       return response.data;

@@ -1,11 +1,5 @@
-import { createContext, type ReactElement, type Ref, use, useLayoutEffect, useRef } from 'react';
-import type { View, ViewProps, ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { createContext, type ReactElement, type Ref, use, useLayoutEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Animated, type View, type ViewProps, type ViewStyle } from 'react-native';
 
 import type { PlainDate } from '@/lib/model';
 
@@ -17,6 +11,12 @@ export const RowsContext = createContext<{ date: PlainDate; rows: DashboardRow[]
   date: '',
   rows: [],
 });
+
+async function slideFrom(offset: Animated.Value, distance: number): Promise<void> {
+  if (await AccessibilityInfo.isReduceMotionEnabled()) return;
+  offset.setValue(distance);
+  Animated.timing(offset, { toValue: 0, duration: SLIDE_DURATION_MS, useNativeDriver: true }).start();
+}
 
 type RowCellProps = ViewProps & {
   index: number;
@@ -33,23 +33,14 @@ export function RowCell({ index, style, ...props }: RowCellProps): ReactElement 
   const { top } = style;
   const rowKey = `${date}/${rows[index]?.key}`;
   const previousRef = useRef({ rows, rowKey, top });
-  const offset = useSharedValue(0);
+  const [offset] = useState(() => new Animated.Value(0));
 
   useLayoutEffect(() => {
     const previous = previousRef.current;
     previousRef.current = { rows, rowKey, top };
-    if (previous.rowKey !== rowKey) {
-      offset.set(0);
-    } else if (previous.rows !== rows && previous.top !== top) {
-      offset.set(
-        withSequence(
-          withTiming(previous.top - top, { duration: 0 }),
-          withTiming(0, { duration: SLIDE_DURATION_MS }),
-        ),
-      );
-    }
+    if (previous.rowKey !== rowKey) offset.setValue(0);
+    else if (previous.rows !== rows && previous.top !== top) void slideFrom(offset, previous.top - top);
   }, [offset, rowKey, rows, top]);
 
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  return <Animated.View {...props} style={[style, slideStyle]} />;
+  return <Animated.View {...props} style={[style, { transform: [{ translateY: offset }] }]} />;
 }

@@ -13,7 +13,7 @@ import { useDateFormatter } from '@/components/useDateFormatter';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import type { PlainDate } from '@/lib/model';
 
-const ENTERING = FadeIn.duration(150);
+const FADE_DURATION_MS = 150;
 /** Below this width a full weekday does not fit beside the buttons. */
 const FULL_WEEKDAY_MIN_WIDTH = 385;
 
@@ -32,7 +32,7 @@ export const TopBar = memo(function TopBar({
         {collapsedDate === null ? (
           <Logo />
         ) : (
-          <Animated.View entering={ENTERING}>
+          <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)}>
             <Text variant="section" numberOfLines={1}>
               {formatDate(collapsedDate)}
             </Text>
