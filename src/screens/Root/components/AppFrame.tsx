@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SyncToasts } from '@/components/SyncToasts';
 import { ToastHost } from '@/components/ToastHost';
+import { WindowContent } from '@/components/WindowOverlay';
 import { AccountProfilesProvider, useAccounts, useSettings } from '@/lib/planner';
 import { useServices } from '@/lib/services';
 import { ThemeProvider } from '@/lib/theme';
@@ -33,7 +34,9 @@ export function AppFrame({
     <ThemeProvider appearance={settings.data.appearance}>
       <AccountProfilesProvider accounts={accounts.data}>
         <BottomSheetModalProvider>
-          <RootNavigator hasAccounts={accounts.data.length > 0} />
+          <WindowContent>
+            <RootNavigator hasAccounts={accounts.data.length > 0} />
+          </WindowContent>
         </BottomSheetModalProvider>
       </AccountProfilesProvider>
       <ToastHost />
