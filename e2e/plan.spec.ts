@@ -102,3 +102,17 @@ test('plan my day: a block planned offline completes its task', async ({
   await expect.poll(() => user.findTask('Send quote')).toMatchObject({ status: 'completed' });
   await expect.poll(() => listBlocks(user)).toHaveLength(1);
 });
+
+test('plan my day: the confirm button is in view on a small phone', async ({
+  page,
+  app,
+  google,
+}) => {
+  const tasks = Array.from({ length: 10 }, (_, index) => buildTask(`Answer request ${index + 1}`));
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.connect(await google.createUser({ tasks }));
+
+  await getButton(page, 'Plan my day').click();
+
+  await expect(getButton(page, 'Add 10 blocks to my calendar')).toBeInViewport({ ratio: 1 });
+});

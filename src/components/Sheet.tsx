@@ -3,17 +3,9 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   type BottomSheetProps,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { type ReactElement, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Platform, Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,18 +14,8 @@ import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { dismissToast } from '@/lib/toast';
 
-import { IsInSheetContext } from './Input';
-import { Text } from './Text';
-import { useBottomInset } from './useBottomInset';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { WindowOverlay } from './WindowOverlay';
-
-type SheetBodyProps = {
-  title: string;
-  subtitle?: string;
-  /** Shown at the end of the title's line. */
-  headerAccessory?: ReactNode;
-  children: ReactNode;
-};
 
 type SheetProps = SheetBodyProps & {
   /** Called on a backdrop press, Android back and a drag down. */
@@ -131,42 +113,6 @@ function useSheetProps(
       topInset: insets.top + 16,
     },
   };
-}
-
-function SheetBody({
-  title,
-  subtitle,
-  headerAccessory,
-  onEscape,
-  children,
-}: SheetBodyProps & { onEscape: () => void }): ReactElement {
-  const bottomInset = useBottomInset();
-  return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onEscape}
-        className="gap-3 px-4"
-        style={{ paddingBottom: bottomInset }}
-      >
-        <View>
-          <View className="min-h-9 flex-row items-center justify-between gap-3">
-            <Text role="heading" variant="section" numberOfLines={2} className="shrink">
-              {title}
-            </Text>
-            {headerAccessory}
-          </View>
-          {subtitle ? (
-            <Text variant="detail" color="muted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        <IsInSheetContext value>{children}</IsInSheetContext>
-      </View>
-    </BottomSheetScrollView>
-  );
 }
 
 function SheetBackdrop({

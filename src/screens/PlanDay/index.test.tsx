@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import type { PlainDate } from '@/lib/model';
+
 import {
   createConnectedPlanner,
   createPlannerWithTask,
@@ -36,10 +38,17 @@ test('a confirmed block has the chosen length and is linked to its task', async 
   });
 });
 
+test('removing the only task leaves nothing to confirm', async () => {
+  await renderApp(await createPlannerWithTask(), OPTIONS);
+
+  await pressControl('Remove Send quote from the plan');
+
+  expect(screen.queryByRole('button', { name: CONFIRM_LABEL })).toBeNull();
+});
+
 test('a removed task can be put back', async () => {
   await renderApp(await createPlannerWithTask(), OPTIONS);
   await pressControl('Remove Send quote from the plan');
-  expect(screen.queryByRole('button', { name: CONFIRM_LABEL })).toBeNull();
 
   await pressControl('Put back');
 
@@ -68,15 +77,57 @@ test('a task whose account has no visible calendar keeps the sheet open with the
   expect(screen.getByRole('alert')).toHaveTextContent(/has no visible calendar/);
 });
 
-test('a task that has a block on a later day is not proposed', async () => {
-  const fixture = await createPlannerWithTask();
-  const interval = createInterval('10:00', '10:30', '2027-01-14');
+test('removing the task that was refused clears the reason', async () => {
+  const fixture = await createConnectedPlanner((backend, work) => {
+    backend.addTask(work.taskListId, { title: 'Send quote', due: TEST_DATE, priority: 3 });
+    backend.addTask(work.taskListId, { title: 'Pay rent', due: TEST_DATE });
+  });
+  await fixture.planner.accounts.setSourceVisible(fixture.work.calendarId, false);
+  await renderApp(fixture, OPTIONS);
+  await pressControl('Add 2 blocks to my calendar');
+
+  await pressControl('Remove Send quote from the plan');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+/** The task "Send quote" is due on `due` and has a time block on `blockDate`. */
+async function createPlannerWithBlock(due: PlainDate | undefined, blockDate: PlainDate) {
+  const fixture = await createConnectedPlanner((backend, work) =>
+    backend.addTask(work.taskListId, { title: 'Send quote', due }),
+  );
+  const interval = createInterval('10:00', '10:30', blockDate);
   const time = { allDay: false, timezone: TEST_TIME_ZONE, ...interval } as const;
   await fixture.planner.items.createTimeBlocks([
     { task: await fixture.getTask('Send quote'), time },
   ]);
+  await fixture.planner.sync.syncAll();
+  return fixture;
+}
+
+test('a task that has a block on a later day is not proposed', async () => {
+  await renderApp(await createPlannerWithBlock(TEST_DATE, '2027-01-14'), OPTIONS);
+
+  expect(screen.getByText('Nothing left to plan')).toBeOnTheScreen();
+});
+
+test('a carried-over task that has a block in six weeks is not proposed', async () => {
+  await renderApp(await createPlannerWithBlock('2027-01-05', '2027-02-23'), OPTIONS);
+
+  expect(screen.getByText('Nothing left to plan')).toBeOnTheScreen();
+});
+
+test('an undated focus that has a block on a later day is not proposed', async () => {
+  const fixture = await createPlannerWithBlock(undefined, '2027-01-14');
+  await fixture.planner.items.setFocus((await fixture.getTask('Send quote')).id, TEST_DATE);
 
   await renderApp(fixture, OPTIONS);
 
   expect(screen.getByText('Nothing left to plan')).toBeOnTheScreen();
+});
+
+test('a task whose only block was yesterday is proposed again', async () => {
+  await renderApp(await createPlannerWithBlock('2027-01-11', '2027-01-11'), OPTIONS);
+
+  expect(screen.getByRole('button', { name: CONFIRM_LABEL })).toBeOnTheScreen();
 });

@@ -1,15 +1,13 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Card, ListCard } from '@/components/Card';
 import { DayTimelineBar } from '@/components/DayTimelineBar';
 import { EmptyState } from '@/components/EmptyState';
-import { FieldError } from '@/components/FieldError';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Switch } from '@/components/Switch';
@@ -21,7 +19,7 @@ import type { Item } from '@/lib/model';
 import { goBack } from '@/lib/navigation';
 import { formatCount } from '@/lib/text';
 
-import { useDayPlan, useSavePlan } from '../hooks/useDayPlan';
+import type { AdjustablePlan } from '../hooks/useDayPlan';
 import { PlanRow } from './PlanRow';
 
 const MAX_UNSCHEDULED_ROW_COUNT = 5;
@@ -36,29 +34,25 @@ function describePlan({ blocks, unscheduled }: DayPlan): string {
   return `${formatCount(blocks.length, 'task')} ${verb} into the time that’s free in every account.`;
 }
 
-function getConfirmLabel({ blocks, unscheduled }: DayPlan): string {
-  return blocks.length > 0
-    ? `Add ${formatCount(blocks.length, 'block')} to my calendar`
-    : `Move ${formatCount(unscheduled.length, 'task')} to tomorrow`;
-}
+type PlanEditorProps = AdjustablePlan & { items: Item[] };
 
-export function PlanEditor({ items }: { items: Item[] }): ReactElement {
+export function PlanEditor({
+  items,
+  plan,
+  removedCount,
+  movesUnscheduled,
+  setDuration,
+  removeTask,
+  restoreTasks,
+  setMovesUnscheduled,
+}: PlanEditorProps): ReactElement {
   const agenda = buildDayAgenda(items, useToday(), { timeZone: useTimezone() });
-  const { plan, removedCount, setDuration, removeTask, restoreTasks } = useDayPlan(items);
   const { blocks, unscheduled } = plan;
   const firstSyncStatus = useFirstSyncStatus();
-  const [movesUnscheduled, setMovesUnscheduled] = useState(false);
-  // Without a block, the move is all that the confirm button does.
-  const { save, isSaving, errorMessage } = useSavePlan(
-    plan,
-    movesUnscheduled || blocks.length === 0,
-  );
-
-  const hasTasks = blocks.length + unscheduled.length > 0;
   const hiddenCount = unscheduled.length - MAX_UNSCHEDULED_ROW_COUNT;
   const rowHandlers = { onDurationChange: setDuration, onRemove: removeTask };
 
-  if (!hasTasks && removedCount === 0) {
+  if (blocks.length + unscheduled.length + removedCount === 0) {
     return (
       <EmptyState
         icon={CalendarCheck}
@@ -122,10 +116,6 @@ export function PlanEditor({ items }: { items: Item[] }): ReactElement {
           message={`${formatCount(removedCount, 'task')} left out`}
           action={{ label: 'Put back', onPress: restoreTasks }}
         />
-      )}
-      <FieldError message={errorMessage} />
-      {hasTasks && (
-        <Button label={getConfirmLabel(plan)} isLoading={isSaving} onPress={() => void save()} />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -9,10 +9,14 @@ import { OptionSheet } from '@/components/OptionSheet';
 import { Text } from '@/components/Text';
 import { TimeColumn } from '@/components/TimeColumn';
 import { useDateFormatter } from '@/components/useDateFormatter';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { getDisplayTitle } from '@/lib/agenda';
 import { formatDuration, MINUTE_MS } from '@/lib/date';
 import type { Interval, Task } from '@/lib/model';
 import { useAccountProfile } from '@/lib/planner';
+
+/** In points of unscaled text. */
+const MIN_TITLE_WIDTH = 112;
 
 const DURATION_OPTIONS = [15, 30, 45, 60, 90, 120].map((minutes) => ({
   value: minutes,
@@ -36,6 +40,8 @@ export function PlanRow({
   onRemove,
 }: PlanRowProps): ReactElement {
   const formatter = useDateFormatter();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(380);
   const account = useAccountProfile(task.accountId);
   const [isChoosingDuration, setIsChoosingDuration] = useState(false);
   const title = getDisplayTitle(task);
@@ -43,7 +49,7 @@ export function PlanRow({
 
   return (
     <View className="min-h-16 flex-row items-center py-2.5 pl-3.5">
-      {interval && (
+      {interval && !isNarrow && (
         <View accessible className="pr-3">
           <TimeColumn
             startText={formatter.formatTime(interval.start)}
@@ -53,8 +59,17 @@ export function PlanRow({
         </View>
       )}
       {/* The duration wraps under the title when both do not fit. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View accessible className="shrink grow basis-28 gap-0.5">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View
+          accessible
+          className="shrink grow gap-0.5"
+          style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}
+        >
+          {interval && isNarrow && (
+            <Text variant="detail" weight="semibold" color="primary" isTabular>
+              {formatter.formatTimeRange(interval)}
+            </Text>
+          )}
           <Text variant="row" numberOfLines={2} className="text-left">
             {title}
           </Text>
