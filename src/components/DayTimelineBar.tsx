@@ -9,8 +9,10 @@ import { useTheme } from '@/lib/theme';
 
 import { Text } from './Text';
 import { useDateFormatter } from './useDateFormatter';
+import { useIsNarrow } from './useIsNarrow';
 
 const AXIS_HOURS = [8, 11, 14, 17, 20];
+const NARROW_AXIS_HOURS = [8, 14, 20];
 
 function toPercentage(durationMs: number, bounds: Interval): DimensionValue {
   return `${(durationMs / (bounds.end - bounds.start)) * 100}%`;
@@ -28,6 +30,7 @@ export function DayTimelineBar({ agenda, plannedIntervals }: DayTimelineBarProps
   const accounts = useAccountProfiles();
   const formatter = useDateFormatter();
   const now = useNow();
+  const axisHours = useIsNarrow() ? NARROW_AXIS_HOURS : AXIS_HOURS;
   const bounds = agenda.daytimeBounds;
 
   const lanes = accounts.map(({ id, label, color }) => ({
@@ -92,7 +95,7 @@ export function DayTimelineBar({ agenda, plannedIntervals }: DayTimelineBarProps
           )}
         </View>
         <View className="flex-row justify-between">
-          {AXIS_HOURS.map((hour) => (
+          {axisHours.map((hour) => (
             <Text
               key={hour}
               variant="caption"

@@ -24,19 +24,27 @@ test('Top 3 lists the three tasks of highest priority, in order', async () => {
   expect(actual).toEqual(['Open: High', 'Open: Medium', 'Open: Low']);
 });
 
-test('the overview names the first event and the free blocks around it', async () => {
+async function renderMorningReview(): Promise<void> {
   const fixture = await createConnectedPlanner((backend, work) =>
     backend.addEvent(work.calendarId, {
       title: 'Review',
       time: createRemoteTime('11:00', '12:30'),
     }),
   );
-
   await renderApp(fixture, OPTIONS);
+}
 
-  for (const text of ['11:00 Review', '08–11', '12:30–20']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
+test('the overview names the first event', async () => {
+  await renderMorningReview();
+
+  expect(screen.getByText('11:00 Review')).toBeOnTheScreen();
+});
+
+test('the overview lists the free blocks around an event', async () => {
+  await renderMorningReview();
+
+  expect(screen.getByText('08–11')).toBeOnTheScreen();
+  expect(screen.getByText('12:30–20')).toBeOnTheScreen();
 });
 
 test('the counts follow a sync', async () => {
@@ -126,10 +134,15 @@ test('"Open" opens the item', async () => {
   expect(app.getPathname()).toBe(`/item/${(await fixture.getTask('Send quote')).id}`);
 });
 
-test('an empty day offers Quick add and no plan', async () => {
+test('an empty day offers Quick add', async () => {
   await renderApp(await createConnectedPlanner(), OPTIONS);
 
   expect(screen.getByRole('button', { name: 'Quick add' })).toBeOnTheScreen();
+});
+
+test('a day without tasks offers no plan', async () => {
+  await renderApp(await createConnectedPlanner(), OPTIONS);
+
   expect(screen.queryByRole('button', { name: 'Plan my day' })).toBeNull();
 });
 

@@ -11,12 +11,12 @@ import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StatusBanners } from '@/components/StatusBanners';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
+import { useOpenToday } from '@/components/useOpenToday';
 import { useTodayItems } from '@/components/useTodayItems';
 import { buildBrief } from '@/lib/agenda';
 import { useNow, useTimezone, useToday } from '@/lib/clock';
 import { goBack } from '@/lib/navigation';
 import { usePlanner } from '@/lib/planner';
-import { useSelectedDate } from '@/lib/selection';
 import { reportFailure } from '@/lib/toast';
 
 import { BriefList } from './components/BriefList';
@@ -27,7 +27,7 @@ export function BriefScreen(): ReactElement {
   const today = useToday();
   const timeZone = useTimezone();
   const formatter = useDateFormatter();
-  const [, selectDate] = useSelectedDate();
+  const openToday = useOpenToday();
   const { items, isError, retry } = useTodayItems();
   const brief = useMemo(() => items && buildBrief(items, now, timeZone), [items, now, timeZone]);
   const canPlan = brief !== undefined && brief.topTasks.length + brief.carriedOver.length > 0;
@@ -35,11 +35,6 @@ export function BriefScreen(): ReactElement {
   useEffect(() => {
     void reportFailure(planner.settings.update({ lastBriefShownDate: today }));
   }, [planner, today]);
-
-  function startDay(): void {
-    selectDate(today);
-    router.dismissTo('/');
-  }
 
   function renderContent(): ReactElement {
     if (isError) return <ErrorState onRetry={retry} className="flex-1" />;
@@ -51,7 +46,7 @@ export function BriefScreen(): ReactElement {
       isScrollable={false}
       header={
         <View className="flex-row items-center justify-between gap-2 px-4 py-1">
-          <Text role="heading" variant="overline" className="shrink">
+          <Text role="heading" variant="overline" maxFontSizeMultiplier={1.5} className="shrink">
             {`Daily Brief · ${formatter.formatShortDate(today)}`}
           </Text>
           <IconButton icon={X} label="Close" onPress={goBack} />
@@ -67,11 +62,11 @@ export function BriefScreen(): ReactElement {
               onPress={() => router.push('/plan')}
             />
           )}
-          <Button label="Start day" className="grow-[3]" onPress={startDay} />
+          <Button label="Start day" className="grow-[3]" onPress={openToday} />
         </View>
       }
     >
-      <StatusBanners className="px-4 pb-2" />
+      <StatusBanners className="px-4 pb-3 pt-1" />
       {renderContent()}
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import type { Brief } from '@/lib/agenda';
 import { formatCount } from '@/lib/text';
 
@@ -16,10 +17,11 @@ function describeDay({ agenda: { eventCount, openTasks }, carriedOver }: Brief):
 }
 
 export function Greeting({ brief }: { brief: Brief }): ReactElement {
+  const variant = useIsNarrow() ? 'subtitle' : 'title';
   return (
     <View className="pb-3.5">
-      <Text role="heading" variant="title">{`Good ${brief.dayPeriod}.`}</Text>
-      <Text variant="title" color="muted">
+      <Text role="heading" variant={variant}>{`Good ${brief.dayPeriod}.`}</Text>
+      <Text variant={variant} color="muted">
         {describeDay(brief)}
       </Text>
     </View>
