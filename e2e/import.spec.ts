@@ -26,11 +26,7 @@ test('import: a file imported twice is in Google once', async ({ page, app, goog
   await expect(getButton(page, /Parents’ evening/)).toHaveCount(1);
 });
 
-test('import: repeats, zones and privacy are kept, and nobody is invited', async ({
-  page,
-  app,
-  google,
-}) => {
+test('import: repeats, zones and privacy are kept', async ({ page, app, google }) => {
   const user = await google.createUser();
   await app.connect(user);
   await openImport(page);
@@ -43,6 +39,16 @@ test('import: repeats, zones and privacy are kept, and nobody is invited', async
     start: { timeZone: 'America/New_York' },
   });
   expect(await user.findEvent('Talk with the counselor')).toMatchObject({ visibility: 'private' });
+});
+
+test('import: nobody is invited', async ({ page, app, google }) => {
+  const user = await google.createUser();
+  await app.connect(user);
+  await openImport(page);
+
+  await importFile(page, SCHOOL_TERM_FILE);
+
+  await expect(getHeading(page, '4 events added')).toBeVisible();
   expect(await user.findEvent('Parents’ evening')).not.toHaveProperty('attendees');
 });
 

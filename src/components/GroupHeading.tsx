@@ -21,6 +21,8 @@ type GroupHeadingProps = {
   group: Group;
   /** Absent while the items load, or when they failed to. */
   summary?: GroupSummary;
+  /** Shows a placeholder for the counts. */
+  isLoading?: boolean;
   /** Shows the name as the screen's title. */
   isTitle?: boolean;
   className?: string;
@@ -30,6 +32,7 @@ type GroupHeadingProps = {
 export function GroupHeading({
   group,
   summary,
+  isLoading = false,
   isTitle = false,
   className = '',
 }: GroupHeadingProps): ReactElement {
@@ -52,13 +55,12 @@ export function GroupHeading({
         >
           {group.name}
         </Text>
-        {summary ? (
+        {summary && (
           <Text variant="detail" color="muted">
             {formatGroupCounts(summary)}
           </Text>
-        ) : (
-          <Skeleton className="my-1 h-2.5 w-1/3" />
         )}
+        {isLoading && <Skeleton className="my-1 h-2.5 w-1/3" />}
       </View>
     </View>
   );

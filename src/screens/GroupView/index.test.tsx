@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { PlainDate } from '@/lib/model';
 
 import { createConnectedPlanner } from '../../../dev/testing/connectedPlanner';
 import { TEST_DATE } from '../../../dev/testing/itemFactories';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/screenSteps';
+import { pressControl, typeText } from '../../../dev/testing/screenSteps';
 
 /** Opens a group that holds a task for each title. "Order toner" exists outside it. */
 async function renderGroup(dueDatesByTitle: Record<string, PlainDate | undefined>) {
@@ -46,18 +46,24 @@ test('the Next header counts the overdue tasks above it', async () => {
 test('an existing item is found and added', async () => {
   const { getTask, groupId } = await renderGroup({});
   await pressControl('Add existing');
-  fireEvent.changeText(screen.getByLabelText('Search events and tasks'), 'toner');
-  await flushUpdates();
+  await typeText('Search events and tasks', 'toner');
 
   await pressControl(/Order toner/, 'checkbox');
 
   expect(await getTask('Order toner')).toMatchObject({ groupId });
 });
 
+test('a removed item leaves the list', async () => {
+  await renderGroup({ 'Send quote': TEST_DATE });
+
+  await pressControl('Remove Send quote from group');
+
+  expect(screen.queryByText('Send quote')).toBeNull();
+});
+
 test('Undo returns a removed item to the group', async () => {
   await renderGroup({ 'Send quote': TEST_DATE });
   await pressControl('Remove Send quote from group');
-  expect(screen.queryByText('Send quote')).toBeNull();
 
   await pressControl('Undo');
 
@@ -74,7 +80,7 @@ test('an archived group takes no new items', async () => {
   expect(screen.queryByRole('button', { name: 'Add existing' })).toBeNull();
 });
 
-test('a group that is deleted while open says so and leads to the list', async () => {
+test('a group that is deleted while open leads to the list', async () => {
   const { planner, groupId } = await renderGroup({});
   await act(() => planner.groups.delete(groupId));
   await flushUpdates();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   type ConnectedPlanner,
@@ -6,7 +6,7 @@ import {
   createPlannerWithTask,
 } from '../../../dev/testing/connectedPlanner';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/screenSteps';
+import { pressControl, typeText } from '../../../dev/testing/screenSteps';
 
 const OPTIONS = { route: '/groups' };
 
@@ -40,21 +40,28 @@ test('a card shows the counts and the next item', async () => {
 test('a renamed group shows its new name', async () => {
   await renderApp(await createPlannerWithGroup(), OPTIONS);
   await chooseAction('Rename or recolor');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Release');
+  await typeText('Name', 'Release');
 
   await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Options for Release' })).toBeOnTheScreen();
 });
 
-test('an archived group keeps its items and can be restored', async () => {
+test('an archived group keeps its items', async () => {
+  await renderApp(await createPlannerWithGroup(), OPTIONS);
+
+  await chooseAction(/^Archive/);
+
+  expect(screen.getByText('1 item · 1 open task')).toBeOnTheScreen();
+});
+
+test('an archived group can be restored', async () => {
   await renderApp(await createPlannerWithGroup(), OPTIONS);
   await chooseAction(/^Archive/);
 
   await pressControl('Restore Launch');
 
   expect(screen.queryByText('Archived')).toBeNull();
-  expect(screen.getByText('1 item · 1 open task')).toBeOnTheScreen();
 });
 
 test('a deletion that is not confirmed keeps the group', async () => {

@@ -7,13 +7,13 @@ import { EmptyState, ErrorState } from '@/components/EmptyState';
 import { GroupEditorSheet } from '@/components/GroupEditorSheet';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader, ScreenTitle } from '@/components/ScreenHeader';
-import { SkeletonRows } from '@/components/Skeleton';
 import { StatusBanners } from '@/components/StatusBanners';
 import { useNow, useTimezone } from '@/lib/clock';
 import { type SummarizedGroup, useGroupSummaries } from '@/lib/planner';
 
 import { ArchivedGroups } from './components/ArchivedGroups';
 import { GroupCard } from './components/GroupCard';
+import { GroupsSkeleton } from './components/GroupsSkeleton';
 
 export function GroupsScreen(): ReactElement {
   const { data: summaries, isError, refetch } = useGroupSummaries(useNow(), useTimezone());
@@ -21,8 +21,12 @@ export function GroupsScreen(): ReactElement {
   const openEditor = (): void => setIsCreating(true);
 
   function renderContent(): ReactElement {
-    if (isError) return <ErrorState onRetry={() => void refetch()} />;
-    return summaries ? <GroupList summaries={summaries} onCreate={openEditor} /> : <SkeletonRows />;
+    if (isError) return <ErrorState onRetry={() => void refetch()} className="mb-24 grow" />;
+    return summaries ? (
+      <GroupList summaries={summaries} onCreate={openEditor} />
+    ) : (
+      <GroupsSkeleton />
+    );
   }
 
   return (

@@ -51,15 +51,24 @@ test('after an outage, Retry makes the draft from the same text', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
 });
 
-test('Cancel keeps the text and drops the late answer', async () => {
-  const { backend, planner } = await renderQuickAdd();
+test('Cancel keeps the text', async () => {
+  const { backend } = await renderQuickAdd();
   backend.switches.delayMs = 2000;
   await makeDraft();
 
   await pressControl('Cancel');
-  await act(() => jest.advanceTimersByTimeAsync(2000));
 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(SENTENCE);
+});
+
+test('a response that arrives after Cancel makes no draft', async () => {
+  const { backend, planner } = await renderQuickAdd();
+  backend.switches.delayMs = 2000;
+  await makeDraft();
+  await pressControl('Cancel');
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
   expect(await planner.drafts.getOpen()).toBeNull();
 });
 

@@ -85,11 +85,11 @@ export function QuickAddScreen(): ReactElement {
       {!isOffline && errorMessage === null && (
         <Examples text={text} isDisabled={isPending} onSelect={setText} />
       )}
-      <View className="flex-row gap-2">
-        {isPending && <Button label="Cancel" variant="neutral" onPress={cancel} />}
+      <View className="flex-row flex-wrap gap-2">
+        {isPending && <Button label="Cancel" variant="neutral" className="grow" onPress={cancel} />}
         <Button
           {...getSubmitContent(isPending, errorMessage !== null && !isOffline)}
-          className="flex-1"
+          className="grow-[3]"
           isLoading={isPending}
           isDisabled={!canSubmit && !isPending}
           onPress={() => void makeDraft()}

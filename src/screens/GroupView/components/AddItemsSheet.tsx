@@ -10,8 +10,9 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
+import { ListedGroupContext, useShowsGroupChip } from '@/components/GroupChip';
 import { Icon } from '@/components/Icon';
-import { ItemMeta } from '@/components/ItemMeta';
+import { ItemMeta, MetaSeparator } from '@/components/ItemMeta';
 import { Sheet } from '@/components/Sheet';
 import { SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
@@ -34,7 +35,9 @@ export function AddItemsSheet({ group, isOpen, onClose }: AddItemsSheetProps): R
       headerAccessory={<Button label="Done" variant="link" size="medium" onPress={onClose} />}
       onClose={onClose}
     >
-      <ItemPicker group={group} />
+      <ListedGroupContext value={group.id}>
+        <ItemPicker group={group} />
+      </ListedGroupContext>
     </Sheet>
   );
 }
@@ -75,7 +78,7 @@ function ItemPicker({ group }: { group: Group }): ReactElement {
         label="Search events and tasks"
         isLabelHidden
         icon={Search}
-        placeholder="Search events and tasks"
+        placeholder="Search"
         returnKeyType="search"
         autoCorrect={false}
         value={text}
@@ -91,6 +94,7 @@ function PickerRow({ entry, group }: { entry: Entry; group: Group }): ReactEleme
   const planner = usePlanner();
   const { item, accountIds } = entry;
   const dateText = useItemDateText(item);
+  const showsGroupChip = useShowsGroupChip(item.groupId);
   const isMember = item.groupId === group.id;
 
   function toggleMembership(): void {
@@ -113,6 +117,7 @@ function PickerRow({ entry, group }: { entry: Entry; group: Group }): ReactEleme
           {getDisplayTitle(item)}
         </Text>
         <ItemMeta item={item} accountIds={accountIds}>
+          {!showsGroupChip && <MetaSeparator />}
           <Text variant="detail" color="muted">
             {item.kind === 'task' && item.completed ? 'Done' : dateText}
           </Text>

@@ -28,7 +28,7 @@ import { GroupItemList } from './GroupItemList';
 export function GroupContent({ group }: { group: Group }): ReactElement {
   const now = useNow();
   const timeZone = useTimezone();
-  const { data: items, isError, refetch } = useGroupItems(group.id);
+  const { data: items, isPending, isError, refetch } = useGroupItems(group.id);
   const [isAdding, setIsAdding] = useState(false);
 
   const { sections, summary } = useMemo(
@@ -43,8 +43,8 @@ export function GroupContent({ group }: { group: Group }): ReactElement {
     if (sections && summary?.itemCount) return <GroupItemList sections={sections} />;
     return (
       <ScrollView contentContainerClassName="grow p-4">
-        {isError && <ErrorState onRetry={() => void refetch()} />}
-        {!isError && !items && <SkeletonRows rowCount={5} />}
+        {isError && <ErrorState onRetry={() => void refetch()} className="mb-12 grow" />}
+        {isPending && <SkeletonRows rowCount={5} />}
         {!isError && items && (
           <EmptyState
             icon={FolderOpen}
@@ -66,8 +66,10 @@ export function GroupContent({ group }: { group: Group }): ReactElement {
       footer={<GroupFooter group={group} onAddExisting={() => setIsAdding(true)} />}
     >
       <View className="gap-3 px-4 pb-2 pt-1">
-        <GroupHeading group={group} summary={summary} isTitle />
-        <ProgressBar fraction={summary?.progress ?? 0} accentColor={group.color} />
+        <GroupHeading group={group} summary={summary} isLoading={isPending} isTitle />
+        {summary && summary.itemCount > 0 && (
+          <ProgressBar fraction={summary.progress} accentColor={group.color} />
+        )}
         <StatusBanners />
       </View>
       <ListedGroupContext value={group.id}>{renderContent()}</ListedGroupContext>

@@ -7,6 +7,7 @@ import { GroupHeading } from '@/components/GroupHeading';
 import { GroupMenu } from '@/components/GroupMenu';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useItemDateText } from '@/components/useItemDateText';
 import { getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
@@ -42,23 +43,36 @@ export function GroupCard({ summary }: { summary: SummarizedGroup }): ReactEleme
 function NextItemLine({ item }: { item: Item }): ReactElement {
   const today = useToday();
   const dateText = useItemDateText(item);
+  const hasLargeText = useIsNarrow(300);
   const isOverdue = item.kind === 'task' && item.due !== null && item.due < today;
+  const title = (
+    <Text variant="detail" color="muted" numberOfLines={1} className="shrink">
+      {getDisplayTitle(item)}
+    </Text>
+  );
+
   return (
-    <View className="flex-row gap-1">
-      <Text
-        variant="detail"
-        weight="semibold"
-        color={isOverdue ? 'danger' : 'muted'}
-        className="shrink-0 pr-1"
-      >
-        {isOverdue ? 'Overdue' : 'Next'}
-      </Text>
-      <Text variant="detail" color="muted" numberOfLines={1} className="shrink">
-        {getDisplayTitle(item)}
-      </Text>
-      <Text variant="detail" color="muted" numberOfLines={1} className="max-w-[55%] shrink-0">
-        {`· ${dateText}`}
-      </Text>
+    <View>
+      <View className="flex-row gap-1">
+        <Text
+          variant="detail"
+          weight="semibold"
+          color={isOverdue ? 'danger' : 'muted'}
+          className="shrink-0 pr-1"
+        >
+          {isOverdue ? 'Overdue' : 'Next'}
+        </Text>
+        {!hasLargeText && title}
+        <Text
+          variant="detail"
+          color="muted"
+          numberOfLines={1}
+          className={hasLargeText ? 'shrink' : 'max-w-[55%] shrink-0'}
+        >
+          {`· ${dateText}`}
+        </Text>
+      </View>
+      {hasLargeText && title}
     </View>
   );
 }

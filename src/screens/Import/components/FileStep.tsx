@@ -79,13 +79,15 @@ function Introduction(): ReactElement {
       <EmptyState
         icon={FileUp}
         title="A ticket, a trip, a school term"
-        message="Choose an .ics file from Google, Outlook or Apple, of up to 5 MB and 2,000 events."
+        message={
+          'Choose an .ics file from Google, Outlook or Apple, of up to 5\u00A0MB and 2,000 events.'
+        }
         className="mb-2"
       />
       <ListCard>
         <ListRow icon={ListChecks} label="You pick the events and the calendar" />
         <ListRow icon={MailX} label="Nobody is invited or emailed" />
-        <ListRow icon={CopyCheck} label="Importing twice adds nothing twice" />
+        <ListRow icon={CopyCheck} label="A second import adds no duplicates" />
       </ListCard>
     </>
   );

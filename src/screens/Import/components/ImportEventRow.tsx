@@ -14,7 +14,7 @@ export function ImportEventText({ event }: { event: ImportEvent }): ReactElement
   const timeText = useDateFormatter().formatEventTime(parseEventTime(event.time), useToday());
   return (
     <View className="flex-1 gap-0.5">
-      <Text variant="row" numberOfLines={2}>
+      <Text variant="row" numberOfLines={2} className="text-left">
         {formatTitle(event.title)}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
@@ -25,7 +25,7 @@ export function ImportEventText({ event }: { event: ImportEvent }): ReactElement
         {event.isPrivate && <Chip label="Private" />}
       </View>
       {event.location ? (
-        <Text variant="detail" color="muted" numberOfLines={1}>
+        <Text variant="detail" color="muted" numberOfLines={1} className="text-left">
           {event.location}
         </Text>
       ) : null}

@@ -76,7 +76,7 @@ export function RunSummary({ run, target, eventCount }: RunSummaryProps): ReactE
           aria-label={`Import progress, ${progressText}`}
           className="gap-2.5 p-3.5"
         >
-          <View className="flex-row items-center justify-between gap-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <AccountLabel
               variant="body"
               account={account}

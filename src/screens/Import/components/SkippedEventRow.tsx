@@ -12,7 +12,7 @@ export function SkippedEventRow({ event }: { event: SkippedEvent }): ReactElemen
     <View accessible className="flex-row items-center gap-3 px-3.5 py-2.5">
       <Icon icon={TriangleAlert} size={22} color="warning" />
       <View className="flex-1 gap-0.5">
-        <Text variant="row" color="muted" numberOfLines={2}>
+        <Text variant="row" color="muted" numberOfLines={2} className="text-left">
           {formatTitle(event.title)}
         </Text>
         <Text variant="detail" color="warning">

@@ -29,6 +29,7 @@ export function Examples({ text, isDisabled, onSelect }: ExamplesProps): ReactEl
           label={example}
           variant="neutral"
           size="small"
+          className="py-0.5"
           isDisabled={isDisabled}
           onPress={() => void selectExample(example)}
         />
