@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
+import { useHasLaunched } from '@/lib/launch';
 import type { PlainDate, Task } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
 import { useAccountProfile } from '@/lib/planner';
@@ -33,49 +34,56 @@ export const TaskRow = memo(function TaskRow({
   const { toggleCompleted } = useTaskActions();
   const isSignedOut = useAccountProfile(task.accountId)?.status === 'needs_reauth';
   const showsGroupChip = useShowsGroupChip(task.groupId);
+  const hasLaunched = useHasLaunched();
 
+  const row = (
+    <View className="flex-row items-center bg-card">
+      <TaskCheckbox task={task} />
+      <Pressable
+        role="button"
+        accessibilityActions={[
+          { name: 'toggleCompleted', label: task.completed ? 'Reopen task' : 'Complete task' },
+        ]}
+        onAccessibilityAction={() => void toggleCompleted(task)}
+        onPress={() => openItem(task.id)}
+        className={`min-h-16 flex-1 flex-row items-center gap-2 py-2.5 active:opacity-60 ${accessory ? '' : 'pr-3.5'}`}
+      >
+        <View className="flex-1 gap-0.5">
+          <Text
+            variant="row"
+            color={task.completed || isSignedOut ? 'muted' : 'foreground'}
+            numberOfLines={2}
+            className={`text-left ${task.completed ? 'line-through' : ''}`}
+          >
+            {getDisplayTitle(task)}
+          </Text>
+          {task.parentTitle !== null && (
+            <Text
+              variant="detail"
+              color="muted"
+              numberOfLines={1}
+            >{`Part of ${task.parentTitle}`}</Text>
+          )}
+          <ItemMeta item={task}>
+            {showsDate && task.due !== null && (
+              <>
+                {!showsGroupChip && <MetaSeparator />}
+                <DueDate due={task.due} isCompleted={task.completed} />
+              </>
+            )}
+          </ItemMeta>
+        </View>
+        <PriorityFlag priority={task.priority} />
+      </Pressable>
+      {accessory}
+    </View>
+  );
+
+  // The first frame does not wait for the gesture and animation libraries to load.
+  if (!hasLaunched) return row;
   return (
     <TaskSwipe isCompleted={task.completed} onSwipe={() => void toggleCompleted(task)}>
-      <View className="flex-row items-center bg-card">
-        <TaskCheckbox task={task} />
-        <Pressable
-          role="button"
-          accessibilityActions={[
-            { name: 'toggleCompleted', label: task.completed ? 'Reopen task' : 'Complete task' },
-          ]}
-          onAccessibilityAction={() => void toggleCompleted(task)}
-          onPress={() => openItem(task.id)}
-          className={`min-h-16 flex-1 flex-row items-center gap-2 py-2.5 active:opacity-60 ${accessory ? '' : 'pr-3.5'}`}
-        >
-          <View className="flex-1 gap-0.5">
-            <Text
-              variant="row"
-              color={task.completed || isSignedOut ? 'muted' : 'foreground'}
-              numberOfLines={2}
-              className={`text-left ${task.completed ? 'line-through' : ''}`}
-            >
-              {getDisplayTitle(task)}
-            </Text>
-            {task.parentTitle !== null && (
-              <Text
-                variant="detail"
-                color="muted"
-                numberOfLines={1}
-              >{`Part of ${task.parentTitle}`}</Text>
-            )}
-            <ItemMeta item={task}>
-              {showsDate && task.due !== null && (
-                <>
-                  {!showsGroupChip && <MetaSeparator />}
-                  <DueDate due={task.due} isCompleted={task.completed} />
-                </>
-              )}
-            </ItemMeta>
-          </View>
-          <PriorityFlag priority={task.priority} />
-        </Pressable>
-        {accessory}
-      </View>
+      {row}
     </TaskSwipe>
   );
 });

@@ -4,8 +4,6 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useHasLaunched } from '@/lib/launch';
-
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,11 +12,9 @@ const SWIPE_THRESHOLD = 72;
 type TaskSwipeProps = { isCompleted: boolean; onSwipe: () => void; children: ReactNode };
 
 /** Lets a task's row be swiped to the right, which completes or reopens the task. */
-export function TaskSwipe({ isCompleted, onSwipe, children }: TaskSwipeProps): ReactNode {
+export function TaskSwipe({ isCompleted, onSwipe, children }: TaskSwipeProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [hasBeenDragged, setHasBeenDragged] = useState(false);
-  // The first frame does not wait for the gesture and animation libraries to load.
-  if (!useHasLaunched()) return children;
 
   function handleSwipe(): void {
     // Closed first, because the list can recycle this row for another task at once.

@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, create } from 'axios';
 
 import { convertAxiosError, isApiError } from './errors';
 import type { Session } from './session';
@@ -13,15 +13,17 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Every method rejects with an `ApiError`. */
 export function createApiClient(apiUrl: string, session: Session, adapter?: AxiosAdapter) {
-  const defaults = { baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter };
+  // Created by the first request, so that the first screen does not wait for axios to load.
+  let http: AxiosInstance | undefined;
 
   async function sendWithToken<Body>(
     token: string | null,
     config: AxiosRequestConfig,
   ): Promise<Body> {
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    http ??= create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
     try {
-      const response = await axios.request<Body>({ ...defaults, ...config, headers });
+      const response = await http.request<Body>({ ...config, headers });
       const renewedToken: unknown = response.headers['x-session-token'];
       if (typeof renewedToken === 'string') await session.renewToken(token, renewedToken);
       return response.data;

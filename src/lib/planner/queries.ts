@@ -3,12 +3,7 @@ import { use } from 'react';
 import { useStore } from 'zustand';
 
 import type { Topic } from '@/lib/database/database';
-import type {
-  BacklogCounts,
-  RangeItems,
-  SearchQuery,
-  SearchResult,
-} from '@/lib/database/itemQueries';
+import type { RangeItems, SearchQuery, SearchResult } from '@/lib/database/itemQueries';
 import type { Draft } from '@/lib/drafts/types';
 import type { SummarizedGroup } from '@/lib/groups/groupService';
 import type { ActivityEntry } from '@/lib/items/types';
@@ -57,21 +52,6 @@ export function usePlannerQuery<Data>(
 export function useItemsInRange(range: DateRange, timeZone: string): UseQueryResult<RangeItems> {
   return usePlannerQuery(['items'], ['range', range, timeZone], ({ items }) =>
     items.listInRange(range, timeZone),
-  );
-}
-
-export function useCarriedOverTasks(today: PlainDate): UseQueryResult<Task[]> {
-  return usePlannerQuery(['items'], ['carriedOver', today], ({ items }) =>
-    items.listCarriedOver(today),
-  );
-}
-
-export function useBacklogCounts(
-  today: PlainDate,
-  accountId?: string | null,
-): UseQueryResult<BacklogCounts> {
-  return usePlannerQuery(['items'], ['backlogCounts', today, accountId], ({ items }) =>
-    items.countBacklog(today, accountId),
   );
 }
 

@@ -12,7 +12,6 @@ import { StatusBanners } from '@/components/StatusBanners';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
 import { useOpenToday } from '@/components/useOpenToday';
-import { useTodayItems } from '@/components/useTodayItems';
 import { buildBrief } from '@/lib/agenda';
 import { useNow, useTimezone, useToday } from '@/lib/clock';
 import { goBack } from '@/lib/navigation';
@@ -20,6 +19,7 @@ import { usePlanner } from '@/lib/planner';
 import { reportFailure } from '@/lib/toast';
 
 import { BriefList } from './components/BriefList';
+import { useTodayItems } from './hooks/useTodayItems';
 
 export function BriefScreen(): ReactElement {
   const planner = usePlanner();
@@ -28,7 +28,7 @@ export function BriefScreen(): ReactElement {
   const timeZone = useTimezone();
   const formatter = useDateFormatter();
   const openToday = useOpenToday();
-  const { items, isError, retry } = useTodayItems();
+  const { data: items, isError, refetch } = useTodayItems();
   const brief = useMemo(() => items && buildBrief(items, now, timeZone), [items, now, timeZone]);
   const canPlan = brief !== undefined && brief.topTasks.length + brief.carriedOver.length > 0;
 
@@ -37,7 +37,7 @@ export function BriefScreen(): ReactElement {
   }, [planner, today]);
 
   function renderContent(): ReactElement {
-    if (isError) return <ErrorState onRetry={retry} className="flex-1" />;
+    if (isError) return <ErrorState onRetry={() => void refetch()} className="flex-1" />;
     return brief ? <BriefList brief={brief} /> : <BriefSkeleton />;
   }
 

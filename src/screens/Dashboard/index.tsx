@@ -23,6 +23,7 @@ import { TopBar } from './components/TopBar';
 import { WeekStrip } from './components/WeekStrip';
 import { WorkloadCard } from './components/WorkloadCard';
 import { useDashboardContent } from './hooks/useDashboardContent';
+import { useIsMotionReduced } from './hooks/useIsMotionReduced';
 import { buildDashboardRows, type DashboardRow } from './rows';
 
 /** The scroll offset at which the large date has left the screen. */
@@ -49,7 +50,11 @@ export function DashboardScreen(): ReactElement {
     [content, expandedKeys, now, completingTasks],
   );
 
-  const rowsContext = useMemo(() => ({ date, rows }), [date, rows]);
+  const isMotionReduced = useIsMotionReduced();
+  const rowsContext = useMemo(
+    () => ({ date, rows, isMotionReduced }),
+    [date, rows, isMotionReduced],
+  );
 
   const toggleSection = useCallback((key: string) => {
     setExpandedKeys((keys) => {

@@ -33,9 +33,7 @@ type CardRow = { key: string } & (
   | { type: 'emptyWeek'; status: DayStatus }
 );
 
-export type PositionedRow = CardRow & {
-  position: { isFirst: boolean; isLast: boolean; hasDivider: boolean };
-};
+export type PositionedRow = CardRow & { isFirst: boolean; isLast: boolean; hasDivider: boolean };
 
 export type DashboardRow =
   | PositionedRow
@@ -50,11 +48,9 @@ export type DashboardRow =
 function createCard(rows: CardRow[]): DashboardRow[] {
   return rows.map((row, index) => ({
     ...row,
-    position: {
-      isFirst: index === 0,
-      isLast: index === rows.length - 1,
-      hasDivider: row.type !== 'now' && rows[index - 1]?.type !== 'now',
-    },
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+    hasDivider: row.type !== 'now' && rows[index - 1]?.type !== 'now',
   }));
 }
 

@@ -1,5 +1,13 @@
-import { createContext, type ReactElement, type Ref, use, useLayoutEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Animated, type View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  createContext,
+  type ReactElement,
+  type Ref,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Animated, type View, type ViewProps, type ViewStyle } from 'react-native';
 
 import type { PlainDate } from '@/lib/model';
 
@@ -7,15 +15,17 @@ import type { DashboardRow } from '../rows';
 
 const SLIDE_DURATION_MS = 160;
 
-export const RowsContext = createContext<{ date: PlainDate; rows: DashboardRow[] }>({
-  date: '',
-  rows: [],
-});
+type Rows = { date: PlainDate; rows: DashboardRow[]; isMotionReduced: boolean };
 
-async function slideFrom(offset: Animated.Value, distance: number): Promise<void> {
-  if (await AccessibilityInfo.isReduceMotionEnabled()) return;
+export const RowsContext = createContext<Rows>({ date: '', rows: [], isMotionReduced: false });
+
+function slideFrom(offset: Animated.Value, distance: number): void {
   offset.setValue(distance);
-  Animated.timing(offset, { toValue: 0, duration: SLIDE_DURATION_MS, useNativeDriver: true }).start();
+  Animated.timing(offset, {
+    toValue: 0,
+    duration: SLIDE_DURATION_MS,
+    useNativeDriver: true,
+  }).start();
 }
 
 type RowCellProps = ViewProps & {
@@ -29,7 +39,7 @@ type RowCellProps = ViewProps & {
  * also play each time the list recycles the cell while scrolling.
  */
 export function RowCell({ index, style, ...props }: RowCellProps): ReactElement {
-  const { date, rows } = use(RowsContext);
+  const { date, rows, isMotionReduced } = use(RowsContext);
   const { top } = style;
   const rowKey = `${date}/${rows[index]?.key}`;
   const previousRef = useRef({ rows, rowKey, top });
@@ -38,9 +48,9 @@ export function RowCell({ index, style, ...props }: RowCellProps): ReactElement 
   useLayoutEffect(() => {
     const previous = previousRef.current;
     previousRef.current = { rows, rowKey, top };
-    if (previous.rowKey !== rowKey) offset.setValue(0);
-    else if (previous.rows !== rows && previous.top !== top) void slideFrom(offset, previous.top - top);
-  }, [offset, rowKey, rows, top]);
+    if (previous.rowKey !== rowKey || isMotionReduced) offset.setValue(0);
+    else if (previous.rows !== rows && previous.top !== top) slideFrom(offset, previous.top - top);
+  }, [isMotionReduced, offset, rowKey, rows, top]);
 
   return <Animated.View {...props} style={[style, { transform: [{ translateY: offset }] }]} />;
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { CardSegment } from '@/components/Card';
 import { EventRow } from '@/components/EventRow';
@@ -17,6 +18,11 @@ import { GapRow, NowLine } from './TimelineRows';
 
 type RowProps<Row> = { row: Row; onToggle: (key: string) => void };
 
+/** Every change builds all rows anew, mostly from the same items. */
+function arePropsEqual(previous: RowProps<DashboardRow>, next: RowProps<DashboardRow>): boolean {
+  return previous.onToggle === next.onToggle && shallow(previous.row, next.row);
+}
+
 export const RowView = memo(function RowView({
   row,
   onToggle,
@@ -32,12 +38,12 @@ export const RowView = memo(function RowView({
       return <View className="h-3.5" />;
     default:
       return (
-        <CardSegment {...row.position}>
+        <CardSegment isFirst={row.isFirst} isLast={row.isLast} hasDivider={row.hasDivider}>
           <CardRowView row={row} onToggle={onToggle} />
         </CardSegment>
       );
   }
-});
+}, arePropsEqual);
 
 function CardRowView({ row, onToggle }: RowProps<PositionedRow>): ReactElement {
   switch (row.type) {
@@ -48,7 +54,7 @@ function CardRowView({ row, onToggle }: RowProps<PositionedRow>): ReactElement {
     case 'gap':
       return <GapRow date={row.date} interval={row.interval} />;
     case 'now':
-      return <NowLine isFirst={row.position.isFirst} isLast={row.position.isLast} />;
+      return <NowLine isFirst={row.isFirst} isLast={row.isLast} />;
     case 'section':
       return (
         <DisclosureRow

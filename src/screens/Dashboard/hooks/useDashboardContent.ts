@@ -16,10 +16,7 @@ import { useTimezone, useToday } from '@/lib/clock';
 import { createDateRange, getWeekRange } from '@/lib/date';
 import type { DateRange, PlainDate } from '@/lib/model';
 import {
-  useBacklogCounts,
-  useCarriedOverTasks,
   useDownloadedRange,
-  useItemsInRange,
   useOlderOverdueTasks,
   usePlanner,
   useRangeDownload,
@@ -28,6 +25,7 @@ import {
 import { useAccountFilter } from '@/lib/selection';
 
 import { type DashboardContent, type DayStatus, OLDER_OVERDUE_KEY, UNDATED_KEY } from '../rows';
+import { useDashboardItems } from './useDashboardItems';
 
 const UPCOMING_DAY_COUNT = 7;
 // The week and the days after its last one, so that moving within a week needs no new query.
@@ -57,11 +55,9 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
   const week = useMemo(() => createDateRange(weekStartDate, 7), [weekStartDate]);
   const range = useMemo(() => createDateRange(weekStartDate, LOADED_DAY_COUNT), [weekStartDate]);
 
-  const itemsQuery = useItemsInRange(range, timeZone);
-  const carriedOverQuery = useCarriedOverTasks(today);
-  const countsQuery = useBacklogCounts(today, accountId);
   const downloadedRangeQuery = useDownloadedRange();
   const { status: downloadStatus } = useRangeDownload(range, timeZone);
+  const itemsQuery = useDashboardItems(range, accountId);
   const { data: olderTasks } = useOlderOverdueTasks(
     today,
     expandedKeys.has(OLDER_OVERDUE_KEY),
@@ -70,12 +66,11 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
   const { data: undatedTasks } = useUndatedTasks(expandedKeys.has(UNDATED_KEY), accountId);
   const syncedStatus = useFirstSyncStatus();
 
-  const reads = [itemsQuery, carriedOverQuery, countsQuery, downloadedRangeQuery];
+  const reads = [itemsQuery, downloadedRangeQuery];
   const hasReadError = reads.some((query) => query.isError);
   const hasLoaded = !reads.some((query) => query.isPending);
-  const counts = countsQuery.data;
   const downloadedRange = downloadedRangeQuery.data;
-  const loaded = itemsQuery.data;
+  const { loaded, carriedOver, counts } = itemsQuery.data ?? {};
   const items = useMemo(() => (loaded ? [...loaded.events, ...loaded.tasks] : []), [loaded]);
   const agendas = useMemo(
     () => (loaded ? buildDayAgendas(items, loaded.range, { timeZone, accountId }) : []),
@@ -85,11 +80,11 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
   // A collapsed section keeps its outdated data, so each section is taken from its own query.
   const backlog = useMemo(
     (): Backlog => ({
-      carriedOver: getBacklog(carriedOverQuery.data ?? [], today, accountId).carriedOver,
+      carriedOver: getBacklog(carriedOver ?? [], today, accountId).carriedOver,
       olderOverdue: getBacklog(olderTasks ?? [], today, accountId).olderOverdue,
       undated: getBacklog(undatedTasks ?? [], today, accountId).undated,
     }),
-    [accountId, carriedOverQuery.data, olderTasks, today, undatedTasks],
+    [accountId, carriedOver, olderTasks, today, undatedTasks],
   );
 
   const content = useMemo((): DashboardContent => {

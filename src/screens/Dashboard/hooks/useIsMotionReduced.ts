@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Follows the Reduce Motion setting. Reanimated's hook for it would load Reanimated at launch. */
+export function useIsMotionReduced(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
