@@ -2,6 +2,11 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// React Native has these globals, and its Jest preset does not. A test is idle between timers.
+global.requestIdleCallback = (callback) =>
+  Number(setTimeout(() => callback({ didTimeout: false, timeRemaining: () => 0 })));
+global.cancelIdleCallback = (handle) => clearTimeout(handle);
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),

@@ -47,8 +47,8 @@ function defineReadScenes(screenName: string, open: OpenScreen, states = [LOADIN
   }
 }
 
-// These two draw no placeholder during a database read, only during a download.
-defineReadScenes('dashboard', launchWithFault, [ERROR]);
+defineReadScenes('dashboard', launchWithFault);
+// The Calendar shows its empty grid during a database read.
 defineReadScenes('calendar', createLinkOpener('/calendar'), [ERROR]);
 
 defineReadScenes('brief', createLinkOpener('/brief'));

@@ -6,13 +6,18 @@ import { SHADOWS } from '@/lib/theme';
 import { dismissToast, type Toast } from '@/lib/toast';
 
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 import { WindowOverlay } from './WindowOverlay';
 
 const ENTERING = FadeInDown.duration(180);
 
+/** Only large text is narrower than this. The action then goes below the message. */
+const MIN_ROW_WIDTH = 280;
+
 type ToastViewProps = { toast: Toast; bottom: number };
 
 export function ToastView({ toast: { message, action }, bottom }: ToastViewProps): ReactElement {
+  const isStacked = useIsNarrow(MIN_ROW_WIDTH);
   return (
     <WindowOverlay isModal={false}>
       <Animated.View
@@ -22,10 +27,10 @@ export function ToastView({ toast: { message, action }, bottom }: ToastViewProps
       >
         <View
           role="status"
-          className="min-h-12 flex-row items-center gap-3 rounded-xl bg-foreground px-4"
+          className={`min-h-12 gap-x-3 rounded-xl bg-foreground px-4 ${isStacked ? '' : 'flex-row items-center'}`}
           style={SHADOWS.floating}
         >
-          <Text color="card" className="flex-1 py-3">
+          <Text color="card" className="shrink grow py-3">
             {message}
           </Text>
           {action && (
@@ -35,7 +40,7 @@ export function ToastView({ toast: { message, action }, bottom }: ToastViewProps
                 dismissToast();
                 action.onPress();
               }}
-              className="min-h-11 min-w-11 max-w-[45%] items-end justify-center active:opacity-60"
+              className={`min-h-11 min-w-11 items-end justify-center active:opacity-60 ${isStacked ? '-mt-3 mb-1' : ''}`}
             >
               <Text color="card" weight="semibold">
                 {action.label}

@@ -1,5 +1,8 @@
 import * as ExpoNotifications from 'expo-notifications';
 
+import { createTaskQueue } from '@/lib/concurrency/taskQueue';
+import { parseClockTime } from '@/lib/date';
+
 import type { LocalNotification, NotificationPermission, Notifications } from './types';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = ExpoNotifications;
@@ -27,7 +30,7 @@ function toTriggerInput(
   if (trigger.type === 'date') {
     return { type: SchedulableTriggerInputTypes.DATE, date: trigger.at, channelId: CHANNEL_ID };
   }
-  const [hour = 0, minute = 0] = trigger.time.split(':').map(Number);
+  const { hour, minute } = parseClockTime(trigger.time);
   return { type: SchedulableTriggerInputTypes.DAILY, hour, minute, channelId: CHANNEL_ID };
 }
 
@@ -69,11 +72,9 @@ export function createNotifications(): Notifications {
   });
 
   // Interleaved writes would leave a mix of two schedules.
-  let lastWrite = Promise.resolve();
+  const enqueueWrite = createTaskQueue();
   function replaceSchedule(notifications: readonly LocalNotification[]): Promise<void> {
-    const write = () => writeSchedule(notifications);
-    lastWrite = lastWrite.then(write, write);
-    return lastWrite;
+    return enqueueWrite(() => writeSchedule(notifications));
   }
 
   return {

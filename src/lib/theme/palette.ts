@@ -1,3 +1,12 @@
+export const SLATE = {
+    name: 'Slate',
+    light: '#5C6370',
+    dark: '#A9B0BD',
+    lightTint: '#E7E6E4',
+    darkTint: '#383734',
+    lightText: '#5C6370',
+  } as const;
+
 /**
  * Account and group colors. The `light` value is the one stored in SQLite and on the server.
  * `lightText` is darkened to keep a contrast of 4.5:1 on `lightTint`.
@@ -59,14 +68,7 @@ export const PALETTE = [
     darkTint: '#403924',
     lightText: '#7A610E',
   },
-  {
-    name: 'Slate',
-    light: '#5C6370',
-    dark: '#A9B0BD',
-    lightTint: '#E7E6E4',
-    darkTint: '#383734',
-    lightText: '#5C6370',
-  },
+  SLATE,
 ] as const;
 
 /** Returns the first palette color that is not in `usedColors`, or the first one when all are. */

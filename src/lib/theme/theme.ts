@@ -1,5 +1,5 @@
 import colors from './colors.json';
-import { PALETTE } from './palette';
+import { PALETTE, SLATE } from './palette';
 
 export type Scheme = 'light' | 'dark';
 export type ColorToken = keyof typeof colors.light;
@@ -28,7 +28,7 @@ export const SHADOWS = {
 } as const;
 
 function findPaletteEntry(storedColor: string): (typeof PALETTE)[number] {
-  return PALETTE.find((entry) => entry.light === storedColor.toUpperCase()) ?? PALETTE[7];
+  return PALETTE.find((entry) => entry.light === storedColor.toUpperCase()) ?? SLATE;
 }
 
 export const THEMES: Record<Scheme, Theme> = {

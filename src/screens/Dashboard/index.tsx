@@ -8,6 +8,7 @@ import { StatusBanners } from '@/components/StatusBanners';
 import { useTabBarInset } from '@/components/useBottomInset';
 import { useCompletingTasks } from '@/components/useTaskActions';
 import { useNow } from '@/lib/clock';
+import { useHasLaunched } from '@/lib/launch';
 import { usePlanner } from '@/lib/planner';
 import { useSelectedDate } from '@/lib/selection';
 import { useServices } from '@/lib/services';
@@ -34,6 +35,7 @@ export function DashboardScreen(): ReactElement {
   const planner = usePlanner();
   const { colors } = useTheme();
   const now = useNow();
+  const hasLaunched = useHasLaunched();
   const bottomInset = useTabBarInset();
   const listRef = useRef<ListRef<DashboardRow>>(null);
   useScrollToTop(listRef);
@@ -98,8 +100,8 @@ export function DashboardScreen(): ReactElement {
       <FirstSyncBanners />
       <View className={`h-px ${isCollapsed ? 'bg-border' : 'bg-transparent'}`} />
       <RowsContext value={rowsContext}>
-        {/* The first reads take less time than drawing a list of placeholders would. */}
-        {hasLoaded && (
+        {/* At launch the reads take less time than drawing a list of placeholders would. */}
+        {(hasLoaded || hasLaunched) && (
           <List
             ref={listRef}
             data={rows}

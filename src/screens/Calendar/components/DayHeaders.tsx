@@ -6,15 +6,13 @@ import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
-import { useIsNarrow } from '@/components/useIsNarrow';
 import type { DayAgenda } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import { getDayOfMonth } from '@/lib/date';
 import type { PlainDate } from '@/lib/model';
 import { formatCount, formatItemCounts } from '@/lib/text';
 
-import { HOUR_COLUMN_WIDTH, MIN_WIDE_TOOLBAR_WIDTH } from '../metrics';
-import { TodayButton } from './TodayButton';
+import { HOUR_COLUMN_WIDTH } from '../metrics';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -27,14 +25,10 @@ export const DayHeaders = memo(function DayHeaders({
 }: DayHeadersProps): ReactElement {
   const formatter = useDateFormatter();
   const today = useToday();
-  const isNarrow = useIsNarrow(MIN_WIDE_TOOLBAR_WIDTH);
   const Heading = agendas.length === 7 ? CompactHeading : WideHeading;
 
   return (
-    <View className="flex-row pt-1">
-      <View className="-mt-[5px] items-center" style={{ width: HOUR_COLUMN_WIDTH }}>
-        {isNarrow && <TodayButton />}
-      </View>
+    <View className="flex-row pt-1" style={{ paddingLeft: HOUR_COLUMN_WIDTH }}>
       {agendas.map(({ date, eventCount, openTasks }, columnIndex) => (
         <Pressable
           key={columnIndex}

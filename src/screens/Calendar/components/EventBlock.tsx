@@ -44,7 +44,7 @@ export const EventBlock = memo(function EventBlock({
 
   return (
     <View
-      className={`flex-1 overflow-hidden rounded-md border-l-[3px] ${dayCount === 7 ? 'pl-0.5' : 'pl-1'} ${lineCount === 1 ? 'flex-row items-center gap-2' : 'pt-1'}`}
+      className={`mb-px flex-1 overflow-hidden rounded-md border-l-[3px] ${dayCount === 7 ? 'pl-0.5' : 'pl-1'} ${lineCount === 1 ? 'flex-row items-center gap-2' : 'pt-1'}`}
       style={{
         backgroundColor: colors.background,
         borderLeftColor: colors.stripe,

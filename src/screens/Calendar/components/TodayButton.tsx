@@ -1,23 +1,20 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { useIsNarrow } from '@/components/useIsNarrow';
+import { IconButton } from '@/components/IconButton';
 import { useToday } from '@/lib/clock';
 import { useSelectedDate } from '@/lib/selection';
 
-import { MIN_WIDE_TOOLBAR_WIDTH } from '../metrics';
-
-export function TodayButton(): ReactElement {
+export function TodayButton({ isCompact }: { isCompact: boolean }): ReactElement {
   const [date, selectDate] = useSelectedDate();
   const today = useToday();
-  const isNarrow = useIsNarrow(MIN_WIDE_TOOLBAR_WIDTH);
-  const pillVariant = date === today ? 'neutral' : 'tinted';
-  return (
-    <Button
-      label="Today"
-      size="small"
-      variant={isNarrow ? 'link' : pillVariant}
-      onPress={() => selectDate(today)}
-    />
+  const isToday = date === today;
+  const selectToday = (): void => selectDate(today);
+
+  return isCompact ? (
+    <IconButton variant="plain" icon={CalendarCheck} label="Today" color={isToday ? 'foreground' : 'primary'} onPress={selectToday} />
+  ) : (
+    <Button label="Today" size="small" variant={isToday ? 'neutral' : 'tinted'} onPress={selectToday} />
   );
 }
