@@ -12,6 +12,7 @@ type AccountLabelProps = {
   /** Follows the label: "Work · Product team". */
   detail?: string;
   variant?: 'detail' | 'body';
+  numberOfLines?: number;
 };
 
 /** The dot is grey while the account is signed out. */
@@ -19,6 +20,7 @@ export function AccountLabel({
   account,
   detail,
   variant = 'detail',
+  numberOfLines = 1,
 }: AccountLabelProps): ReactElement {
   return (
     <View className="max-w-full shrink flex-row items-center gap-1.5">
@@ -26,7 +28,7 @@ export function AccountLabel({
       <Text
         variant={variant}
         color={variant === 'detail' ? 'muted' : 'foreground'}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         className="shrink"
       >
         {detail ? `${account.label} · ${detail}` : account.label}

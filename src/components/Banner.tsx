@@ -5,6 +5,10 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsNarrow } from './useIsNarrow';
+
+/** Below this screen width, which only large text reaches, `detail` and `action` get a line. */
+const MIN_INLINE_WIDTH = 280;
 
 const TONES = {
   neutral: { background: 'bg-fill', color: 'foreground' },
@@ -19,7 +23,7 @@ type BannerProps = {
   tone?: keyof typeof TONES;
   detail?: string;
   action?: { label: string; onPress: () => void; 'aria-label'?: string };
-  /** Drops the rounded corners, for a row of a card. */
+  /** Drops the rounded corners and indents `message` like a `ListRow`, for a row of a card. */
   isFlush?: boolean;
 };
 
@@ -32,38 +36,45 @@ export function Banner({
   isFlush = false,
 }: BannerProps): ReactElement {
   const { background, color } = TONES[tone];
+  const isStacked = useIsNarrow(MIN_INLINE_WIDTH);
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
-      className={`min-h-11 flex-row items-center gap-2.5 px-3.5 ${background} ${isFlush ? '' : 'rounded-xl'}`}
+      className={`min-h-11 flex-row items-center px-3.5 ${background} ${isFlush ? 'gap-3' : 'gap-2 rounded-xl'}`}
     >
-      <Icon icon={icon} size={17} color={color} />
-      <Text
-        aria-live="polite"
-        variant="label"
-        weight="regular"
-        color={color}
-        className="flex-1 py-2.5"
+      <View className="w-5 items-center">
+        <Icon icon={icon} size={17} color={color} />
+      </View>
+      <View
+        className={`flex-1 ${isStacked ? 'items-start py-2.5' : 'flex-row items-center gap-2'}`}
       >
-        {message}
-      </Text>
-      {detail ? (
-        <Text variant="detail" color="muted">
-          {detail}
-        </Text>
-      ) : null}
-      {action && (
-        <Pressable
-          role="button"
-          aria-label={action['aria-label']}
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[45%] items-end justify-center active:opacity-60"
+        <Text
+          aria-live="polite"
+          variant="label"
+          weight="regular"
+          color={color}
+          className={isStacked ? 'self-stretch' : 'flex-1 py-2.5'}
         >
-          <Text variant="label" color={color}>
-            {action.label}
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
           </Text>
-        </Pressable>
-      )}
+        ) : null}
+        {action && (
+          <Pressable
+            role="button"
+            aria-label={action['aria-label']}
+            onPress={() => action.onPress()}
+            className={`min-h-11 min-w-11 justify-center active:opacity-60 ${isStacked ? '' : 'max-w-[50%] items-end'}`}
+          >
+            <Text variant="label" color={color}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

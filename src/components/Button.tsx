@@ -11,7 +11,6 @@ const VARIANTS = {
   primary: { background: 'bg-primary', color: 'on-primary' },
   tinted: { background: 'bg-primary-tint', color: 'primary' },
   neutral: { background: 'bg-fill', color: 'foreground' },
-  warning: { background: 'bg-warning-tint', color: 'warning' },
   danger: { background: 'bg-danger-tint', color: 'danger' },
   link: { background: null, color: 'primary' },
   mutedLink: { background: null, color: 'muted' },
@@ -21,7 +20,7 @@ const VARIANTS = {
 const SIZES = {
   large: { height: 'min-h-13', padding: 'px-5', text: 'row', iconSize: 20 },
   medium: { height: 'min-h-11', padding: 'px-4', text: 'body', iconSize: 17 },
-  small: { height: 'min-h-[34px]', padding: 'px-3', text: 'detail', iconSize: 15 },
+  small: { height: 'my-1 min-h-[34px]', padding: 'px-3', text: 'detail', iconSize: 15 },
 } as const;
 
 type ButtonProps = Omit<PressableProps, 'children' | 'disabled' | 'onPress' | 'style'> & {

@@ -32,6 +32,7 @@ export function Chip({ label, tone = 'neutral', accentColor }: ChipProps): React
         variant="caption"
         color={TONES[tone].color}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={accent && { color: accent.text }}
       >
         {label}

@@ -13,6 +13,7 @@ export const IsInSheetContext = createContext(false);
 const VARIANT_CLASSES = {
   body: 'text-row',
   lead: 'text-lead',
+  section: 'font-display text-section',
   subtitle: 'font-display text-subtitle',
 };
 

@@ -6,21 +6,19 @@ import { Pressable, type PressableProps, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type ListRowProps = Pick<
-  PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
-> & {
+type ListRowProps = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> & {
   label: string;
   description?: string;
   icon?: LucideIcon;
   /** Shown in place of `icon`. */
   leading?: ReactNode;
-  /** Shown at the end, inside the pressable area. */
+  /** Shown at the end of the pressable area, or under `label` when both do not fit on a line. */
   value?: ReactNode;
   /** A control of its own, shown beside the pressable area. */
   accessory?: ReactNode;
   /** Defaults to a chevron on a pressable row without `tone`. */
   trailingIcon?: LucideIcon | null;
+  trailingIconColor?: 'muted' | 'primary';
   /** Styles the row as an action. */
   tone?: 'primary' | 'danger';
   onPress?: () => void;
@@ -38,35 +36,38 @@ export function ListRow({
   tone,
   onPress,
   trailingIcon = onPress && !tone ? ChevronRight : null,
+  trailingIconColor = 'muted',
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} color={tone ?? 'muted'} />)}
-      <View className={`flex-1 ${value === undefined ? '' : 'min-w-18'}`}>
-        <Text color={tone} weight={tone ? 'semibold' : leading ? 'medium' : 'regular'}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="detail" color="muted">
-            {description}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="shrink">
+          <Text color={tone} weight={tone ? 'semibold' : 'regular'}>
+            {label}
           </Text>
-        ) : null}
-      </View>
-      {value !== undefined && (
-        <View className="max-w-[55%] shrink flex-row items-center justify-end gap-1.5">
-          {typeof value === 'string' ? (
-            <Text numberOfLines={2} className="shrink text-right">
-              {value}
+          {description ? (
+            <Text variant="detail" color="muted">
+              {description}
             </Text>
-          ) : (
-            value
-          )}
+          ) : null}
         </View>
-      )}
+        {value !== undefined && (
+          <View className="shrink flex-row items-center gap-1.5">
+            {typeof value === 'string' ? (
+              <Text numberOfLines={2} className="shrink">
+                {value}
+              </Text>
+            ) : (
+              value
+            )}
+          </View>
+        )}
+      </View>
       {trailingIcon && (
         <View className="-ml-1.5">
-          <Icon icon={trailingIcon} size={18} color="muted" />
+          <Icon icon={trailingIcon} size={18} color={trailingIconColor} />
         </View>
       )}
     </>

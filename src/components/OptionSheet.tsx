@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 
 import { ListCard } from './Card';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
@@ -45,8 +44,8 @@ export function OptionSheet<Value extends string | number | null>({
             {...rowProps}
             role="radio"
             aria-checked={optionValue === value}
-            value={optionValue === value ? <Icon icon={Check} color="primary" /> : undefined}
-            trailingIcon={null}
+            trailingIcon={optionValue === value ? Check : null}
+            trailingIconColor="primary"
             onPress={() => {
               sheetProps.onClose();
               onChange(optionValue);

@@ -15,7 +15,6 @@ const LEADING_BUTTONS = {
 
 type ScreenHeaderProps = {
   leading?: keyof typeof LEADING_BUTTONS;
-  onLeadingPress?: () => void;
   /** A small centered title. A large one is a `ScreenTitle` in the content. */
   title?: string;
   trailing?: ReactNode;
@@ -23,13 +22,12 @@ type ScreenHeaderProps = {
 
 export function ScreenHeader({
   leading = 'back',
-  onLeadingPress = goBack,
   title,
   trailing,
 }: ScreenHeaderProps): ReactElement {
   return (
     <View className="flex-row items-center justify-between gap-2 px-4 pb-2 pt-1">
-      <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress} />
+      <IconButton {...LEADING_BUTTONS[leading]} onPress={goBack} />
       {title ? (
         <Text
           role="heading"

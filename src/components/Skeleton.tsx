@@ -7,7 +7,7 @@ const TITLE_WIDTHS = ['w-3/5', 'w-2/5', 'w-4/6'];
 
 /** One placeholder shape; `className` gives its size. */
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return <View className={`rounded-full bg-fill ${className}`} />;
+  return <View className={`rounded-full bg-border ${className}`} />;
 }
 
 /** A card of placeholder rows, shaped like event and task rows. */

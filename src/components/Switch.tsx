@@ -18,10 +18,9 @@ type SwitchProps = {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 };
 
-export function Switch({ label, value, onChange, isDisabled = false }: SwitchProps): ReactElement {
+export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -30,13 +29,10 @@ export function Switch({ label, value, onChange, isDisabled = false }: SwitchPro
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
       className="h-11 justify-center active:opacity-70"
     >
-      <View
-        className={`w-[46px] rounded-full p-0.5 ${value ? 'bg-primary' : 'bg-fill-strong'} ${isDisabled ? 'opacity-50' : ''}`}
-      >
+      <View className={`w-[46px] rounded-full p-0.5 ${value ? 'bg-primary' : 'bg-fill-strong'}`}>
         <Animated.View style={[THUMB_STYLE, positionStyle]} />
       </View>
     </Pressable>

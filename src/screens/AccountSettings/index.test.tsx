@@ -34,6 +34,30 @@ test('hiding a task list hides its tasks', async () => {
   expect(await fixture.listTitles()).toEqual([]);
 });
 
+test('a failed read of the calendars and lists shows one error', async () => {
+  const fixture = await createConnectedPlanner();
+  jest
+    .spyOn(fixture.planner.accounts, 'listSources')
+    .mockRejectedValue(new Error('disk I/O error'));
+
+  await renderWorkAccount(fixture);
+
+  expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
+});
+
+test('"Try again" shows the calendars after a failed read', async () => {
+  const fixture = await createConnectedPlanner();
+  const listSources = jest
+    .spyOn(fixture.planner.accounts, 'listSources')
+    .mockRejectedValue(new Error('disk I/O error'));
+  await renderWorkAccount(fixture);
+  listSources.mockRestore();
+
+  await pressControl('Try again');
+
+  expect(screen.getByRole('switch', { name: 'Show Main calendar' })).toBeOnTheScreen();
+});
+
 test('disconnecting warns about the account’s pending operation', async () => {
   const fixture = await createPlannerWithTask();
   fixture.backend.switches.hasNetworkError = true;

@@ -11,7 +11,7 @@ import { useAccounts } from '@/lib/planner';
 import { AccountHeading } from './components/AccountHeading';
 import { DisconnectCard } from './components/DisconnectCard';
 import { IdentitySection } from './components/IdentitySection';
-import { SourceSection } from './components/SourceSection';
+import { SourceSections } from './components/SourceSections';
 
 export function AccountSettingsScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -36,8 +36,7 @@ export function AccountSettingsScreen(): ReactElement {
       <AccountHeading account={account} />
       <StatusBanners accountId={account.id} className="pt-4" />
       <IdentitySection account={account} />
-      <SourceSection account={account} kind="calendar" />
-      <SourceSection account={account} kind="tasklist" />
+      <SourceSections account={account} />
       <DisconnectCard account={account} />
     </Screen>
   );

@@ -46,13 +46,20 @@ test('offline, a note says that adding an account needs a connection', async () 
   expect(screen.getByText('Offline – adding an account needs a connection')).toBeOnTheScreen();
 });
 
-test('switching the Brief off saves the setting and hides its time', async () => {
+test('switching the Brief off saves the setting', async () => {
   const fixture = await createConnectedPlanner();
   await renderApp(fixture, { route });
 
   await pressControl('Show the Daily Brief each morning', 'switch');
 
   expect(await fixture.planner.settings.get()).toMatchObject({ briefEnabled: false });
+});
+
+test('switching the Brief off hides its time', async () => {
+  await renderApp(await createConnectedPlanner(), { route });
+
+  await pressControl('Show the Daily Brief each morning', 'switch');
+
   expect(screen.queryByRole('button', { name: /^Daily Brief time/ })).toBeNull();
 });
 
@@ -91,12 +98,19 @@ test('a permission that can be requested again is granted from the banner', asyn
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
 });
 
-test('signing out deletes the items and cancels the notifications', async () => {
+test('signing out deletes the items', async () => {
   const fixture = await createPlannerWithTask();
-  const app = await renderApp(fixture, { route });
+  await renderApp(fixture, { route });
 
   await pressControl('Sign out and delete local data');
 
   expect(await fixture.listTitles()).toEqual([]);
+});
+
+test('signing out cancels the notifications', async () => {
+  const app = await renderApp(await createConnectedPlanner(), { route });
+
+  await pressControl('Sign out and delete local data');
+
   expect(app.services.notifications.cancelAll).toHaveBeenCalled();
 });

@@ -45,9 +45,7 @@ export function AccountsSection(): ReactElement {
             icon={Plus}
             tone="primary"
             label="Add Google account"
-            value={
-              isConnecting ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined
-            }
+            accessory={isConnecting && <ActivityIndicator aria-hidden color={colors.primary} />}
             onPress={() => void connectAccount()}
           />
         )}

@@ -1,9 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { Banner } from '@/components/Banner';
 import { ListCard } from '@/components/Card';
-import { ErrorState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonRows } from '@/components/Skeleton';
@@ -13,35 +14,57 @@ import type { Account, Source } from '@/lib/model';
 import { usePlanner, useSources, useSyncStatus } from '@/lib/planner';
 import { reportFailure } from '@/lib/toast';
 
-const SECTIONS = {
-  calendar: { title: 'Visible calendars', icon: Calendar, emptyText: 'No calendars yet' },
-  tasklist: { title: 'Visible task lists', icon: ListChecks, emptyText: 'No task lists yet' },
+const KINDS = {
+  calendar: { icon: Calendar, emptyText: 'No calendars yet' },
+  tasklist: { icon: ListChecks, emptyText: 'No task lists yet' },
 };
 
-type SourceSectionProps = { account: Account; kind: Source['kind'] };
+/** The account's calendars and task lists, each with the switch that shows it. */
+export function SourceSections({ account }: { account: Account }): ReactElement {
+  const { data: sources, isLoadingError, refetch } = useSources();
 
-export function SourceSection({ account, kind }: SourceSectionProps): ReactElement {
+  if (isLoadingError) {
+    return (
+      <>
+        <SectionHeader variant="overline" title="Calendars and task lists" />
+        <Banner
+          icon={TriangleAlert}
+          tone="danger"
+          message="These didn’t load"
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+        />
+      </>
+    );
+  }
+
   return (
     <>
-      <SectionHeader variant="overline" title={SECTIONS[kind].title} />
-      <SourceList account={account} kind={kind} />
+      <SectionHeader variant="overline" title="Visible calendars" />
+      <SourceList account={account} kind="calendar" allSources={sources} />
+      <SectionHeader variant="overline" title="Visible task lists" />
+      <SourceList account={account} kind="tasklist" allSources={sources} />
     </>
   );
 }
 
-function SourceList({ account, kind }: SourceSectionProps): ReactElement {
+type SourceListProps = {
+  account: Account;
+  kind: Source['kind'];
+  /** The sources of every account. Undefined while loading. */
+  allSources: Source[] | undefined;
+};
+
+function SourceList({ account, kind, allSources }: SourceListProps): ReactElement {
   const planner = usePlanner();
-  const { data: allSources = [], isPending, isLoadingError, refetch } = useSources();
   const isFirstSyncRunning = useSyncStatus(
     (status) => status.isSyncing && account.id in status.firstSyncs,
   );
-  const sources = allSources.filter(
+  const sources = allSources?.filter(
     (source) => source.accountId === account.id && source.kind === kind,
   );
-  const { icon, emptyText } = SECTIONS[kind];
+  const { icon, emptyText } = KINDS[kind];
 
-  if (isLoadingError) return <ErrorState onRetry={() => void refetch()} />;
-  if (isPending || (isFirstSyncRunning && sources.length === 0)) {
+  if (!sources || (isFirstSyncRunning && sources.length === 0)) {
     return <SkeletonRows rowCount={2} />;
   }
 
