@@ -27,6 +27,7 @@ defineScene('item-detail-event', async ({ page, app, google }) => {
   await createGroupFromChooser(page, 'Launch');
   await chooseOption(page, 'Priority', 'Medium');
   await app.waitForSync();
+  await expect(page.getByText('Waiting to sync')).toBeHidden();
 });
 
 defineScene('item-detail-guests', async ({ page, app, google }) => {

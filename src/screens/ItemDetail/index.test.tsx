@@ -82,10 +82,16 @@ test.each(['notes', 'location'])(
   },
 );
 
-test('a read-only event says why and offers neither Edit nor Delete', async () => {
+test('a read-only event says why', async () => {
   await renderEvent({ readOnlyReason: 'read_only_calendar' });
 
   expect(screen.getByText('You can view this calendar, but not change it.')).toBeOnTheScreen();
+});
+
+test('a read-only event offers neither Edit nor Delete', async () => {
+  await renderEvent({ readOnlyReason: 'read_only_calendar' });
+
+  expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
 });
 
@@ -204,7 +210,7 @@ test('a group created in the chooser is assigned to the item', async () => {
   expect(await planner.groups.list()).toMatchObject([{ id: groupId, name: 'Launch' }]);
 });
 
-test('a new group’s taken name is refused at the field', async () => {
+test('a new group’s duplicate name is refused at the field', async () => {
   const { planner } = await renderTask();
   await pressControl(/^Group/);
   await pressControl('New group');

@@ -29,7 +29,11 @@ export function ItemDetailScreen(): ReactElement {
   if (item) return <ItemDetail item={item} />;
   return (
     <Screen header={<ScreenHeader />}>
-      {isError ? <ErrorState onRetry={() => void refetch()} /> : <DetailSkeleton />}
+      {isError ? (
+        <ErrorState onRetry={() => void refetch()} className="mb-16 grow" />
+      ) : (
+        <DetailSkeleton />
+      )}
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ function DraftForm({
   const form = useItemForm({ defaultValues, timeZone });
 
   const discardDraft = () => void reportFailure(planner.drafts.discard());
-  const leave = useDiscardGuard({
+  const leaveScreen = useDiscardGuard({
     hasUnsavedInput: true,
     title: 'Discard this draft?',
     onDiscard: discardDraft,
@@ -59,21 +59,21 @@ function DraftForm({
         <Button
           label="Discard"
           variant="neutral"
-          className="flex-1"
+          className="grow"
           onPress={() => {
             discardDraft();
-            leave(goBack);
+            leaveScreen(goBack);
           }}
         />
       }
       onSave={async (values) => {
         // An item with the draft's id replaces the draft in the same transaction.
         await saveNewItem(planner, { ...toNewItem(values, timeZone), id: draft.id });
-        leave(goBack);
+        leaveScreen(goBack);
       }}
     >
       <DraftAutosave draft={draft} timeZone={timeZone} />
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2 px-0.5">
         <Icon icon={Sparkles} size={16} color="primary" />
         <Text variant="detail" color="muted" className="flex-1">
           {`“${draft.inputText}”`}

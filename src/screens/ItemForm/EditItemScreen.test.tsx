@@ -80,7 +80,7 @@ test('an all-day event shows its last day as the end', async () => {
   expect(screen.getByRole('button', { name: 'End date: Wed, Feb 17' })).toBeOnTheScreen();
 });
 
-test('moving the start keeps the length', async () => {
+test('moving the start keeps the duration', async () => {
   const { services } = await renderForm();
   jest.mocked(services.dateTimePicker.pickTime).mockResolvedValue('14:00');
 
@@ -89,7 +89,7 @@ test('moving the start keeps the length', async () => {
   expect(screen.getByRole('button', { name: 'End time: 15:30' })).toBeOnTheScreen();
 });
 
-test('a repeating meeting says that guests are told and that only this event changes', async () => {
+test('an event with guests says that they are told about changes', async () => {
   const guest = {
     email: 'jun@example.com',
     name: '',
@@ -97,9 +97,14 @@ test('a repeating meeting says that guests are told and that only this event cha
     isOrganizer: false,
     isSelf: false,
   } as const;
-  await renderForm({ guests: [guest], seriesId: 'series' });
+  await renderForm({ guests: [guest] });
 
   expect(screen.getByText(/^Guests will be told/)).toBeOnTheScreen();
+});
+
+test('a repeating event says that only this occurrence changes', async () => {
+  await renderForm({ seriesId: 'series' });
+
   expect(screen.getByText(/^Changes apply to this event only/)).toBeOnTheScreen();
 });
 

@@ -33,7 +33,7 @@ function EditItemForm({ base, timeZone }: { base: Item; timeZone: string }): Rea
   const planner = usePlanner();
   const defaultValues = createValuesFromItem(base, timeZone);
   const form = useItemForm({ defaultValues, timeZone, isEditing: true });
-  const leave = useDiscardGuard({ hasUnsavedInput: form.formState.isDirty });
+  const leaveScreen = useDiscardGuard({ hasUnsavedInput: form.formState.isDirty });
 
   return (
     <ItemForm
@@ -43,7 +43,7 @@ function EditItemForm({ base, timeZone }: { base: Item; timeZone: string }): Rea
       base={base}
       onSave={async (values) => {
         await planner.items.update(base, toItemChanges(base, values, timeZone));
-        leave(goBack);
+        leaveScreen(goBack);
       }}
     >
       <StatusBanners accountId={base.accountId} />

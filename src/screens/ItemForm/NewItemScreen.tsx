@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { createValuesFromParams, type NewItemParams, toNewItem } from '@/lib/itemForm';
@@ -14,7 +15,7 @@ import { saveNewItem } from './saveNewItem';
 export function NewItemScreen(): ReactElement {
   const params = useLocalSearchParams<NewItemParams>();
   return (
-    <FormLoader title="New item" readSubject={async () => params}>
+    <FormLoader title="New" readSubject={async () => params}>
       {(snapshot) => <NewItemForm {...snapshot} />}
     </FormLoader>
   );
@@ -29,20 +30,23 @@ function NewItemForm({
   const planner = usePlanner();
   const defaultValues = createValuesFromParams(params, { now, timeZone, sourceIds });
   const form = useItemForm({ defaultValues, timeZone });
+  const kind = useWatch({ control: form.control, name: 'kind' });
 
   // A title from Quick add is typed text too.
   const hasPresetTitle = defaultValues.title !== '';
-  const leave = useDiscardGuard({ hasUnsavedInput: form.formState.isDirty || hasPresetTitle });
+  const leaveScreen = useDiscardGuard({
+    hasUnsavedInput: form.formState.isDirty || hasPresetTitle,
+  });
 
   return (
     <ItemForm
       form={form}
-      title="New item"
+      title={`New ${kind}`}
       timeZone={timeZone}
       shouldFocusTitle={!hasPresetTitle}
       onSave={async (values) => {
         await saveNewItem(planner, toNewItem(values, timeZone));
-        leave(goBack);
+        leaveScreen(goBack);
       }}
     />
   );

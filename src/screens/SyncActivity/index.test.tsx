@@ -22,14 +22,23 @@ async function createPlannerWithConflicts(...titles: string[]): Promise<Connecte
   return fixture;
 }
 
-test('a pending edit shows what it changes and cannot be dismissed', async () => {
+async function createPlannerWithPendingNotes(notes: string): Promise<ConnectedPlanner> {
   const fixture = await createPlannerWithTask();
   fixture.backend.switches.hasNetworkError = true;
-  await fixture.planner.items.update(await fixture.getTask('Send quote'), { notes: 'Add freight' });
+  await fixture.planner.items.update(await fixture.getTask('Send quote'), { notes });
+  return fixture;
+}
 
-  await renderApp(fixture, { route });
+test('a pending edit shows what it changes', async () => {
+  await renderApp(await createPlannerWithPendingNotes('Add freight'), { route });
 
   expect(screen.getByText('Add freight')).toBeOnTheScreen();
+});
+
+test('a pending edit cannot be dismissed', async () => {
+  await renderApp(await createPlannerWithPendingNotes('Add freight'), { route });
+
+  expect(screen.getByText('Waiting · 1')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Dismiss/ })).toBeNull();
 });
 

@@ -21,17 +21,18 @@ export function SyncActivityScreen(): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (isError) return <ErrorState className="mt-16" onRetry={() => void refetch()} />;
-    if (!entries)
+    if (!entries) {
       return (
         <View className="pt-5">
           <SkeletonRows />
         </View>
       );
+    }
     return (
       <EmptyState
         icon={CloudCheck}
         title="Every change is in Google"
-        message="A change that is waiting, or that Google didn’t take, stays here so that nothing is lost."
+        message="Changes that are waiting to sync, or that need your review, show up here."
         className="mt-16"
       />
     );

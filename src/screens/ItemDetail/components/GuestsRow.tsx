@@ -35,7 +35,7 @@ export function GuestsRow({ guests }: { guests: Guest[] }): ReactElement {
         icon={Users}
         label={label}
         value={
-          <Text variant="detail" color="muted" className="shrink text-right">
+          <Text variant="detail" color="muted" className="shrink">
             {summary}
           </Text>
         }

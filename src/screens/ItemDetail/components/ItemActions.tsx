@@ -37,22 +37,23 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
 
   return (
     <View className="-mb-4 mt-auto flex-row flex-wrap items-center gap-x-4 px-1">
-      {googleUrl !== null && (
-        <Button
-          label="Open in Google"
-          icon={ExternalLink}
-          variant="link"
-          size="medium"
-          onPress={() => openUrl(googleUrl)}
-        />
-      )}
+      <View className="grow items-start">
+        {googleUrl !== null && (
+          <Button
+            label="Open in Google"
+            icon={ExternalLink}
+            variant="link"
+            size="medium"
+            onPress={() => openUrl(googleUrl)}
+          />
+        )}
+      </View>
       {isDeletable(item) && (
         <Button
           label="Delete"
           icon={Trash2}
           variant="dangerLink"
           size="medium"
-          className="ml-auto"
           onPress={() => void reportFailure(confirmDelete())}
         />
       )}

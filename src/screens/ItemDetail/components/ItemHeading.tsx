@@ -29,7 +29,11 @@ export function ItemHeading({ item }: { item: Item }): ReactElement {
         {account && (
           <AccountLabel account={account} detail={source && getSourceName(source, account)} />
         )}
-        {item.pendingOp !== 'none' && <Chip label="Waiting to sync" />}
+        {item.pendingOp !== 'none' && (
+          <View className="shrink-0">
+            <Chip label="Waiting to sync" />
+          </View>
+        )}
       </View>
       <Text
         role="heading"

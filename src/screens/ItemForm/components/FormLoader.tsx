@@ -47,7 +47,7 @@ export function FormLoader<Subject>({
   return (
     <Screen header={<ScreenHeader leading="close" title={title} />} contentClassName="gap-3">
       {query.isError ? (
-        <ErrorState onRetry={() => void query.refetch()} />
+        <ErrorState onRetry={() => void query.refetch()} className="mb-16 grow" />
       ) : (
         <>
           <SkeletonRows rowCount={1} />

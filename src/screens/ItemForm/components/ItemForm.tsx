@@ -81,7 +81,7 @@ export function ItemForm({
         {secondaryAction}
         <Button
           label="Save"
-          className="flex-[2]"
+          className="grow-[6]"
           isDisabled={!isValid}
           isLoading={isSaving}
           onPress={() => void save()}

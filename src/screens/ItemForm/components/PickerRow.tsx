@@ -22,7 +22,7 @@ export function PickerRow({
 }: PickerRowProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-1">
-      <View className="min-h-9 flex-row items-center gap-3">
+      <View className="min-h-9 flex-row items-center gap-3 py-1">
         <Icon icon={icon} color="muted" />
         <Text>{label}</Text>
       </View>

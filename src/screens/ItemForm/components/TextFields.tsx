@@ -1,13 +1,16 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ComponentProps, ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import type { ItemFormValues } from '@/lib/itemForm';
 
 import { MissingChip } from './MissingChip';
+
+/** A longer title is set smaller, so that its error stays in view on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 60;
 
 type FlagProps = {
   /** Whether the AI left the field empty. */
@@ -42,12 +45,14 @@ export function TitleField({
   isFlagged,
   shouldFocus,
 }: FlagProps & { shouldFocus: boolean }): ReactElement {
+  const title = useWatch<ItemFormValues, 'title'>({ name: 'title' });
   return (
     <FormTextField
       name="title"
       label="Title"
       placeholder="What’s planned?"
-      variant="subtitle"
+      variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'subtitle'}
+      maxFontSizeMultiplier={1.4}
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
       autoFocus={shouldFocus}

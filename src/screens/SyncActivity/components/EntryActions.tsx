@@ -23,10 +23,8 @@ export function EntryActions({ entry }: { entry: ActivityEntry }): ReactElement 
 
   return (
     <View className="gap-1.5 px-3.5 pb-2">
-      <View className="flex-row gap-2">
-        <View className="pt-px">
-          <Icon icon={TriangleAlert} size={15} color={color} />
-        </View>
+      <View className="flex-row items-center gap-2">
+        <Icon icon={TriangleAlert} size={15} color={color} />
         <Text variant="detail" color={color} className="flex-1">
           {describeFailure(entry)}
         </Text>

@@ -32,6 +32,7 @@ export function EntrySummary({ entry }: { entry: ActivityEntry }): ReactElement 
         {account && (
           <AccountLabel
             account={account}
+            numberOfLines={2}
             detail={`${describeOperation(entry)} · ${formatTimeSince(entry.createdAt, now)}`}
           />
         )}
