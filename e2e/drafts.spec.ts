@@ -110,19 +110,23 @@ test('overlap: the warning does not block saving', async ({ page, app, google })
     .toEqual([toDateTime('15:00', FRIDAY), toDateTime('16:00', FRIDAY)]);
 });
 
-test('after Save a toast names the chosen calendar and opens the item', async ({
-  page,
-  app,
-  google,
-}) => {
+test('after Save a toast names the chosen calendar', async ({ page, app, google }) => {
   await app.connect(
     await google.createUser({ otherCalendars: [{ entry: { summary: 'Family' } }] }),
   );
   await makeDraft(page, SENTENCE);
   await chooseOption(page, 'Calendar', 'Family');
+
   await saveForm(page);
 
   await expect(page.getByText('Saved to Personal · Family')).toBeVisible();
+});
+
+test('the toast after Save opens the item', async ({ page, app, google }) => {
+  await app.connect(await google.createUser());
+  await makeDraft(page, SENTENCE);
+  await saveForm(page);
+
   await getButton(page, 'Open').click();
 
   await expect(page.getByRole('heading', { name: 'Dentist' })).toBeVisible();

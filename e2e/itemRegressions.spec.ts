@@ -4,6 +4,7 @@ import {
   getButton,
   getField,
   getVisibleText,
+  makeDraft,
   openEditForm,
   openItem,
   renameItem,
@@ -58,7 +59,7 @@ test.describe('in Chicago', () => {
     expect(await user.listPatches()).toEqual([]);
   });
 
-  test('a moved event keeps its zone and its length', async ({ page, app, device, google }) => {
+  test('a moved event keeps its zone and its duration', async ({ page, app, device, google }) => {
     const user = await google.createUser({ events: [supplierCall] });
     await app.connect(user);
     await openEditForm(page, 'Supplier call');
@@ -127,25 +128,46 @@ test('editing a task’s notes does not send its due date', async ({ page, app, 
   await expect.poll(() => user.listPatches()).toEqual([{ notes: 'Ask for Dr Obi' }]);
 });
 
-test('notes near the size limit survive grouping, and text past it gets an error', async ({
-  page,
-  app,
-  google,
-}) => {
+test('notes near the size limit survive grouping', async ({ page, app, google }) => {
   const notes = 'n'.repeat(8185);
   const user = await google.createUser({ tasks: [{ ...buildTask('Read contract'), notes }] });
   await app.connect(user);
   await openItem(page, 'Read contract');
+
   await createGroupFromChooser(page, 'Launch');
   await app.waitForSync();
 
-  await getButton(page, 'Edit').click();
-  await getField(page, 'Notes').fill(notes + 'x'.repeat(20));
-
-  await expect(page.getByText('Use 8192 characters or fewer (13 too many)')).toBeVisible();
-  await expect(getField(page, 'Notes')).toHaveValue(notes + 'x'.repeat(20));
   await expect(getButton(page, 'Group Launch')).toBeVisible();
   expect(await user.listTasks()).toMatchObject([{ notes }]);
+});
+
+test('notes past the size limit get an error and stay in the field', async ({
+  page,
+  app,
+  google,
+}) => {
+  const notes = 'n'.repeat(8205);
+  await app.connect(await google.createUser({ tasks: [buildTask('Read contract')] }));
+  await openEditForm(page, 'Read contract');
+
+  await getField(page, 'Notes').fill(notes);
+
+  await expect(page.getByText('Use 8192 characters or fewer (13 too many)')).toBeVisible();
+  await expect(getField(page, 'Notes')).toHaveValue(notes);
+});
+
+test('the error of an over-long title is in view on a small phone', async ({
+  page,
+  app,
+  google,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.connect(await google.createUser());
+  await makeDraft(page, 'Dentist Friday 3pm for an hour');
+
+  await getField(page, 'Title').fill('Dentist, then the pharmacy. '.repeat(8));
+
+  await expect(page.getByText('Use 200 characters or fewer')).toBeInViewport({ ratio: 1 });
 });
 
 test('deleting the first occurrence keeps the rest of the series', async ({
@@ -175,22 +197,29 @@ test('deleting the first occurrence keeps the rest of the series', async ({
   await openItem(page, 'Spanish class');
 });
 
-test('an assigned task is grouped without notes, and its delete warns about the document', async ({
-  page,
-  app,
-  google,
-}) => {
+test.describe('a task assigned from a document', () => {
   const task = { ...buildTask('Check figures'), assignmentInfo: { surfaceType: 'DOCUMENT' } };
-  const user = await google.createUser({ isWork: true, tasks: [task] });
-  await app.connect(user);
-  await openItem(page, 'Check figures');
-  await createGroupFromChooser(page, 'Launch');
-  await app.waitForSync();
 
-  await getButton(page, 'Delete').click();
+  test('is grouped without a write to Google', async ({ page, app, google }) => {
+    const user = await google.createUser({ isWork: true, tasks: [task] });
+    await app.connect(user);
+    await openItem(page, 'Check figures');
 
-  await expect(page.getByRole('alertdialog')).toContainText('also removes it from the document');
-  expect(await user.listPatches()).toEqual([]);
+    await createGroupFromChooser(page, 'Launch');
+    await app.waitForSync();
+
+    await expect(getButton(page, 'Group Launch')).toBeVisible();
+    expect(await user.listPatches()).toEqual([]);
+  });
+
+  test('warns about the document before it is deleted', async ({ page, app, google }) => {
+    await app.connect(await google.createUser({ isWork: true, tasks: [task] }));
+    await openItem(page, 'Check figures');
+
+    await getButton(page, 'Delete').click();
+
+    await expect(page.getByRole('alertdialog')).toContainText('also removes it from the document');
+  });
 });
 
 test('Join opens a Meet call as the invited account', async ({ page, context, app, google }) => {

@@ -103,18 +103,21 @@ test('switching an event to all day writes an exclusive end date', async ({
     .toMatchObject({ start: { date: '2027-01-12' }, end: { date: '2027-01-13' } });
 });
 
-test('deleting an event warns about its guests, then deletes it in Google', async ({
-  page,
-  app,
-  device,
-  google,
-}) => {
+test('deleting an event warns about its guests', async ({ page, app, google }) => {
+  await app.connect(await google.createUser({ events: [buildMeeting('Design review')] }));
+  await openItem(page, 'Design review');
+
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByRole('alertdialog')).toContainText('Guests will be told.');
+});
+
+test('a deleted event is deleted in Google', async ({ page, app, device, google }) => {
   const user = await google.createUser({ events: [buildMeeting('Design review')] });
   await app.connect(user);
   await openItem(page, 'Design review');
 
   await getButton(page, 'Delete').click();
-  await expect(page.getByRole('alertdialog')).toContainText('Guests will be told.');
   await device.answerDialog('Delete');
 
   await expect(page.getByText('Nothing planned – add something?')).toBeVisible();
@@ -138,13 +141,23 @@ test('a reply to an invitation reaches Google', async ({ page, app, google }) =>
     ]);
 });
 
-test('a task is completed and reopened from Item Detail', async ({ page, app, google }) => {
+test('"Mark as done" completes the task in Google', async ({ page, app, google }) => {
   const user = await google.createUser({ tasks: [buildTask('Water ferns')] });
   await app.connect(user);
   await openItem(page, 'Water ferns');
 
   await getButton(page, 'Mark as done').click();
+
   await expect.poll(() => user.listTasks()).toMatchObject([{ status: 'completed' }]);
+});
+
+test('"Mark as not done" reopens the task in Google', async ({ page, app, google }) => {
+  const user = await google.createUser({ tasks: [buildTask('Water ferns')] });
+  await app.connect(user);
+  await openItem(page, 'Water ferns');
+  await getButton(page, 'Mark as done').click();
+  await expect.poll(() => user.listTasks()).toMatchObject([{ status: 'completed' }]);
+
   await getButton(page, 'Mark as not done').click();
 
   await expect.poll(() => user.listTasks()).toMatchObject([{ status: 'needsAction' }]);
@@ -168,14 +181,27 @@ test('overlap: Item Detail names the other event and its account', async ({
   await expect(page.getByText('Clashes with Sprint demo (Work)')).toBeVisible();
 });
 
-test('closing the form with an unsaved edit asks first', async ({ page, app, device, google }) => {
+test('"Keep editing" on closing the form keeps the typed text', async ({
+  page,
+  app,
+  device,
+  google,
+}) => {
   await app.connect(await google.createUser({ tasks: [buildTask('Send quote')] }));
   await openEditForm(page, 'Send quote');
   await getField(page, 'Title').fill('Send revised quote');
 
   await getButton(page, 'Close').click();
   await device.answerDialog('Keep editing');
+
   await expect(getField(page, 'Title')).toHaveValue('Send revised quote');
+});
+
+test('"Discard" on closing the form drops the edit', async ({ page, app, device, google }) => {
+  await app.connect(await google.createUser({ tasks: [buildTask('Send quote')] }));
+  await openEditForm(page, 'Send quote');
+  await getField(page, 'Title').fill('Send revised quote');
+
   await getButton(page, 'Close').click();
   await device.answerDialog('Discard');
 

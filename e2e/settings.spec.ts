@@ -65,20 +65,31 @@ test('signing out leaves nothing on the phone and everything in Google', async (
   await expect.poll(() => listSecureStorageKeys(page)).toEqual([]);
   await expect.poll(() => device.listScheduledNotifications()).toEqual([]);
   expect(await user.findEvent('Dentist')).toBeDefined();
-  await app.connect(await google.createUser());
-  await expect(getVisibleText(page, 'Nothing planned – add something?')).toBeVisible();
-  await openSettings(page);
-  await expect(getButton(page, 'Event reminders Off')).toBeVisible();
 });
 
-test('signing out warns about a pending operation, and Cancel keeps it', async ({
+test('the next user after a sign-out gets no items or settings of the previous one', async ({
   page,
   app,
   device,
   google,
 }) => {
-  const user = await google.createUser({ tasks: [buildTask('Pay rent')] });
-  await app.connect(user);
+  await app.connect(await google.createUser({ events: [buildEvent('Dentist', '15:00', '16:00')] }));
+  await openSettings(page);
+  await chooseOption(page, 'Event reminders', '10 min before');
+  await getButton(page, 'Sign out and delete local data').click();
+  await device.answerDialog('Sign out');
+  await expect(page).toHaveURL('/welcome');
+  await expect.poll(() => listSecureStorageKeys(page)).toEqual([]);
+
+  await app.connect(await google.createUser());
+
+  await expect(getVisibleText(page, 'Nothing planned – add something?')).toBeVisible();
+  await openSettings(page);
+  await expect(getButton(page, 'Event reminders Off')).toBeVisible();
+});
+
+test('signing out warns about a pending operation', async ({ page, app, device, google }) => {
+  await app.connect(await google.createUser({ tasks: [buildTask('Pay rent')] }));
   await device.goOffline();
   await completeTask(page, 'Pay rent');
   await openSettings(page);
@@ -88,7 +99,18 @@ test('signing out warns about a pending operation, and Cancel keeps it', async (
   await expect(page.getByRole('alertdialog')).toContainText(
     '1 change hasn’t reached Google and will be lost.',
   );
+});
+
+test('a cancelled sign-out keeps a pending operation', async ({ page, app, device, google }) => {
+  const user = await google.createUser({ tasks: [buildTask('Pay rent')] });
+  await app.connect(user);
+  await device.goOffline();
+  await completeTask(page, 'Pay rent');
+  await openSettings(page);
+  await getButton(page, 'Sign out and delete local data').click();
+
   await device.answerDialog('Cancel');
   await device.goOnline();
+
   await expect.poll(() => user.findTask('Pay rent')).toMatchObject({ status: 'completed' });
 });

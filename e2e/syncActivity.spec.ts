@@ -48,20 +48,25 @@ test('the edit of a task deleted in Google is saved as a new task', async ({
   expect(await user.listTasks()).toMatchObject([{ title: 'Return drill', status: 'completed' }]);
 });
 
-test('a rejected edit gives its reason, and dismissing it leaves Google as it is', async ({
-  page,
-  app,
-  device,
-  google,
-}) => {
+test('the toast of a rejected edit leads to its reason', async ({ page, app, google }) => {
+  const user = await google.createUser({ tasks: [buildTask('Pay rent')] });
+  await app.connect(user);
+  await user.addFault({ status: 403, reason: 'forbidden', method: 'PATCH' });
+  await page.getByRole('checkbox', { name: 'Complete Pay rent' }).click();
+
+  await getButton(page, 'See why').click();
+
+  await expect(
+    getVisibleText(page, 'Google doesn’t let this account make this change.'),
+  ).toBeVisible();
+});
+
+test('dismissing a rejected edit leaves Google as it is', async ({ page, app, device, google }) => {
   const user = await google.createUser({ tasks: [buildTask('Pay rent')] });
   await app.connect(user);
   await user.addFault({ status: 403, reason: 'forbidden', method: 'PATCH' });
   await page.getByRole('checkbox', { name: 'Complete Pay rent' }).click();
   await getButton(page, 'See why').click();
-  await expect(
-    getVisibleText(page, 'Google doesn’t let this account make this change.'),
-  ).toBeVisible();
 
   await getButton(page, 'Dismiss: Pay rent').click();
   await device.answerDialog('Dismiss');
