@@ -19,12 +19,15 @@ import { useAccountProfile } from '@/lib/planner';
 import type { BriefEntry } from '../rows';
 import { ItemActions } from './ItemActions';
 
+const MIN_THREE_ACTION_WIDTH = 385;
+const MIN_TWO_ACTION_WIDTH = 300;
+
 type BriefItemProps = { entry: BriefEntry; rank: number | null };
 
 export function BriefItem({ entry, rank }: BriefItemProps): ReactElement {
   const { item } = entry;
-  const isNarrow = useIsNarrow();
-  const hasLargeText = useIsNarrow(300);
+  const isNarrow = useIsNarrow(MIN_THREE_ACTION_WIDTH);
+  const hasLargeText = useIsNarrow(MIN_TWO_ACTION_WIDTH);
   // A narrow screen has room for two actions in a line. With large text, the title needs the width.
   const isOpenBesideTitle = isNarrow && !hasLargeText;
   const openButton = (
@@ -49,7 +52,7 @@ export function BriefItem({ entry, rank }: BriefItemProps): ReactElement {
         {isOpenBesideTitle && openButton}
       </View>
       <View
-        className={`flex-row flex-wrap items-center gap-x-1.5 ${rank === null || isNarrow ? '' : 'pl-7'}`}
+        className={`flex-row flex-wrap items-center gap-x-2 ${rank === null || isNarrow ? '' : 'pl-7'}`}
       >
         <ItemActions item={item} />
         {!isOpenBesideTitle && openButton}

@@ -27,7 +27,6 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
         icon={Pin}
         variant={isFocus ? 'primary' : 'tinted'}
         size="small"
-        className="py-0.5"
         onPress={() => void reportFailure(planner.items.setFocus(isFocus ? null : item.id, today))}
       />
       {item.kind === 'task' && item.due !== today && (
@@ -36,7 +35,6 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
           aria-label={`Move to today: ${title}`}
           variant="neutral"
           size="small"
-          className="py-0.5"
           onPress={() => void moveTasks([item], today, 'today')}
         />
       )}
@@ -46,7 +44,6 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
           aria-label={`Move to tomorrow: ${title}`}
           variant="neutral"
           size="small"
-          className="py-0.5"
           onPress={() => void moveTasks([item], addDays(today, 1), 'tomorrow')}
         />
       )}

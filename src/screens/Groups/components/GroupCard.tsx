@@ -14,6 +14,8 @@ import { useToday } from '@/lib/clock';
 import type { Item } from '@/lib/model';
 import type { SummarizedGroup } from '@/lib/planner';
 
+const MIN_SINGLE_LINE_WIDTH = 300;
+
 export function GroupCard({ summary }: { summary: SummarizedGroup }): ReactElement {
   const { group, itemCount, progress, nextItem } = summary;
   return (
@@ -43,7 +45,7 @@ export function GroupCard({ summary }: { summary: SummarizedGroup }): ReactEleme
 function NextItemLine({ item }: { item: Item }): ReactElement {
   const today = useToday();
   const dateText = useItemDateText(item);
-  const hasLargeText = useIsNarrow(300);
+  const hasLargeText = useIsNarrow(MIN_SINGLE_LINE_WIDTH);
   const isOverdue = item.kind === 'task' && item.due !== null && item.due < today;
   const title = (
     <Text variant="detail" color="muted" numberOfLines={1} className="shrink">

@@ -12,7 +12,7 @@ export function GroupsSkeleton(): ReactElement {
       {NAME_WIDTHS.map((nameWidth) => (
         <Card key={nameWidth} className="gap-2.5 px-4 py-3.5">
           <View className="flex-row items-center gap-3">
-            <View className="h-10 w-10 rounded-lg bg-fill" />
+            <View className="h-10 w-10 rounded-lg bg-border" />
             <View className="flex-1 gap-2">
               <Skeleton className={`h-3.5 ${nameWidth}`} />
               <Skeleton className="h-2.5 w-1/3" />

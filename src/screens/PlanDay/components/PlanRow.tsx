@@ -15,6 +15,8 @@ import { formatDuration, MINUTE_MS } from '@/lib/date';
 import type { Interval, Task } from '@/lib/model';
 import { useAccountProfile } from '@/lib/planner';
 
+const MIN_WIDTH_FOR_TIME_COLUMN = 380;
+
 /** In points of unscaled text. */
 const MIN_TITLE_WIDTH = 112;
 
@@ -41,7 +43,7 @@ export function PlanRow({
 }: PlanRowProps): ReactElement {
   const formatter = useDateFormatter();
   const { fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrow(380);
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_TIME_COLUMN);
   const account = useAccountProfile(task.accountId);
   const [isChoosingDuration, setIsChoosingDuration] = useState(false);
   const title = getDisplayTitle(task);
@@ -59,7 +61,7 @@ export function PlanRow({
         </View>
       )}
       {/* The duration wraps under the title when both do not fit. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <View
           accessible
           className="shrink grow gap-0.5"

@@ -29,7 +29,6 @@ export function Examples({ text, isDisabled, onSelect }: ExamplesProps): ReactEl
           label={example}
           variant="neutral"
           size="small"
-          className="py-0.5"
           isDisabled={isDisabled}
           onPress={() => void selectExample(example)}
         />
