@@ -47,6 +47,12 @@ const replacementColumns = Object.fromEntries(
   ]),
 );
 
+/** Each column of `items`, read from a JSON row of `json_each`. */
+const jsonRowColumns = sql.join(
+  Object.keys(getTableColumns(items)).map((key) => sql`value ->> ${key}`),
+  sql`, `,
+);
+
 function selectItemStates(reader: Reader, condition: SQL | undefined): Promise<ItemState[]> {
   return reader.select(itemStateColumns).from(items).where(condition);
 }
@@ -103,9 +109,12 @@ export function listUnlistedItemStates(reader: Reader, source: SourceRow): Promi
 
 export async function saveItemStates(transaction: Transaction, states: ItemState[]): Promise<void> {
   for (const chunk of splitIntoChunks(states)) {
+    // Drizzle takes longer to build a `values` list than SQLite to store it. The `where` tells
+    // SQLite's parser that `on conflict` starts no join condition.
+    const rows = JSON.stringify(chunk.map(buildItemRow));
     await transaction
       .insert(items)
-      .values(chunk.map(buildItemRow))
+      .select(sql`select ${jsonRowColumns} from json_each(${rows}) where true`)
       .onConflictDoUpdate({ target: items.id, set: replacementColumns });
     transaction.markChanged('items');
   }
