@@ -12,6 +12,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// Like the sheet's mock, this plays no closing animation.
+jest.mock('@gorhom/portal', () => {
+  const renderChildren = ({ children }: { children: unknown }) => children;
+  return { Portal: renderChildren, PortalProvider: renderChildren };
+});
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

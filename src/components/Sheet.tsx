@@ -1,9 +1,9 @@
 import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Platform, Pressable, View } from 'react-native';
@@ -17,6 +17,8 @@ import { dismissToast } from '@/lib/toast';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { WindowOverlay } from './WindowOverlay';
 
+const CLOSE_DURATION_MS = 200;
+
 type SheetProps = SheetBodyProps & {
   /** Called on a backdrop press, Android back and a drag down. */
   onClose: () => void;
@@ -26,7 +28,6 @@ type SheetProps = SheetBodyProps & {
 
 /** A sheet inside a screen. Its children render in a portal, outside the screen's own contexts. */
 export function Sheet({ isOpen, ...props }: SheetProps & { isOpen: boolean }): ReactElement | null {
-  // BottomSheetModal plays its closing animation when it unmounts.
   return isOpen ? <PresentedSheet {...props} /> : null;
 }
 
@@ -44,20 +45,24 @@ export function RouteSheet({
   );
 }
 
+/** BottomSheetModal would stay on screen for good if it unmounted before it began to slide in. */
 function PresentedSheet({ onClose, hasUnsavedInput, ...bodyProps }: SheetProps): ReactElement {
-  const modalRef = useRef<BottomSheetModal>(null);
+  const sheetRef = useRef<BottomSheet>(null);
   const { sheetProps, requestClose } = useSheetProps(onClose, hasUnsavedInput);
-  useEffect(() => modalRef.current?.present(), []);
+
+  function slideOut(removePortal: () => void): void {
+    sheetRef.current?.forceClose({ duration: CLOSE_DURATION_MS });
+    setTimeout(removePortal, CLOSE_DURATION_MS);
+  }
+
   return (
-    <BottomSheetModal
-      {...sheetProps}
-      ref={modalRef}
-      stackBehavior="push"
-      containerComponent={WindowOverlay}
-      onDismiss={requestClose}
-    >
-      <SheetBody {...bodyProps} onEscape={requestClose} />
-    </BottomSheetModal>
+    <Portal handleOnUnmount={slideOut}>
+      <WindowOverlay>
+        <BottomSheet {...sheetProps} ref={sheetRef} onClose={requestClose}>
+          <SheetBody {...bodyProps} onEscape={requestClose} />
+        </BottomSheet>
+      </WindowOverlay>
+    </Portal>
   );
 }
 

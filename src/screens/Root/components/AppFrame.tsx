@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import type { ReactElement } from 'react';
 
 import { SyncToasts } from '@/components/SyncToasts';
@@ -33,11 +33,11 @@ export function AppFrame({
   return (
     <ThemeProvider appearance={settings.data.appearance}>
       <AccountProfilesProvider accounts={accounts.data}>
-        <BottomSheetModalProvider>
+        <PortalProvider>
           <WindowContent>
             <RootNavigator hasAccounts={accounts.data.length > 0} />
           </WindowContent>
-        </BottomSheetModalProvider>
+        </PortalProvider>
       </AccountProfilesProvider>
       <ToastHost />
       <DialogHost />
