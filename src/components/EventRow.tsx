@@ -18,9 +18,8 @@ import { useAccountProfile, useItem } from '@/lib/planner';
 
 import { Button } from './Button';
 import { Chip } from './Chip';
-import { useShowsGroupChip } from './GroupChip';
 import { IconButton } from './IconButton';
-import { ItemMeta, MetaSeparator } from './ItemMeta';
+import { ItemMeta, MetaText } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
 import { Text } from './Text';
@@ -84,7 +83,6 @@ export const EventRow = memo(function EventRow({
   const isSignedOut = account?.status === 'needs_reauth';
   const hasEnded = !event.time.allDay && getEventPhase(event.time, now) === 'ended';
   const timeNote = getTimeNote(entry, now, formatter);
-  const hasChip = useShowsGroupChip(event.groupId) || entry.hasOverlap;
 
   return (
     <View className="flex-row items-center">
@@ -107,15 +105,9 @@ export const EventRow = memo(function EventRow({
             {title}
           </Text>
           <ItemMeta item={event} accountIds={entry.accountIds}>
-            {entry.hasOverlap && <Chip label="Clash" tone="danger" />}
-            {!hasChip && (showsDate || timeNote !== null) && <MetaSeparator />}
             {showsDate && <EventDates time={event.time} />}
-            {showsDate && timeNote !== null && <MetaSeparator />}
-            {timeNote !== null && (
-              <Text variant="detail" color="muted">
-                {timeNote}
-              </Text>
-            )}
+            {timeNote !== null && <MetaText>{timeNote}</MetaText>}
+            {entry.hasOverlap && <Chip label="Clash" tone="danger" />}
           </ItemMeta>
         </View>
         <PriorityFlag priority={event.priority} />
@@ -164,9 +156,9 @@ function EventDates({ time }: { time: EventTime }): ReactElement {
   const { startDate, endDate } = getEventDateRange(time, useTimezone());
   const dates = [...new Set([startDate, addDays(endDate, -1)])];
   return (
-    <Text variant="detail" color="muted">
+    <MetaText>
       {dates.map((date) => formatter.formatRelativeDate(date, today)).join(' – ')}
-    </Text>
+    </MetaText>
   );
 }
 

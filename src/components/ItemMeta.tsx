@@ -8,7 +8,7 @@ import { useAccountProfiles } from '@/lib/planner';
 import { AccountLabel } from './AccountLabel';
 import { GroupChip } from './GroupChip';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, type TextColor } from './Text';
 
 type ItemMetaProps = {
   item: Item;
@@ -30,7 +30,7 @@ export function ItemMeta({
   );
 
   return (
-    <View className="min-h-5 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+    <View className="min-h-5 flex-row flex-wrap items-center gap-x-2.5 gap-y-0.5 overflow-hidden">
       {accounts.map((account) => (
         <AccountLabel
           key={account.id}
@@ -52,11 +52,20 @@ export function ItemMeta({
   );
 }
 
-/** Goes between two texts of the line. A chip needs none. */
-export function MetaSeparator(): ReactElement {
+/** A text of the line, after a dot. The dot sits in the gap, so a wrapped line's start clips it. */
+export function MetaText({
+  color = 'muted',
+  children,
+}: {
+  color?: TextColor;
+  children: string;
+}): ReactElement {
   return (
-    <Text aria-hidden variant="detail" color="muted">
-      ·
-    </Text>
+    <View className="shrink justify-center">
+      <View className="absolute -left-1.5 h-0.5 w-0.5 rounded-full bg-muted" />
+      <Text variant="detail" color={color} className="text-left">
+        {children}
+      </Text>
+    </View>
   );
 }

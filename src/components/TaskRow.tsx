@@ -8,8 +8,7 @@ import type { PlainDate, Task } from '@/lib/model';
 import { openItem } from '@/lib/navigation';
 import { useAccountProfile } from '@/lib/planner';
 
-import { useShowsGroupChip } from './GroupChip';
-import { ItemMeta, MetaSeparator } from './ItemMeta';
+import { ItemMeta, MetaText } from './ItemMeta';
 import { PriorityFlag } from './PriorityFlag';
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskSwipe } from './TaskSwipe';
@@ -33,7 +32,6 @@ export const TaskRow = memo(function TaskRow({
 }: TaskRowProps): ReactElement {
   const { toggleCompleted } = useTaskActions();
   const isSignedOut = useAccountProfile(task.accountId)?.status === 'needs_reauth';
-  const showsGroupChip = useShowsGroupChip(task.groupId);
   const hasLaunched = useHasLaunched();
 
   const row = (
@@ -66,10 +64,7 @@ export const TaskRow = memo(function TaskRow({
           )}
           <ItemMeta item={task}>
             {showsDate && task.due !== null && (
-              <>
-                {!showsGroupChip && <MetaSeparator />}
-                <DueDate due={task.due} isCompleted={task.completed} />
-              </>
+              <DueDate due={task.due} isCompleted={task.completed} />
             )}
           </ItemMeta>
         </View>
@@ -99,8 +94,8 @@ export function DueDate({
   const today = useToday();
   const formatter = useDateFormatter();
   return (
-    <Text variant="detail" color={due < today && !isCompleted ? 'danger' : 'muted'}>
+    <MetaText color={due < today && !isCompleted ? 'danger' : 'muted'}>
       {formatter.formatRelativeDate(due, today)}
-    </Text>
+    </MetaText>
   );
 }

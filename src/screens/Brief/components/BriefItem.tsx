@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { useShowsGroupChip } from '@/components/GroupChip';
-import { ItemMeta, MetaSeparator } from '@/components/ItemMeta';
+import { ItemMeta, MetaText } from '@/components/ItemMeta';
 import { PriorityFlag } from '@/components/PriorityFlag';
 import { DueDate } from '@/components/TaskRow';
 import { Text } from '@/components/Text';
@@ -66,7 +65,6 @@ function ItemSummary({ entry }: { entry: BriefEntry }): ReactElement {
   const today = useToday();
   const formatter = useDateFormatter();
   const isSignedOut = useAccountProfile(item.accountId)?.status === 'needs_reauth';
-  const separator = !useShowsGroupChip(item.groupId) && <MetaSeparator />;
 
   function formatTime(time: EventTime): string {
     const isMultiDay = 'dayCount' in entry && entry.dayCount !== 1;
@@ -86,20 +84,10 @@ function ItemSummary({ entry }: { entry: BriefEntry }): ReactElement {
           {getDisplayTitle(item)}
         </Text>
         <ItemMeta item={item} accountIds={entry.accountIds}>
-          {item.kind === 'event' && (
-            <>
-              {separator}
-              <Text variant="detail" color="muted" isTabular className="shrink">
-                {formatTime(item.time)}
-              </Text>
-            </>
-          )}
+          {item.kind === 'event' && <MetaText>{formatTime(item.time)}</MetaText>}
           {'hasOverlap' in entry && entry.hasOverlap && <Chip label="Clash" tone="danger" />}
           {item.kind === 'task' && item.due !== null && item.due < today && (
-            <>
-              {separator}
-              <DueDate due={item.due} />
-            </>
+            <DueDate due={item.due} />
           )}
         </ItemMeta>
       </View>

@@ -10,9 +10,9 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
-import { ListedGroupContext, useShowsGroupChip } from '@/components/GroupChip';
+import { ListedGroupContext } from '@/components/GroupChip';
 import { Icon } from '@/components/Icon';
-import { ItemMeta, MetaSeparator } from '@/components/ItemMeta';
+import { ItemMeta, MetaText } from '@/components/ItemMeta';
 import { Sheet } from '@/components/Sheet';
 import { SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
@@ -94,7 +94,6 @@ function PickerRow({ entry, group }: { entry: Entry; group: Group }): ReactEleme
   const planner = usePlanner();
   const { item, accountIds } = entry;
   const dateText = useItemDateText(item);
-  const showsGroupChip = useShowsGroupChip(item.groupId);
   const isMember = item.groupId === group.id;
 
   function toggleMembership(): void {
@@ -117,10 +116,7 @@ function PickerRow({ entry, group }: { entry: Entry; group: Group }): ReactEleme
           {getDisplayTitle(item)}
         </Text>
         <ItemMeta item={item} accountIds={accountIds}>
-          {!showsGroupChip && <MetaSeparator />}
-          <Text variant="detail" color="muted">
-            {item.kind === 'task' && item.completed ? 'Done' : dateText}
-          </Text>
+          <MetaText>{item.kind === 'task' && item.completed ? 'Done' : dateText}</MetaText>
         </ItemMeta>
       </View>
       <Icon
