@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* On a phone, a screen beneath another keeps its layout and its scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A phone draws no focus ring around a text field. */
       input,
       textarea {
