@@ -27,9 +27,10 @@ type PlanOptions = {
 function listCandidateTasks(
   items: readonly Item[],
   { date, openTasks, bounds }: DayAgenda,
+  timeZone: string,
 ): Task[] {
   const tasks = sortByPriority([...getBacklog(items, date).carriedOver, ...openTasks], date);
-  const focus = findFocus(items, date)?.item;
+  const focus = findFocus(items, date, timeZone)?.item;
   const ordered =
     focus && isTask(focus) ? [focus, ...tasks.filter(({ id }) => id !== focus.id)] : tasks;
 
@@ -56,7 +57,9 @@ export function planDay(
   { now, timeZone, durationMinutesByTaskId = {}, removedTaskIds = [] }: PlanOptions,
 ): DayPlan {
   const agenda = buildDayAgenda(items, toPlainDate(now, timeZone), { timeZone });
-  const tasks = listCandidateTasks(items, agenda).filter(({ id }) => !removedTaskIds.includes(id));
+  const tasks = listCandidateTasks(items, agenda, timeZone).filter(
+    ({ id }) => !removedTaskIds.includes(id),
+  );
 
   const plan: DayPlan = { blocks: [], unscheduled: [] };
   let earliestStart = now;

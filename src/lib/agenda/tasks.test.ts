@@ -5,6 +5,7 @@ import {
   createInterval,
   createTask,
   TEST_DATE,
+  TEST_TIME_ZONE,
 } from '../../../dev/testing/itemFactories';
 import { findFocus, getBacklog, sortByPriority } from './tasks';
 
@@ -76,12 +77,22 @@ describe('sortByPriority', () => {
 describe('findFocus', () => {
   test('an event can be the focus', () => {
     const event = createEvent('a', createInterval('09:00', '10:00'), { focusDate: TEST_DATE });
-    expect(findFocus([createTask('b'), event], TEST_DATE)?.item).toBe(event);
+    expect(findFocus([createTask('b'), event], TEST_DATE, TEST_TIME_ZONE)?.item).toBe(event);
+  });
+
+  test('an event that moved to another day is no longer the focus', () => {
+    const time = createInterval('09:00', '10:00', '2027-01-13');
+    const event = createEvent('a', time, { focusDate: TEST_DATE });
+    expect(findFocus([event], TEST_DATE, TEST_TIME_ZONE)).toBeNull();
   });
 
   test('a completed task is no longer the focus', () => {
     expect(
-      findFocus([createTask('a', { focusDate: TEST_DATE, completed: true })], TEST_DATE),
+      findFocus(
+        [createTask('a', { focusDate: TEST_DATE, completed: true })],
+        TEST_DATE,
+        TEST_TIME_ZONE,
+      ),
     ).toBeNull();
   });
 });

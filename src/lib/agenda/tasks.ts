@@ -1,4 +1,4 @@
-import { addDays } from '@/lib/date';
+import { addDays, getEventDateRange } from '@/lib/date';
 import type { Item, PlainDate, Task } from '@/lib/model';
 
 import { type Entry, filterByAccount, isTask, toEntries } from './entries';
@@ -46,10 +46,16 @@ export function getBacklog(
   return backlog;
 }
 
-/** The event or open task that is pinned with "Do first" for `date`. */
-export function findFocus(items: readonly Item[], date: PlainDate): Entry | null {
+function canBeFocus(item: Item, date: PlainDate, timeZone: string): boolean {
+  if (isTask(item)) return !item.completed;
+  const { startDate, endDate } = getEventDateRange(item.time, timeZone);
+  return startDate <= date && date < endDate;
+}
+
+/** The open task, or the event on `date`, that is pinned with "Do first" for `date`. */
+export function findFocus(items: readonly Item[], date: PlainDate, timeZone: string): Entry | null {
   const focus = toEntries(items).find(
-    ({ item }) => item.focusDate === date && !(isTask(item) && item.completed),
+    ({ item }) => item.focusDate === date && canBeFocus(item, date, timeZone),
   );
   return focus ?? null;
 }

@@ -97,7 +97,7 @@ export function useDashboardContent(date: PlainDate, expandedKeys: ReadonlySet<s
     }
 
     const status = getStatus(date);
-    const focus = findFocus(items, date);
+    const focus = findFocus(items, date, timeZone);
     const laterAgendas = status === 'loading' ? [] : agendas.filter((agenda) => agenda.date > date);
     return {
       today,
