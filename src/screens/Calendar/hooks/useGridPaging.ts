@@ -30,13 +30,18 @@ export function useGridPaging({
   const timeZone = useTimezone();
   const weekStart = useWeekStart();
   const isFocused = useIsFocused();
-  const shownStartRef = useRef(pageStart);
+  const shownStartRef = useRef<PlainDate | null>(pageStart);
   // The grid reports our own scrolling too, late enough to undo a second press of Next.
   const isUserScrollRef = useRef(false);
 
   useLayoutEffect(() => {
-    if (!isFocused) isUserScrollRef.current = false;
-    if (!isFocused || !isGridLoaded || shownStartRef.current === pageStart) return;
+    if (!isFocused) {
+      // A hidden grid drops a scroll that is still pending, so its position counts as unknown.
+      shownStartRef.current = null;
+      isUserScrollRef.current = false;
+      return;
+    }
+    if (!isGridLoaded || shownStartRef.current === pageStart) return;
     shownStartRef.current = pageStart;
     isUserScrollRef.current = false;
     gridRef.current?.goToDate({ date: pageStart, animatedDate: false });
