@@ -28,6 +28,8 @@ type ReadOptions = {
   isEnabled?: boolean;
   /** Whether the previous key's data stays on screen until the new key's has loaded. */
   keepsPreviousData?: boolean;
+  /** Whether it also reads while its tab is hidden. */
+  readsWhileHidden?: boolean;
 };
 
 /** Reads from the planner, and again after every commit that changes one of `topics`. */
@@ -35,7 +37,7 @@ export function usePlannerQuery<Data>(
   topics: Topic[],
   queryKey: unknown[],
   read: (planner: Planner) => Promise<Data>,
-  { isEnabled = true, keepsPreviousData = true }: ReadOptions = {},
+  { isEnabled = true, keepsPreviousData = true, readsWhileHidden = false }: ReadOptions = {},
 ): UseQueryResult<Data> {
   const planner = usePlanner();
   return useQuery({
@@ -43,7 +45,7 @@ export function usePlannerQuery<Data>(
     queryFn: () => read(planner),
     meta: { topics },
     enabled: isEnabled,
-    subscribed: use(IsTabShownContext),
+    subscribed: use(IsTabShownContext) || readsWhileHidden,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

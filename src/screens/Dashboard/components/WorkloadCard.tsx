@@ -12,6 +12,7 @@ import { formatCount, formatHours } from '@/lib/text';
 import type { DayStatus } from '../rows';
 
 const FULL_BAR_HOURS = 10;
+const NO_BREAK_SPACE = '\u00A0';
 
 function describeEvents({ workload, eventCount }: DayAgenda): string {
   if (workload.eventHours > 0) return `${formatHours(workload.eventHours)} of events`;
@@ -37,6 +38,7 @@ export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElemen
 
   const { barClass } = WORKLOAD_LEVELS[workload.level];
   const noTasksText = isNarrow ? 'No open tasks' : 'no open tasks';
+  const tasksText = openTasks.length > 0 ? formatCount(openTasks.length, 'open task') : noTasksText;
   const freeHours = FULL_BAR_HOURS - workload.totalHours;
   return (
     <Card accessible className="gap-2.5 px-4 py-3.5">
@@ -44,7 +46,7 @@ export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElemen
         <Text color="muted" className="min-w-[45%] flex-1">
           <Text weight="semibold">{describeEvents(agenda)}</Text>
           {isNarrow ? '\n' : ' · '}
-          {openTasks.length > 0 ? formatCount(openTasks.length, 'open task') : noTasksText}
+          {tasksText.replaceAll(' ', NO_BREAK_SPACE)}
         </Text>
         <WorkloadChip workload={workload} showsHours />
       </View>

@@ -25,5 +25,7 @@ export function useDashboardItems(
       ]);
       return { loaded, carriedOver, counts };
     },
+    // Its rows take taps and slide, so they must be current when the tab returns.
+    { readsWhileHidden: true },
   );
 }
