@@ -17,7 +17,7 @@ function toRemoteFields(changes: Schemas['ItemFields']): object {
 }
 
 /** Returns the remote id of the item that `operation` wrote. */
-function write(
+function writeItem(
   store: FakeStore,
   { id, type, sourceId, remoteId = '', changes }: Schemas['Operation'],
 ): string {
@@ -41,7 +41,7 @@ export function createOperationHandler(store: FakeStore) {
       if (operation.type !== 'create' && (forcesConflict || !current)) {
         return { operationId, status: 'conflict', ...toResultFields(current) };
       }
-      remoteId = write(store, operation);
+      remoteId = writeItem(store, operation);
       remoteIdsByOperationId.set(operationId, remoteId);
     }
     return { operationId, status: 'ok', ...toResultFields(store.findItem(remoteId)) };

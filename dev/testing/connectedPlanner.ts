@@ -1,5 +1,5 @@
-import type { FakeAccount, FakeBackend } from '../fakeBackend';
-import { createNetworkError } from '../fakeBackend';
+import { createNetworkError, type FakeAccount, type FakeBackend } from '../fakeBackend';
+import { TEST_DATE } from './itemFactories';
 import { createTestPlanner, type TestPlanner } from './testPlanner';
 
 export type ConnectedPlanner = TestPlanner & { work: FakeAccount };
@@ -19,7 +19,7 @@ export async function createConnectedPlanner(
 /** The work account holds one task, "Send quote", whose remote id is `quote`. */
 export function createPlannerWithTask(): Promise<ConnectedPlanner> {
   return createConnectedPlanner((backend, work) =>
-    backend.addTask(work.taskListId, { remoteId: 'quote', title: 'Send quote', due: '2027-01-12' }),
+    backend.addTask(work.taskListId, { remoteId: 'quote', title: 'Send quote', due: TEST_DATE }),
   );
 }
 
@@ -27,7 +27,7 @@ export function createPlannerWithTask(): Promise<ConnectedPlanner> {
 export async function createInterruptedPlanner(): Promise<TestPlanner> {
   const fixture = await createTestPlanner();
   const work = fixture.backend.addAccount('work@example.com');
-  fixture.backend.addTask(work.taskListId, { title: 'Send quote', due: '2027-01-12' });
+  fixture.backend.addTask(work.taskListId, { title: 'Send quote', due: TEST_DATE });
   fixture.backend.overrideOnce('POST /sync', () => {
     fixture.backend.switches.hasNetworkError = true;
     throw createNetworkError();
