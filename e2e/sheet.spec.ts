@@ -1,5 +1,5 @@
-import { expect, test } from './support';
-import { getButton } from './support/itemSteps';
+import { buildTask, expect, test } from './support';
+import { getButton, getField, openItem, waitForSheet } from './support/itemSteps';
 import { openSettings } from './support/settingsSteps';
 
 test('a sheet that is closed before it slides in leaves the screen', async ({
@@ -26,4 +26,21 @@ test('a sheet that is closed before it slides in leaves the screen', async ({
   await closing.evaluate(({ isPressed }) => isPressed);
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a sheet that opens from another stays when that one has left', async ({
+  page,
+  app,
+  google,
+}) => {
+  await app.connect(await google.createUser({ tasks: [buildTask('Send quote')] }));
+  await openItem(page, 'Send quote');
+  await getButton(page, /^Group /).click();
+  await waitForSheet(page, 'Group');
+
+  await getButton(page, 'New group').click();
+  await expect(page.getByRole('dialog', { name: 'Group', exact: true })).toHaveCount(0);
+
+  await waitForSheet(page, 'New group');
+  await expect(getField(page, 'Name')).toBeFocused();
 });

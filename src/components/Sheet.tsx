@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Platform, Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,6 +47,8 @@ export function RouteSheet({
 
 /** BottomSheetModal would stay on screen for good if it unmounted before it began to slide in. */
 function PresentedSheet({ onClose, hasUnsavedInput, ...bodyProps }: SheetProps): ReactElement {
+  // The portal's host adds no keys, and one sheet can open while another slides out.
+  const key = useId();
   const sheetRef = useRef<BottomSheet>(null);
   const { sheetProps, requestClose } = useSheetProps(onClose, hasUnsavedInput);
 
@@ -57,7 +59,7 @@ function PresentedSheet({ onClose, hasUnsavedInput, ...bodyProps }: SheetProps):
 
   return (
     <Portal handleOnUnmount={slideOut}>
-      <WindowOverlay>
+      <WindowOverlay key={key}>
         <BottomSheet {...sheetProps} ref={sheetRef} onClose={requestClose}>
           <SheetBody {...bodyProps} onEscape={requestClose} />
         </BottomSheet>
