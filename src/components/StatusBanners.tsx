@@ -25,10 +25,15 @@ export function StatusBanners({
   const accounts = useAccounts().data?.filter(({ id }) => !accountId || id === accountId) ?? [];
   const isOffline = useSyncStatus((status) => status.isOffline);
   const failures = useSyncStatus((status) => status.failures);
+  const isSyncing = useSyncStatus((status) => status.isSyncing);
   const { connectAccount } = useConnectAccount((message) => showToast({ message }));
 
   const signedOutAccounts = accounts.filter(({ status }) => status === 'needs_reauth');
-  const failedAccounts = accounts.filter(({ id, status }) => status === 'active' && failures[id]);
+  // The sync that ends an outage is still running when the offline banner leaves.
+  const failedAccounts = accounts.filter(
+    ({ id, status }) =>
+      status === 'active' && failures[id] && !(isSyncing && failures[id] === 'unreachable'),
+  );
   // One account at a time, so that five signed-out accounts do not fill the screen.
   const [signedOutAccount] = signedOutAccounts;
   if (!isOffline && !signedOutAccount && failedAccounts.length === 0) return null;
