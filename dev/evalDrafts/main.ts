@@ -5,9 +5,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { type AxiosInstance, type AxiosResponse, create as createAxios } from 'axios';
 
 import type { components } from '../../src/lib/api/schema';
+import { grantConsent } from '../testing/consent';
 import { listMismatches, readSentences } from './sentences';
-import { signInThroughFakeGoogle } from './signIn';
 
+type ConnectResponse = components['schemas']['ConnectResponse'];
 type Draft = components['schemas']['Draft'];
 type DraftRequest = components['schemas']['DraftRequest'];
 
@@ -25,6 +26,13 @@ async function postDraft(api: AxiosInstance, request: DraftRequest): Promise<Axi
   console.log(`Rate limited; waiting ${delaySeconds} s.`);
   await sleep(delaySeconds * 1000);
   return postDraft(api, request);
+}
+
+/** Returns a session token of the dev server. */
+async function signInThroughFakeGoogle(api: AxiosInstance): Promise<string> {
+  const request = await grantConsent(API_URL, 'empty@example.com');
+  const { data } = await api.post<ConnectResponse>('/accounts/google', request);
+  return data.sessionToken;
 }
 
 async function evaluateDrafts(): Promise<void> {

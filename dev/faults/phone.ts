@@ -6,9 +6,9 @@ import { createPlanner, type Planner } from '@/lib/planner/createPlanner';
 
 import { TIMEZONE, toDateTime, TODAY } from '../../e2e/support/time';
 import { openSqlJsDriver } from '../sqlJsDriver';
+import { grantConsent } from '../testing/consent';
 import { createMemoryStorage } from '../testing/memoryStorage';
 import { createVirtualClock } from '../testing/virtualClock';
-import { grantConsent } from './consent';
 import { createNetwork } from './network';
 
 const POLL_INTERVAL_MS = 5;

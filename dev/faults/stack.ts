@@ -32,7 +32,7 @@ async function startReplica(
   sharedSettings: Record<string, string>,
 ): Promise<Replica> {
   const settings = { ...sharedSettings, API_PORT: String(await getPort()) };
-  const start = () => startDevServer(binaryPath, settings, { printsMail: false });
+  const start = () => startDevServer(binaryPath, { ...settings, PRINT_MAIL: 'false' });
   let server = await start();
   return {
     apiUrl: `http://${HOST}:${settings.API_PORT}`,

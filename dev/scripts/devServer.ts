@@ -36,12 +36,10 @@ export class ServerExitError extends Error {}
 export async function startDevServer(
   binaryPath: string,
   settings: ServerSettings,
-  { printsMail = true } = {},
 ): Promise<ChildProcess> {
   const server = spawn(binaryPath, {
     env: { ...process.env, ...settings },
-    // The dev main prints mail to stdout and its log to stderr.
-    stdio: ['ignore', printsMail ? 'inherit' : 'ignore', 'inherit'],
+    stdio: ['ignore', 'inherit', 'inherit'],
   });
 
   const deadline = Date.now() + READY_TIMEOUT_MS;

@@ -25,6 +25,9 @@ export async function grantConsent(
     code_challenge_method: 'S256',
   });
   const consentUrl = await getRedirect(`${apiUrl}/oauth/google/authorize?${query}`);
+  if (new URL(consentUrl).hostname === 'accounts.google.com') {
+    throw new Error(`The server at ${apiUrl} uses the real Google, which has no test logins`);
+  }
   const callbackUrl = await getRedirect(consentUrl, {
     method: 'POST',
     body: new URLSearchParams({ email }),
