@@ -1,7 +1,7 @@
 import type { Browser, Page } from '@playwright/test';
 
 import { PREVIEW_KEYS } from '../dev/browser/previewState';
-import { buildEvent, buildTask, expect, test, TODAY } from './support';
+import { buildEvent, buildTask, expect, test } from './support';
 import { App } from './support/app';
 import { Device } from './support/device';
 import type { GoogleUser } from './support/fakeGoogle';
@@ -47,7 +47,7 @@ test('live update: an edit through one replica reaches a phone on the other', as
   browser,
   google,
 }) => {
-  const user = await google.createUser({ tasks: [buildTask('Pay rent', TODAY)] });
+  const user = await google.createUser({ tasks: [buildTask('Pay rent')] });
   await app.connect(user);
   const otherPage = await connectToReplica(browser, user);
   const otherCheckbox = otherPage.getByRole('checkbox', { name: /Pay rent/, checked: false });
@@ -68,7 +68,7 @@ test('live update: a change made while the socket was down shows after it reconn
   const user = await google.createUser();
   await app.blockLiveUpdates();
   await app.connect(user);
-  await user.createTask(buildTask('Pay rent', TODAY));
+  await user.createTask(buildTask('Pay rent'));
 
   await page.routeWebSocket(/\/live$/, (socket) => socket.connectToServer());
   await page.clock.fastForward('02:00');

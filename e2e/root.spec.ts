@@ -47,5 +47,6 @@ test.describe('shortly before midnight', () => {
     await page.clock.fastForward('06:00');
 
     await expect(page.getByText('Wednesday', { exact: true }).first()).toBeVisible();
+    await expect(page.getByRole('button', { name: /Dentist/ })).toBeVisible();
   });
 });

@@ -1,7 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { buildEvent, buildTask, expect, test } from './support';
 import { searchFor } from './support/calendarSteps';
+import { getRow } from './support/groupSteps';
 
 /** Expects a row for each of `titles`, and no other. */
 async function expectResults(page: Page, titles: string[]): Promise<void> {
@@ -9,10 +10,6 @@ async function expectResults(page: Page, titles: string[]): Promise<void> {
     page.getByRole('heading', { name: new RegExp(`^${titles.length} result`) }),
   ).toBeVisible();
   for (const title of titles) await expect(getRow(page, title)).toBeVisible();
-}
-
-function getRow(page: Page, title: string): Locator {
-  return page.getByRole('button', { name: title });
 }
 
 test('search: titles, notes and locations of every account are found offline', async ({
