@@ -5,10 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-import { useIsNarrow } from './useIsNarrow';
-
-/** Below this screen width, which only large text reaches, `detail` and `action` get a line. */
-const MIN_INLINE_WIDTH = 280;
+import { useHasLargeText } from './useIsNarrow';
 
 const TONES = {
   neutral: { background: 'bg-fill', color: 'foreground' },
@@ -36,7 +33,7 @@ export function Banner({
   isFlush = false,
 }: BannerProps): ReactElement {
   const { background, color } = TONES[tone];
-  const isStacked = useIsNarrow(MIN_INLINE_WIDTH);
+  const isStacked = useHasLargeText();
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View

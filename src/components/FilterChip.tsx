@@ -37,7 +37,14 @@ export function FilterChip({
         className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${surfaceClasses}`}
       >
         {dotColor !== undefined && !isSelected && <Dot color={dotColor} />}
-        <Text variant="detail" weight="medium" color={color} numberOfLines={1} className="max-w-40">
+        <Text
+          variant="detail"
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="max-w-40"
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={14} color={color} />}

@@ -8,7 +8,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Platform, Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -72,7 +72,8 @@ function useSheetProps(
   onClose: () => void,
   hasUnsavedInput = false,
 ): { sheetProps: Partial<BottomSheetProps>; requestClose: () => void } {
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + 16;
+  const frame = useSafeAreaFrame();
   const isFocused = useIsFocused();
 
   // An earlier toast would cover the sheet, and its action would open a screen beneath it.
@@ -117,7 +118,9 @@ function useSheetProps(
       overDragResistanceFactor: 0,
       enableBlurKeyboardOnGesture: true,
       keyboardBlurBehavior: 'restore',
-      topInset: insets.top + 16,
+      topInset,
+      // After the window is resized, the library ignores a move to exactly the full height.
+      maxDynamicContentSize: frame.height - topInset - 1,
     },
   };
 }

@@ -6,18 +6,15 @@ import { SHADOWS } from '@/lib/theme';
 import { dismissToast, type Toast } from '@/lib/toast';
 
 import { Text } from './Text';
-import { useIsNarrow } from './useIsNarrow';
+import { useHasLargeText } from './useIsNarrow';
 import { WindowOverlay } from './WindowOverlay';
 
 const ENTERING = FadeInDown.duration(180);
 
-/** Only large text is narrower than this. The action then goes below the message. */
-const MIN_ROW_WIDTH = 280;
-
 type ToastViewProps = { toast: Toast; bottom: number };
 
 export function ToastView({ toast: { message, action }, bottom }: ToastViewProps): ReactElement {
-  const isStacked = useIsNarrow(MIN_ROW_WIDTH);
+  const isStacked = useHasLargeText();
   return (
     <WindowOverlay isModal={false}>
       <Animated.View

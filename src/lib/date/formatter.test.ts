@@ -28,6 +28,13 @@ test('the 12-hour clock overrides the default of the locale', () => {
   expect(british.formatTime(parseChicagoTime('2027-01-12T12:05'))).toMatch(/^12:05\spm$/);
 });
 
+test('a time holds no space at which a line could break', () => {
+  const american = createDateFormatter({ ...options, uses24HourClock: false });
+  expect(american.formatTime(parseChicagoTime('2027-01-12T13:00'))).toMatch(
+    /^1:00[\u00A0\u202F]PM$/,
+  );
+});
+
 test('a clock time is not shifted by the zone', () => {
   expect(formatter.formatClockTime('07:30')).toBe('07:30');
 });

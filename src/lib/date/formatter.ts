@@ -1,4 +1,5 @@
 import type { ClockTime, EventTime, Instant, Interval, PlainDate, Weekday } from '@/lib/model';
+import { preventLineBreaks } from '@/lib/text';
 
 import { HOUR_MS } from './duration';
 import { addDays, countDaysBetween } from './plainDate';
@@ -78,7 +79,7 @@ export function createDateFormatter({
   }
 
   function formatTime(instant: Instant): string {
-    return formatInstant(instant, locale, { ...timeOptions, timeZone });
+    return preventLineBreaks(formatInstant(instant, locale, { ...timeOptions, timeZone }));
   }
 
   function formatClockTime(time: ClockTime): string {

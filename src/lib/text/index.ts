@@ -16,6 +16,10 @@ export function formatHours(hours: number): string {
   return `${Number(hours.toFixed(2))} h`;
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function includesIgnoringCase(texts: readonly string[], searchedText: string): boolean {
   return texts.some((text) => text.toLowerCase() === searchedText.toLowerCase());
 }

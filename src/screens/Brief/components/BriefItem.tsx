@@ -8,7 +8,7 @@ import { PriorityFlag } from '@/components/PriorityFlag';
 import { DueDate } from '@/components/TaskRow';
 import { Text } from '@/components/Text';
 import { useDateFormatter } from '@/components/useDateFormatter';
-import { useIsNarrow } from '@/components/useIsNarrow';
+import { useHasLargeText, useIsNarrow } from '@/components/useIsNarrow';
 import { getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import type { EventTime } from '@/lib/model';
@@ -19,14 +19,13 @@ import type { BriefEntry } from '../rows';
 import { ItemActions } from './ItemActions';
 
 const MIN_THREE_ACTION_WIDTH = 385;
-const MIN_TWO_ACTION_WIDTH = 300;
 
 type BriefItemProps = { entry: BriefEntry; rank: number | null };
 
 export function BriefItem({ entry, rank }: BriefItemProps): ReactElement {
   const { item } = entry;
   const isNarrow = useIsNarrow(MIN_THREE_ACTION_WIDTH);
-  const hasLargeText = useIsNarrow(MIN_TWO_ACTION_WIDTH);
+  const hasLargeText = useHasLargeText();
   // A narrow screen has room for two actions in a line. With large text, the title needs the width.
   const isOpenBesideTitle = isNarrow && !hasLargeText;
   const openButton = (

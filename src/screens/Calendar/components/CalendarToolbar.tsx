@@ -14,12 +14,12 @@ import { useIsNarrow } from '@/components/useIsNarrow';
 import { useWeekStart } from '@/components/useWeekStart';
 import { useToday } from '@/lib/clock';
 import { addDays } from '@/lib/date';
-import { useAccountProfiles } from '@/lib/planner';
 import { useSelectedDate } from '@/lib/selection';
 import { useServices } from '@/lib/services';
 
+import { MIN_WIDE_TOOLBAR_WIDTH } from '../metrics';
 import type { DayCount } from '../pages';
-import { TodayButton } from './TodayButton';
+import { TodayButton, useIsTodayCompact } from './TodayButton';
 
 const VIEW_OPTIONS = [
   { value: 1, label: 'Day' },
@@ -29,8 +29,6 @@ const VIEW_OPTIONS = [
 
 const PAGE_NAMES: Record<DayCount, string> = { 1: 'day', 3: '3 days', 7: 'week' };
 
-/** On a narrower screen the month is abbreviated, and Today leaves its room to the accounts. */
-const MIN_WIDE_TOOLBAR_WIDTH = 375;
 /** A longer month name fits beside the view control only in the smaller type. */
 const MAX_LARGE_MONTH_LENGTH = 7;
 
@@ -89,7 +87,12 @@ function MonthButton(): ReactElement {
       className="min-h-11 shrink justify-center active:opacity-60"
     >
       <View className="flex-row items-center gap-1">
-        <Text variant={isLarge ? 'title' : 'subtitle'} numberOfLines={1} adjustsFontSizeToFit className="shrink">
+        <Text
+          variant={isLarge ? 'title' : 'subtitle'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="shrink"
+        >
           {month}
         </Text>
         <Icon icon={ChevronDown} size={18} color="muted" />
@@ -105,8 +108,7 @@ function MonthButton(): ReactElement {
 
 function PageButtons({ dayCount }: { dayCount: DayCount }): ReactElement {
   const [date, selectDate] = useSelectedDate();
-  const isNarrow = useIsNarrow(MIN_WIDE_TOOLBAR_WIDTH);
-  const hasAccountFilter = useAccountProfiles().length > 1;
+  const isTodayCompact = useIsTodayCompact();
   return (
     <View className="ml-auto flex-row items-center">
       <IconButton
@@ -115,7 +117,7 @@ function PageButtons({ dayCount }: { dayCount: DayCount }): ReactElement {
         label={`Previous ${PAGE_NAMES[dayCount]}`}
         onPress={() => selectDate(addDays(date, -dayCount))}
       />
-      <TodayButton isCompact={isNarrow && hasAccountFilter} />
+      {!isTodayCompact && <TodayButton />}
       <IconButton
         variant="plain"
         icon={ChevronRight}

@@ -13,6 +13,7 @@ import type { PlainDate } from '@/lib/model';
 import { formatCount, formatItemCounts } from '@/lib/text';
 
 import { HOUR_COLUMN_WIDTH } from '../metrics';
+import { TodayButton, useIsTodayCompact } from './TodayButton';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -25,10 +26,17 @@ export const DayHeaders = memo(function DayHeaders({
 }: DayHeadersProps): ReactElement {
   const formatter = useDateFormatter();
   const today = useToday();
+  const isTodayCompact = useIsTodayCompact();
   const Heading = agendas.length === 7 ? CompactHeading : WideHeading;
 
   return (
-    <View className="flex-row pt-1" style={{ paddingLeft: HOUR_COLUMN_WIDTH }}>
+    <View className="flex-row pt-1">
+      <View
+        className={`items-center ${agendas.length === 1 ? '-mt-0.5' : '-mt-[5px]'}`}
+        style={{ width: HOUR_COLUMN_WIDTH }}
+      >
+        {isTodayCompact && <TodayButton />}
+      </View>
       {agendas.map(({ date, eventCount, openTasks }, columnIndex) => (
         <Pressable
           key={columnIndex}

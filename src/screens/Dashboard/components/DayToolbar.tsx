@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AccountFilter } from '@/components/AccountFilter';
 import { Button } from '@/components/Button';
-import { useIsNarrow } from '@/components/useIsNarrow';
+import { useHasLargeText, useIsNarrow } from '@/components/useIsNarrow';
 import { useAccountProfiles } from '@/lib/planner';
 import { useAccountFilter } from '@/lib/selection';
 
@@ -18,8 +18,9 @@ export function DayToolbar({ content }: { content: DashboardContent }): ReactEle
   const accountCount = useAccountProfiles().length;
   const isFiltered = useAccountFilter() !== null;
   const hasFilter = accountCount > 1;
+  const hasLargeText = useHasLargeText();
   // The short label leaves the width to the filter's chips.
-  const hasShortLabel = accountCount > 2 || (isNarrow && isFiltered);
+  const hasShortLabel = accountCount > 2 || (isNarrow && isFiltered) || (hasLargeText && hasFilter);
   const canPlan = agenda.date === today && agenda.openTasks.length + carriedOver.length > 0;
   return (
     <View className="-mb-2 mt-1 flex-row items-center gap-x-2">

@@ -7,12 +7,11 @@ import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { WORKLOAD_LEVELS, WorkloadChip } from '@/components/WorkloadChip';
 import type { DayAgenda } from '@/lib/agenda';
-import { formatCount, formatHours } from '@/lib/text';
+import { formatCount, formatHours, preventLineBreaks } from '@/lib/text';
 
 import type { DayStatus } from '../rows';
 
 const FULL_BAR_HOURS = 10;
-const NO_BREAK_SPACE = '\u00A0';
 
 function describeEvents({ workload, eventCount }: DayAgenda): string {
   if (workload.eventHours > 0) return `${formatHours(workload.eventHours)} of events`;
@@ -45,8 +44,7 @@ export function WorkloadCard({ agenda, status }: WorkloadCardProps): ReactElemen
       <View className="flex-row items-center gap-2">
         <Text color="muted" className="min-w-[45%] flex-1">
           <Text weight="semibold">{describeEvents(agenda)}</Text>
-          {isNarrow ? '\n' : ' · '}
-          {tasksText.replaceAll(' ', NO_BREAK_SPACE)}
+          {isNarrow ? `\n${tasksText}` : ` · ${preventLineBreaks(tasksText)}`}
         </Text>
         <WorkloadChip workload={workload} showsHours />
       </View>

@@ -7,14 +7,12 @@ import { GroupHeading } from '@/components/GroupHeading';
 import { GroupMenu } from '@/components/GroupMenu';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { useIsNarrow } from '@/components/useIsNarrow';
+import { useHasLargeText } from '@/components/useIsNarrow';
 import { useItemDateText } from '@/components/useItemDateText';
 import { getDisplayTitle } from '@/lib/agenda';
 import { useToday } from '@/lib/clock';
 import type { Item } from '@/lib/model';
 import type { SummarizedGroup } from '@/lib/planner';
-
-const MIN_SINGLE_LINE_WIDTH = 300;
 
 export function GroupCard({ summary }: { summary: SummarizedGroup }): ReactElement {
   const { group, itemCount, progress, nextItem } = summary;
@@ -45,7 +43,7 @@ export function GroupCard({ summary }: { summary: SummarizedGroup }): ReactEleme
 function NextItemLine({ item }: { item: Item }): ReactElement {
   const today = useToday();
   const dateText = useItemDateText(item);
-  const hasLargeText = useIsNarrow(MIN_SINGLE_LINE_WIDTH);
+  const hasLargeText = useHasLargeText();
   const isOverdue = item.kind === 'task' && item.due !== null && item.due < today;
   const title = (
     <Text variant="detail" color="muted" numberOfLines={1} className="shrink">

@@ -9,6 +9,7 @@ import { Dot } from '@/components/Dot';
 import { ListRow } from '@/components/ListRow';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useIsNarrow';
 import { getSourceName } from '@/lib/accounts/sourceNames';
 
 import type { TargetCalendar } from '../hooks/useTargetCalendars';
@@ -22,6 +23,7 @@ type CalendarRowProps = {
 
 export function CalendarRow({ targets, selected, onChange }: CalendarRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
 
   if (!selected) {
     return (
@@ -40,7 +42,7 @@ export function CalendarRow({ targets, selected, onChange }: CalendarRowProps): 
         icon={Calendar}
         label="Add to"
         value={
-          <View className="shrink items-end">
+          <View className={`shrink ${hasLargeText ? 'items-start' : 'items-end'}`}>
             <Text numberOfLines={1} className="max-w-full">
               {getSourceName(selected.source, selected.account)}
             </Text>
