@@ -6,9 +6,9 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useId, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Platform, Pressable, View } from 'react-native';
+import { BackHandler, Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -73,7 +73,7 @@ function useSheetProps(
   hasUnsavedInput = false,
 ): { sheetProps: Partial<BottomSheetProps>; requestClose: () => void } {
   const topInset = useSafeAreaInsets().top + 16;
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const isFocused = useIsFocused();
 
   // An earlier toast would cover the sheet, and its action would open a screen beneath it.
@@ -120,7 +120,7 @@ function useSheetProps(
       keyboardBlurBehavior: 'restore',
       topInset,
       // After the window is resized, the library ignores a move to exactly the full height.
-      maxDynamicContentSize: frame.height - topInset - 1,
+      maxDynamicContentSize: windowHeight - topInset - 1,
     },
   };
 }
