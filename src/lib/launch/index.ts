@@ -2,7 +2,7 @@ import { useIsFetching } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-const MAX_WAIT_MS = 2000;
+const LAUNCH_TIMEOUT_MS = 2000;
 
 /** False until the first screen has drawn its data. Work that it does not need waits for this. */
 export const useHasLaunched = create(() => false);
@@ -11,16 +11,18 @@ function finishLaunch(): void {
   useHasLaunched.setState(true);
 }
 
-/** Sets `useHasLaunched` at the first idle moment without a running read. */
+/** Sets `useHasLaunched` at the first idle moment without a running read, or after the timeout. */
 export function useLaunchDetection(): void {
   const isReading = useIsFetching() > 0;
 
   useEffect(() => {
-    if (isReading) {
-      const timer = setTimeout(finishLaunch, MAX_WAIT_MS);
-      return () => clearTimeout(timer);
-    }
-    const handle = requestIdleCallback(finishLaunch, { timeout: MAX_WAIT_MS });
+    const timer = setTimeout(finishLaunch, LAUNCH_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    if (isReading) return undefined;
+    const handle = requestIdleCallback(finishLaunch);
     return () => cancelIdleCallback(handle);
   }, [isReading]);
 }
