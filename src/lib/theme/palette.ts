@@ -1,11 +1,11 @@
 export const SLATE = {
-    name: 'Slate',
-    light: '#5C6370',
-    dark: '#A9B0BD',
-    lightTint: '#E7E6E4',
-    darkTint: '#383734',
-    lightText: '#5C6370',
-  } as const;
+  name: 'Slate',
+  light: '#5C6370',
+  dark: '#A9B0BD',
+  lightTint: '#E7E6E4',
+  darkTint: '#383734',
+  lightText: '#5C6370',
+} as const;
 
 /**
  * Account and group colors. The `light` value is the one stored in SQLite and on the server.
