@@ -12,10 +12,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-// Like the sheet's mock, this plays no closing animation.
+// The sheet's mock plays no closing animation, so its portal does not wait for one.
 jest.mock('@gorhom/portal', () => {
-  const renderChildren = ({ children }: { children: unknown }) => children;
-  return { Portal: renderChildren, PortalProvider: renderChildren };
+  const actual = jest.requireActual('@gorhom/portal');
+  const { createElement } = jest.requireActual('react');
+  return {
+    PortalProvider: actual.PortalProvider,
+    Portal: ({ children }: { children: unknown }) => createElement(actual.Portal, null, children),
+  };
 });
 
 jest.mock(
