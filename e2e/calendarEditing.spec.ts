@@ -54,9 +54,12 @@ test('calendar tab: a dragged event keeps its time zone', async ({ page, app, go
   await app.connect(user);
   await openCalendar(page);
 
-  await dragGridEvent(page, 'Review', { deltaY: 66 });
+  await dragGridEvent(page, 'Review', { deltaX: 120, deltaY: 66 });
 
-  await pollTimes(user, 'Review').toEqual([toDateTime('12:00'), toDateTime('13:00')]);
+  await pollTimes(user, 'Review').toEqual([
+    toDateTime('12:00', TOMORROW),
+    toDateTime('13:00', TOMORROW),
+  ]);
   expect((await user.findEvent('Review'))?.start?.timeZone).toBe(timeZone);
 });
 
